@@ -4,11 +4,24 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const dev = { regex: '^@hourwell/dev|^(\\.\\./)+dev/', message: 'Only dev/ imports dev/.' };
-const app = { regex: '^@hourwell/mobile|^(\\.\\./)+mobile/|^react', message: 'This code does not know the app.' };
-const server = { regex: '^@hourwell/backend|^(\\.\\./)+backend/|^firebase-(admin|functions)', message: 'This code does not know the server.' };
+const app = {
+  regex: '^@hourwell/mobile|^(\\.\\./)+mobile/|^react',
+  message: 'This code does not know the app.',
+};
+const server = {
+  regex: '^@hourwell/backend|^(\\.\\./)+backend/|^firebase-(admin|functions)',
+  message: 'This code does not know the server.',
+};
 const io = { regex: '^node:|^firebase|^axios|^@hourwell/api', message: 'The domain does no I/O.' };
-const firestore = { regex: '^firebase-admin/firestore', allowTypeImports: true, message: 'Only repositories know Firestore.' };
-const domain = { regex: '^@hourwell/(domain|api)|/features/', message: 'The design system knows nothing of the domain.' };
+const firestore = {
+  regex: '^firebase-admin/firestore',
+  allowTypeImports: true,
+  message: 'Only repositories know Firestore.',
+};
+const domain = {
+  regex: '^@hourwell/(domain|api)|/features/',
+  message: 'The design system knows nothing of the domain.',
+};
 const nativeOnly = {
   regex:
     '^(\\.\\.?/)+native/|^@(bam\\.tech|bugsnag|notifee)/|^@react-native-community/datetimepicker|' +
@@ -38,7 +51,10 @@ export default tseslint.config(
   {
     files: ['**/*.{js,cjs,mjs}', '**/*.{test,spec}.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { '@typescript-eslint/no-require-imports': 'off', '@typescript-eslint/no-non-null-assertion': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
   },
   {
     files: ['mobile/**', 'dev/{browser,phone,stand-ins}/**'].map((folder) => `${folder}/*.{ts,tsx}`),

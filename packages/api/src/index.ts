@@ -1,0 +1,3 @@
+export * from './Call';
+export * from './CallFailure';
+export * from './createClient';

@@ -1,0 +1,4 @@
+export * from './CalendarDate';
+export * from './ClockTime';
+export * from './DateRange';
+export * from './Instant';

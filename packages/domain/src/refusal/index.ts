@@ -1,0 +1,2 @@
+export * from './Refusal';
+export * from './commonRefusal';
