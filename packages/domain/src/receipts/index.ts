@@ -1,0 +1,4 @@
+export * from './isSamePurchase';
+export * from './Receipt';
+export * from './receiptLimits';
+export * from './receiptRefusal';
