@@ -1,0 +1,3 @@
+export * from './Expense';
+export * from './ExpenseClaim';
+export * from './settings';
