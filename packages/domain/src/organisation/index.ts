@@ -1,0 +1,5 @@
+export * from './deadlines';
+export * from './dimensions';
+export * from './Organisation';
+export * from './periods';
+export * from './provider';

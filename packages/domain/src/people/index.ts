@@ -1,0 +1,2 @@
+export * from './Person';
+export * from './Terms';
