@@ -1,0 +1,3 @@
+export * from './Absence';
+export * from './coverage';
+export * from './settings';

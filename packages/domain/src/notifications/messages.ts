@@ -1,0 +1,35 @@
+import type { CalendarDate } from '../calendar';
+import type { Outcome, Task } from '../tasks';
+import type { NoticedTask, PushMessage } from './Notice';
+
+const noticed = ({ kind, refId, employeeName, dates, deadline }: Task): NoticedTask => ({
+  kind,
+  refId,
+  employeeName,
+  dates,
+  deadline,
+});
+
+export const taskMessage = (task: Task): PushMessage => ({
+  id: `task-${task.revision}`,
+  kind: 'task',
+  task: noticed(task),
+});
+
+export const reminderMessage = (task: Task): PushMessage => ({
+  id: `reminder-${task.revision}`,
+  kind: 'reminder',
+  task: noticed(task),
+});
+
+export const decisionMessage = (
+  { kind, refId, dates, revision }: Pick<Task, 'kind' | 'refId' | 'dates' | 'revision'>,
+  outcome: Outcome,
+): PushMessage => ({ id: `decision-${revision}`, kind: 'decision', task: { kind, refId, dates }, outcome });
+
+export const payslipMessage = ({ id, payDate }: { id: string; payDate: CalendarDate }): PushMessage => ({
+  id: `payslip-${id}`,
+  kind: 'payslip',
+  payslipId: id,
+  payDate,
+});

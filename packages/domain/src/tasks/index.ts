@@ -1,0 +1,4 @@
+export * from './deadlines';
+export * from './Decision';
+export * from './settings';
+export * from './Task';
