@@ -17,14 +17,4 @@ export const decisionCommentSchema = textSchema(1000);
 
 export const taskRefusal = defineRefusals('tasks', ['comment-required', 'already-handled', 'changed']);
 
-interface Approver {
-  id: string;
-  role: string;
-  managerOf: readonly string[];
-}
-
-/** Only an admin who manages the employee decides, and never on their own item. */
-export const mayApprove = (approver: Approver, employeeId: string) =>
-  approver.role === 'admin' && approver.id !== employeeId && approver.managerOf.includes(employeeId);
-
 export const lacksComment = (outcome: Outcome, comment: string) => outcome === 'rejected' && !comment.trim();

@@ -1,49 +1,32 @@
-import {
-  addDays,
-  type CalendarDate,
-  dateAt,
-  type Instant,
-  instant,
-  instantOf,
-  isoWeekday,
-  laterDate,
-  MS_PER_HOUR,
-} from '../calendar';
-import type { DeadlineSettings } from './settings';
-import { isApproval, type Task, type TaskKind } from './Task';
+import { addDays, dateAt, type Instant, instant, instantOf, MS_PER_HOUR } from '../calendar';
+import { deadlineFor, type Organisation } from '../organisation';
+import type { Task } from './Task';
 
 const REMINDER_LEAD_MS = 24 * MS_PER_HOUR;
 
-const DAYS_SETTING = {
-  submit_time: 'submitTimeDays',
-  approve_time: 'approveTimeDays',
-  approve_absence: 'approveAbsenceDays',
-  approve_claim: 'approveClaimDays',
-  approve_shift: 'approveShiftDays',
-} as const satisfies Record<TaskKind, keyof DeadlineSettings>;
-
-function addWeekdays(date: CalendarDate, count: number): CalendarDate {
-  if (count === 0) return date;
-  const next = addDays(date, 1);
-  return addWeekdays(next, isoWeekday(next) <= 5 ? count - 1 : count);
-}
+const SETTING = {
+  submit_time: 'submitTime',
+  approve_time: 'approveTime',
+  approve_absence: 'approveAbsence',
+  approve_claim: 'approveClaim',
+  approve_shift: 'approveShift',
+} as const;
 
 interface DeadlineFacts extends Pick<Task, 'kind' | 'dates' | 'openedAt'> {
   /** When the answer is needed at the latest, such as the start of the leave or the shift. */
   neededBy?: Instant;
 }
 
-/** A task is never overdue when it opens. */
+/** A task is never overdue when it opens: one whose usual deadline has passed is due tomorrow. */
 export function taskDeadline(
   { kind, dates, openedAt, neededBy }: DeadlineFacts,
-  settings: DeadlineSettings,
-  zone: string,
+  organisation: Pick<Organisation, 'deadlines' | 'zone'>,
 ): Instant {
+  const { deadlines, zone } = organisation;
   const today = dateAt(openedAt, zone);
-  const start = isApproval(kind) ? today : laterDate(today, dates.to);
-  const after = (days: number) => instantOf(addWeekdays(start, days), settings.timeOfDay, zone);
-  const usual = after(settings[DAYS_SETTING[kind]]);
-  const deadline = usual > openedAt ? usual : after(1);
+  const countsFromPeriod = kind === 'submit_time' || kind === 'approve_time';
+  const usual = deadlineFor(SETTING[kind], countsFromPeriod ? dates.to : today, organisation);
+  const deadline = usual > openedAt ? usual : instantOf(addDays(today, 1), deadlines.at, zone);
   return neededBy !== undefined && neededBy > openedAt && neededBy < deadline ? neededBy : deadline;
 }
 

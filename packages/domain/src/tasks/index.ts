@@ -1,4 +1,3 @@
 export * from './deadlines';
 export * from './Decision';
-export * from './settings';
 export * from './Task';
