@@ -1,0 +1,4 @@
+export * from './Punch';
+export * from './punchRules';
+export * from './repairFor';
+export * from './settings';

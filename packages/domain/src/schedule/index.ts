@@ -1,0 +1,5 @@
+export * from './matchingShift';
+export * from './planDays';
+export * from './Shift';
+export * from './Span';
+export * from './timeAway';

@@ -1,0 +1,49 @@
+import type { CalendarDate, DateRange, Instant } from '../calendar';
+import type { TimeRow } from './TimeRow';
+
+/** A rejected report is a draft again, with the approver's comment. */
+export type ReportStatus = 'draft' | 'submitted' | 'approved' | 'rejected';
+
+export interface TimeReport {
+  id: string;
+  userId: string;
+  periodStart: CalendarDate;
+  periodEnd: CalendarDate;
+  status: ReportStatus;
+  rejectComment: string | null;
+  submittedAt: Instant | null;
+  decidedAt: Instant | null;
+  /** The approver's name. */
+  decidedBy: string | null;
+  rows: TimeRow[];
+  /** Punched time that counts only if the employee takes it. */
+  suggestions: TimeRow[];
+}
+
+export const reportIdOf = (userId: string, periodStart: CalendarDate) => `${userId}_${periodStart}`;
+
+export const periodOf = (report: Pick<TimeReport, 'periodStart' | 'periodEnd'>): DateRange => ({
+  from: report.periodStart,
+  to: report.periodEnd,
+});
+
+export const isEditable = ({ status }: Pick<TimeReport, 'status'>) =>
+  status === 'draft' || status === 'rejected';
+
+/** Time that turned up after its own period was submitted. It adds to its original date. */
+export const isCorrection = (row: Pick<TimeRow, 'date'>, report: Pick<TimeReport, 'periodStart'>) =>
+  row.date < report.periodStart;
+
+export const emptyReport = (userId: string, period: DateRange): TimeReport => ({
+  id: reportIdOf(userId, period.from),
+  userId,
+  periodStart: period.from,
+  periodEnd: period.to,
+  status: 'draft',
+  rejectComment: null,
+  submittedAt: null,
+  decidedAt: null,
+  decidedBy: null,
+  rows: [],
+  suggestions: [],
+});

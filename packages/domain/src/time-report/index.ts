@@ -1,0 +1,4 @@
+export * from './settings';
+export * from './TimeReport';
+export * from './TimeRow';
+export * from './workedRows';

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { idSchema, textSchema } from '../input';
+
+/** The code that a row has unless the employee picks another. */
+export const ORDINARY = 'ordinary';
+
+export const timeCodeSchema = z
+  .strictObject({
+    id: idSchema,
+    name: textSchema(60).min(1),
+    /** Ordinary time counts towards the day's target, and so towards flex. */
+    ordinary: z.boolean().optional(),
+    countsAsOvertime: z.boolean().default(false),
+    /** Comp time earned per hour; 0 when the hours are paid instead. */
+    compFactor: z.number().min(0).max(10).default(0),
+    payrollCode: textSchema(40).min(1).optional(),
+  })
+  .refine((code) => !(code.ordinary && (code.countsAsOvertime || code.compFactor > 0)), {
+    path: ['ordinary'],
+    error: 'Ordinary time earns flex, so it cannot also be overtime or earn comp time',
+  })
+  .transform((code) => ({
+    ...code,
+    ordinary: code.ordinary ?? code.id === ORDINARY,
+    payrollCode: code.payrollCode ?? code.id,
+  }));
+
+export type TimeCode = z.output<typeof timeCodeSchema>;
+
+const isPlainlyOrdinary = (code: TimeCode) =>
+  code.id === ORDINARY && code.ordinary && !code.countsAsOvertime && code.compFactor === 0;
+
+export const timeReportSettingsSchema = z.strictObject({
+  timeCodes: z
+    .array(timeCodeSchema)
+    .max(40)
+    .refine(
+      (codes) => new Set(codes.map(({ id }) => id)).size === codes.length,
+      'Two time codes have the same id',
+    )
+    .refine((codes) => codes.some(isPlainlyOrdinary), `Include ordinary time, with the id "${ORDINARY}"`)
+    .prefault([{ id: ORDINARY, name: 'Ordinary time' }]),
+});
+
+export type TimeReportSettings = z.output<typeof timeReportSettingsSchema>;
