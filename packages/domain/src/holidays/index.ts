@@ -1,0 +1,3 @@
+export * from './Holiday';
+export * from './holidaysOfYear';
+export * from './settings';
