@@ -1,0 +1,69 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+/** The `.web` files are the libraries' own; Hourwell has none. */
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+/** Reanimated needs its Babel plugin wherever a worklet is written, as under Metro. */
+const worklets = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: /(\/mobile\/src\/|react-native-(reanimated|worklets|gesture-handler|keyboard-controller)\/|@gorhom\/).*\.(tsx?|js)$/,
+      code: /worklet|reanimated|Gesture\./,
+    },
+    async handler(source: string, filename: string) {
+      const result = await transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }]],
+      });
+      return result?.code ? { code: result.code, map: result.map } : null;
+    },
+  },
+} satisfies Plugin;
+
+export default defineConfig(({ mode }) => {
+  const define = {
+    __DEV__: JSON.stringify(mode === 'development'),
+    global: 'globalThis',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  };
+  return {
+    root: here('.'),
+    cacheDir: here('../../.dev/vite'),
+    plugins: [worklets, react()],
+    define,
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      dedupe: ['react', 'react-dom', 'react-native-web'],
+      extensions,
+      // Without `jsnext:main`, which would give moment's locales a second copy of moment.
+      mainFields: ['browser', 'module', 'main'],
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        plugins: [worklets],
+        resolve: { extensions },
+        moduleTypes: { '.js': 'jsx' },
+        transform: { define },
+      },
+    },
+    build: {
+      chunkSizeWarningLimit: 10_000,
+      reportCompressedSize: false,
+      rolldownOptions: {
+        input: ['index.html', 'app.html', 'signed-in.html'].map(here),
+        moduleTypes: { '.js': 'jsx' },
+      },
+    },
+  };
+});

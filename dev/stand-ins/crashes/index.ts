@@ -1,0 +1,3 @@
+import type { CrashServices } from '@hourwell/mobile/src/services/crashes';
+
+export const crashStandIns = (): CrashServices => ({});

@@ -1,0 +1,3 @@
+import type { PayslipServices } from '@hourwell/mobile/src/services/payslips';
+
+export const payslipStandIns = (): PayslipServices => ({});

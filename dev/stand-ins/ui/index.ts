@@ -1,0 +1,3 @@
+import type { UiServices } from '@hourwell/mobile/src/services/ui';
+
+export const uiStandIns = (): UiServices => ({});

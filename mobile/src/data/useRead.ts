@@ -1,0 +1,30 @@
+import type { ArgumentOf, Call, OutputOf } from '@hourwell/api';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useSession } from '../providers/SessionContext';
+import { queryKeyOf } from './queryKeyOf';
+import { useIsInView } from './useIsInView';
+
+type ReadOptions<Output> = Pick<
+  UseQueryOptions<Output>,
+  'enabled' | 'staleTime' | 'gcTime' | 'refetchInterval' | 'placeholderData'
+> & {
+  /** False keeps the answer off the disk: signed URLs, routes, previews. */
+  offline?: boolean;
+};
+
+/** A call's answer: the last one at once, refreshed while its screen is showing. */
+export function useRead<C extends Call>(
+  call: C,
+  input: ArgumentOf<C>,
+  { offline = true, ...options }: ReadOptions<OutputOf<C>> = {},
+) {
+  const { client } = useSession();
+  return useQuery<OutputOf<C>>({
+    queryKey: queryKeyOf(call, input),
+    queryFn: () => client.call(call, input),
+    subscribed: useIsInView(),
+    meta: { offline },
+    ...(offline ? {} : { gcTime: 60_000 }),
+    ...options,
+  });
+}

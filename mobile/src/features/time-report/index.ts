@@ -1,0 +1,3 @@
+import type { Feature } from '../Feature';
+
+export const timeReportFeature: Feature = { texts: [] };

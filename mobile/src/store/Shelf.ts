@@ -1,0 +1,45 @@
+import type { KeyValueStore } from '../services/core';
+
+/** Every key starts with the format of what it holds. A later format migrates these keys before it reads. */
+const FORMAT = 'v1';
+
+/** JSON values under one prefix of the phone's storage. Writes land in the order that they were made. */
+export interface Shelf {
+  read<Value>(key: string): Promise<Value | null>;
+  readAll<Value>(): Promise<Record<string, Value>>;
+  write(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+  within(name: string): Shelf;
+}
+
+function shelfAt(storage: KeyValueStore, prefix: string): Shelf {
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  function inTurn(write: () => Promise<void>) {
+    const written = lastWrite.then(write);
+    lastWrite = written.catch(() => undefined);
+    return written;
+  }
+
+  return {
+    read: async (key) => JSON.parse((await storage.getItem(prefix + key)) ?? 'null'),
+    async readAll() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const entries = Object.entries(await storage.getMany(keys));
+      return Object.fromEntries(
+        entries.flatMap(([key, json]) => (json ? [[key.slice(prefix.length), JSON.parse(json)]] : [])),
+      );
+    },
+    write(key, value) {
+      const json = JSON.stringify(value);
+      return inTurn(() => storage.setItem(prefix + key, json));
+    },
+    remove: (key) => inTurn(() => storage.removeItem(prefix + key)),
+    within: (name) => shelfAt(storage, `${prefix}${encodeURIComponent(name)}/`),
+  };
+}
+
+/** What belongs to the phone, whoever is signed in. */
+export const deviceShelf = (storage: KeyValueStore) => shelfAt(storage, `${FORMAT}/device/`);
+
+export const accountShelf = (storage: KeyValueStore, accountId: string) =>
+  shelfAt(storage, `${FORMAT}/accounts/`).within(accountId);

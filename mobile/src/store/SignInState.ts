@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+import type { Feature } from '../features/Feature';
+import type { DeviceServices } from '../services/DeviceServices';
+import { forgetLastLists } from './lastLists';
+import { openSession, runSession, type Session } from './Session';
+import { deviceShelf } from './Shelf';
+
+export type SignInState =
+  | { status: 'starting' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'signed-out'; expired: boolean }
+  | { status: 'signed-in'; session: Session };
+
+/** Who signed in last and has not chosen to sign out. It outlasts an expired sign-in. */
+const HOLDER = 'holder';
+
+/** Follows the account, and keeps one open session for whoever is signed in. */
+export function createSignInState(services: DeviceServices, features: readonly Feature[]) {
+  const store = createStore<SignInState>(() => ({ status: 'starting' }));
+  const device = deviceShelf(services.storage);
+  const kinds = features.flatMap((feature) => feature.outboxKinds ?? []);
+  let current: { session: Session; stop(): void } | null = null;
+  let lastStep = Promise.resolve();
+
+  const inTurn = (step: () => Promise<void>) =>
+    (lastStep = lastStep
+      .then(step)
+      .catch((error: unknown) => store.setState({ status: 'failed', error }, true)));
+
+  function close() {
+    current?.stop();
+    current = null;
+  }
+
+  /** Drafts and the outbox stay, out of sight, until their owner signs in again. */
+  async function tidyAfter(session: Session) {
+    // One feature's failure must not keep another's private data on the phone, or the person signed in.
+    await Promise.allSettled([
+      ...features.map(async (feature) => feature.onSignOut?.(session)),
+      forgetLastLists(session.shelf),
+    ]);
+    await device.remove(HOLDER);
+  }
+
+  async function follow(accountId: string | null) {
+    if (accountId === current?.session.accountId) return;
+    close();
+    const holder = await device.read<string>(HOLDER);
+    if (!accountId) return store.setState({ status: 'signed-out', expired: holder !== null }, true);
+    if (holder !== accountId) {
+      if (holder) await tidyAfter(await openSession(services, holder, kinds));
+      await device.write(HOLDER, accountId);
+    }
+    const session = await openSession(services, accountId, kinds);
+    current = { session, stop: runSession(session) };
+    store.setState({ status: 'signed-in', session }, true);
+  }
+
+  return {
+    store,
+    start() {
+      const unsubscribe = services.accounts.onChange((accountId) => void inTurn(() => follow(accountId)));
+      return () => {
+        unsubscribe();
+        close();
+      };
+    },
+    signOut: () =>
+      inTurn(async () => {
+        const session = current?.session;
+        if (!session) return;
+        store.setState({ status: 'starting' }, true);
+        close();
+        await tidyAfter(session).finally(() => services.accounts.signOut(session.accountId));
+      }),
+  };
+}

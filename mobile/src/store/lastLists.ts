@@ -1,0 +1,60 @@
+import { CallFailure } from '@hourwell/api';
+import { dehydrate, type DehydratedState, hydrate, QueryClient } from '@tanstack/react-query';
+import type { Shelf } from './Shelf';
+
+const FRESH_MS = 30_000;
+const KEPT_MS = 14 * 24 * 3600_000;
+const MOST_LISTS_KEPT = 40;
+const SAVE_DELAY_MS = 500;
+
+/** Names the shape of the server's answers. When that changes, so does this, and the lists are fetched anew. */
+const KEY = 'last-lists-1';
+
+/** A query cache that starts with the lists last seen. */
+export async function openLastLists(shelf: Shelf) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The phone's own idea of being online can be wrong, so every request is tried.
+      queries: {
+        networkMode: 'always',
+        staleTime: FRESH_MS,
+        gcTime: KEPT_MS,
+        retry: (failures, error) => failures < 1 && error instanceof CallFailure && error.reason === 'server',
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  hydrate(queryClient, await shelf.read<DehydratedState>(KEY));
+  await queryClient.invalidateQueries();
+  return queryClient;
+}
+
+/** Saves the most recent answers as they arrive, until the returned function is called. */
+export function keepLastLists(queryClient: QueryClient, shelf: Shelf) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function save() {
+    timer = undefined;
+    // A list whose refresh failed still has its data, and that is the one needed offline.
+    const { queries } = dehydrate(queryClient, {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.offline !== false,
+    });
+    const newest = queries
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, MOST_LISTS_KEPT)
+      .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+    // These are copies of what the server has, so a full disk loses nothing.
+    shelf.write(KEY, { queries: newest, mutations: [] }).catch(() => undefined);
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success')
+      timer ??= setTimeout(save, SAVE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+export const forgetLastLists = (shelf: Shelf) => shelf.remove(KEY);
