@@ -6,6 +6,7 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { conditionedTransport, onReconnect } from './network';
 import { openSignInPage } from './openSignInPage';
+import { privateFiles } from './privateFiles';
 
 export { CorePanel } from './CorePanel';
 
@@ -19,6 +20,7 @@ export function coreStandIns(): CoreServices {
     serverUrl: VITE_SERVER_URL,
     transport: conditionedTransport,
     storage: createAsyncStorage('hourwell'),
+    files: privateFiles,
     accounts: firebaseAccounts(auth),
     openSignInPage,
     onReconnect,

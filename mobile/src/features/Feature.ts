@@ -1,5 +1,5 @@
 import type { Task, TaskKind } from '@hourwell/domain/tasks';
-import type { ComponentType } from 'react';
+import type { ComponentType, FunctionComponent } from 'react';
 import type { Texts } from '../i18n/defineTexts';
 import type { ScreenDefinition } from '../navigation/defineScreen';
 import type { OutboxKind } from '../outbox/OutboxKind';
@@ -11,8 +11,8 @@ export interface Feature {
   texts: Texts[];
   screens?: ScreenDefinition[];
   outboxKinds?: OutboxKind[];
-  /** What an approver sees of a task, above Approve and Reject. */
-  taskDetails?: Partial<Record<TaskKind, ComponentType<{ task: Task }>>>;
+  /** What an approver sees of a task, above Approve and Reject. `detail` is what the feature's handler describes. */
+  taskViews?: Partial<Record<TaskKind, FunctionComponent<{ task: Task; detail: never }>>>;
   /** Mounted, out of sight and inside navigation, for as long as someone is signed in. */
   Lifecycle?: ComponentType;
   /** Shown under the header of every tab. */

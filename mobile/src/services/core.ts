@@ -12,6 +12,19 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+/** The app's own files, which outlast a restart and stay out of backups. Paths are relative; contents are base64. */
+export interface PrivateFiles {
+  /** Makes the folders on the way. */
+  write(path: string, base64: string): Promise<void>;
+  read(path: string): Promise<string>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove(path: string): Promise<void>;
+  /** The names in a folder; none if it is not there. */
+  list(folder: string): Promise<string[]>;
+  /** An address that `Image` can show. */
+  uri(path: string): Promise<string>;
+}
+
 export interface Accounts {
   /** Calls back with the restored account or null, and again at each change. */
   onChange(listener: (accountId: string | null) => void): Unsubscribe;
@@ -40,6 +53,7 @@ export interface CoreServices {
   serverUrl: string;
   transport: Transport;
   storage: KeyValueStore;
+  files: PrivateFiles;
   accounts: Accounts;
   /** Runs the code flow with PKCE in the system browser. Null when the person closed it. */
   openSignInPage(request: SignInRequest): Promise<SignInGrant | null>;

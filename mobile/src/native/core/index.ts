@@ -10,6 +10,7 @@ import type { AppConfig } from '../../config/AppConfig';
 import type { CoreServices } from '../../services/core';
 import { firebaseAccounts } from '../../services/firebaseAccounts';
 import { openSignInPage } from './openSignInPage';
+import { privateFiles } from './privateFiles';
 
 export function nativeCoreServices(config: AppConfig): CoreServices {
   const storage = createAsyncStorage('hourwell');
@@ -21,6 +22,7 @@ export function nativeCoreServices(config: AppConfig): CoreServices {
     serverUrl: config.serverUrl,
     transport: httpTransport,
     storage,
+    files: privateFiles,
     accounts: firebaseAccounts(initializeAuth(app, { persistence: getReactNativePersistence(storage) })),
     openSignInPage,
     onReconnect(listener) {
