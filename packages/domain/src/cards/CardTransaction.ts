@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../calendar';
 import type { Money } from '../money';
 
-/** What a receipt, an expense and a card transaction each say about one payment. */
-export interface Purchase {
+/** What an expense and a card transaction each say about one payment. */
+export interface Payment {
   date: CalendarDate;
   merchant: string;
   /** Negative for a refund. */
@@ -10,12 +10,17 @@ export interface Purchase {
 }
 
 /** A line on the company card's statement. `amount` is what the card was charged. */
-export interface CardTransaction extends Purchase {
-  id: string;
-  userId: string;
+export interface CardCharge extends Payment {
   /** The amount in the merchant's currency, where the statement gives it. */
   originalAmount: Money | null;
+}
+
+export interface CardTransaction extends CardCharge {
+  id: string;
+  userId: string;
   matchedExpenseId: string | null;
   /** The claim that holds the matched expense. */
   claimId: string | null;
 }
+
+export const isRefund = ({ amount }: Pick<Payment, 'amount'>) => amount.minor < 0;

@@ -1,1 +1,4 @@
+export * from './cardRefusal';
 export * from './CardTransaction';
+export * from './likeness';
+export * from './merchantWords';

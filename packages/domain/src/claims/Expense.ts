@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendar';
+import type { CardCharge } from '../cards';
 import { idSchema, textSchema } from '../input';
 import { type Money, moneySchema } from '../money';
+import { dimensionsSchema } from '../organisation';
 
 export const paidBySchema = z.enum(['employee', 'company_card']);
 export type PaidBy = z.infer<typeof paidBySchema>;
@@ -23,7 +25,7 @@ export const expenseEntrySchema = z
     paidBy: paidBySchema.default('employee'),
     note: textSchema(500).default(''),
     receiptId: idSchema.nullable().default(null),
-    dimensionId: idSchema.nullable().default(null),
+    dimensions: dimensionsSchema.default({}),
   })
   .refine(({ vat, amount }) => !vat || vatFits(vat, amount), { path: ['vat'] });
 
@@ -33,6 +35,8 @@ export interface Expense extends ExpenseEntry {
   id: string;
   claimId: string;
   cardTxId: string | null;
+  /** What the matched transaction says. */
+  cardCharge: CardCharge | null;
   /** Who paid in the employee's own words. A card match overrules it in `paidBy` for as long as it stands. */
   declaredPaidBy: PaidBy;
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { type CalendarDate, calendarDateSchema, dayCount, type Instant } from '../calendar';
+import { calendarDateSchema, dayCount, type Instant } from '../calendar';
 import { textSchema } from '../input';
 import type { Money } from '../money';
+import type { Decision } from '../tasks';
+import type { ExchangeRate } from './exchangeRates';
 import type { Expense } from './Expense';
 
 export const MAX_CLAIM_DAYS = 366;
@@ -23,17 +25,6 @@ export type ClaimHeading = z.infer<typeof claimHeadingSchema>;
 
 export type ClaimStatus = 'draft' | 'submitted' | 'approved' | 'rejected' | 'paid';
 
-/** What a claim needs to know of a trip in the driver's log. */
-export interface ClaimTrip {
-  id: string;
-  date: CalendarDate;
-  from: string;
-  to: string;
-  purpose: string;
-  distanceKm: number;
-  allowance: Money;
-}
-
 /** What payroll pays out under one code. */
 export interface PayrollAmount {
   payrollCode: string;
@@ -43,7 +34,7 @@ export interface PayrollAmount {
 /** An expense's worth in the home currency. `rate` is null when nothing was converted. */
 export interface HomeAmount {
   amount: Money;
-  rate: { value: string; date: CalendarDate } | null;
+  rate: ExchangeRate | null;
 }
 
 /** All in the home currency. */
@@ -51,18 +42,20 @@ export interface ClaimTotals {
   ownExpenses: Money;
   cardExpenses: Money;
   mileage: Money;
+  tripCount: number;
   total: Money;
   /** Own-paid expenses plus mileage: the figure that payroll gets. */
   toBePaid: Money;
   /** By expense id. Null marks an expense that has no rate, and so is in none of the sums. */
   homeAmounts: Record<string, HomeAmount | null>;
+  /** False while an expense or a trip lacks its rate. */
+  complete: boolean;
 }
 
 /** The claim as it was handed in. Later rates and settings do not change it. */
 export interface Submission {
   at: Instant;
   totals: ClaimTotals;
-  trips: ClaimTrip[];
   /** Adds up to `totals.toBePaid`. */
   payroll: PayrollAmount[];
 }
@@ -77,7 +70,7 @@ export interface ExpenseClaim extends ClaimHeading {
   takenOffCardTxIds: string[];
   /** Null while the claim can be changed; its totals are then worked out on each reading. */
   submission: Submission | null;
-  decision: { by: string; byName: string; at: Instant; comment: string } | null;
+  decision: Decision | null;
 }
 
 /** A rejected claim is put right and submitted again. */

@@ -1,0 +1,7 @@
+import { defineRefusals } from '../refusal';
+
+export const cardRefusal = defineRefusals('cards', [
+  'transaction-matched',
+  'expense-matched',
+  'refund-mismatch',
+]);
