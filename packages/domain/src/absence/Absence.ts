@@ -13,10 +13,9 @@ export interface AbsenceExtent extends AbsenceSpan {
 }
 
 /** A request to take dates out of an approved absence: to work them, or because they were sick days. */
-export interface AbsenceChange {
+export interface AbsenceChange extends DateRange {
   id: string;
   kind: 'cancel' | 'sick';
-  dates: CalendarDate[];
   comment: string;
   status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
   requestedAt: Instant;

@@ -4,29 +4,13 @@ import {
   type ClockTime,
   type DateRange,
   datesIn,
-  daysBetween,
   isWithin,
-  laterDate,
   minuteOfDay,
   sharedDates,
 } from '../calendar';
-import { minutes, type Minutes, MINUTES_PER_DAY } from '../minutes';
+import { type Minutes, MINUTES_PER_DAY, sumMinutes } from '../minutes';
+import { awaySpan, overlapOf, type Shift, workingSpans } from '../schedule';
 import type { AbsenceExtent, AbsenceSpan } from './Absence';
-
-/** A shift on the wall clock. One that ends at or before its start ends on the next day. */
-export interface CoverableShift {
-  date: CalendarDate;
-  start: ClockTime;
-  end: ClockTime;
-  breakMinutes: number;
-  /** Without one, the break lies in the middle of the shift. */
-  breakStart?: ClockTime | null;
-}
-
-type Stretch = readonly [from: number, to: number];
-
-const sharedLength = (...stretches: Stretch[]) =>
-  Math.max(0, Math.min(...stretches.map(([, to]) => to)) - Math.max(...stretches.map(([from]) => from)));
 
 export const coversDate = (absence: AbsenceExtent, date: CalendarDate) =>
   isWithin(date, absence) && !absence.cancelledDates.includes(date);
@@ -41,39 +25,47 @@ export const workDatesReached = ({ from, fromTime, to }: AbsenceSpan): DateRange
   to,
 });
 
-/** The minutes of a work date that it covers, counted from that date's midnight. */
-function stretchOfWorkDate({ from, fromTime, to, toTime }: AbsenceSpan, date: CalendarDate): Stretch {
-  const at = (day: CalendarDate, time: ClockTime) =>
-    daysBetween(date, day) * MINUTES_PER_DAY + minuteOfDay(time);
-  if (date > to || (date < from && !fromTime)) return [0, 0];
-  return [fromTime ? at(from, fromTime) : -Infinity, toTime ? at(to, toTime) : Infinity];
+/** How much of a shift's scheduled time, its break left out, the absence covers. */
+export function coveredMinutes(
+  absence: AbsenceExtent,
+  shift: Pick<Shift, 'date' | 'start' | 'end' | 'breakMinutes' | 'breakStart'>,
+): Minutes {
+  const away = awaySpan(shift.date, absence);
+  return sumMinutes(away ? workingSpans(shift).map((working) => overlapOf(working, away)) : []);
 }
 
-/** How much of a shift's scheduled time, its break left out, the absence covers. */
-export function coveredMinutes(absence: AbsenceExtent, shift: CoverableShift): Minutes {
-  if (absence.cancelledDates.includes(laterDate(shift.date, absence.from))) return minutes(0);
-  const start = minuteOfDay(shift.start);
-  const sinceStart = (time: ClockTime) => (minuteOfDay(time) - start + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  const length = sinceStart(shift.end) || MINUTES_PER_DAY;
-  const pause =
-    start + (shift.breakStart ? sinceStart(shift.breakStart) : Math.floor((length - shift.breakMinutes) / 2));
-
-  const away = stretchOfWorkDate(absence, shift.date);
-  const whole: Stretch = [start, start + length];
-  return minutes(sharedLength(away, whole) - sharedLength(away, whole, [pause, pause + shift.breakMinutes]));
+/** The part of a calendar date, midnight to midnight, that it covers. */
+function partOfDate(absence: AbsenceExtent, date: CalendarDate) {
+  const { from, to } = awaySpan(date, absence) ?? { from: 0, to: 0 };
+  return { from: Math.max(from, 0), to: Math.min(to, MINUTES_PER_DAY) };
 }
 
 /** Whether the person is away at this time of this date. */
 export const coversMoment = (absence: AbsenceExtent, date: CalendarDate, time: ClockTime) =>
-  coversDate(absence, date) &&
-  sharedLength(stretchOfWorkDate(absence, date), [minuteOfDay(time), minuteOfDay(time) + 1]) > 0;
+  overlapOf(partOfDate(absence, date), { from: minuteOfDay(time), to: minuteOfDay(time) + 1 }) > 0;
 
 /** The first date on which both claim the same time. A morning and an afternoon do not overlap. */
 export function firstOverlap(a: AbsenceExtent, b: AbsenceExtent): CalendarDate | null {
   const shared = sharedDates(a, b);
-  const clashes = (date: CalendarDate) =>
-    coversDate(a, date) &&
-    coversDate(b, date) &&
-    sharedLength(stretchOfWorkDate(a, date), stretchOfWorkDate(b, date), [0, MINUTES_PER_DAY]) > 0;
+  const clashes = (date: CalendarDate) => overlapOf(partOfDate(a, date), partOfDate(b, date)) > 0;
   return (shared && datesIn(shared).find(clashes)) ?? null;
 }
+
+/** Its unbroken stretches, in order. One that has no cancelled date is a single stretch. */
+export function stretchesOf(absence: AbsenceExtent): AbsenceSpan[] {
+  const ranges: DateRange[] = [];
+  for (const date of absenceDates(absence)) {
+    const last = ranges.at(-1);
+    if (last && addDays(last.to, 1) === date) last.to = date;
+    else ranges.push({ from: date, to: date });
+  }
+  return ranges.map((range) => partOf(absence, range));
+}
+
+/** Some dates of a span, which keep its times where they share an end with it. */
+export const partOf = (span: AbsenceSpan, { from, to }: DateRange): AbsenceSpan => ({
+  from,
+  to,
+  fromTime: from === span.from ? span.fromTime : null,
+  toTime: to === span.to ? span.toTime : null,
+});

@@ -1,3 +1,6 @@
 export * from './Absence';
+export * from './absenceRefusal';
+export * from './application';
+export * from './changes';
 export * from './coverage';
 export * from './settings';

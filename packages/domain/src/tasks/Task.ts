@@ -1,4 +1,5 @@
 import type { DateRange, Instant } from '../calendar';
+import type { Decision } from './Decision';
 
 export const APPROVAL_KINDS = ['approve_absence', 'approve_time', 'approve_claim', 'approve_shift'] as const;
 export type ApprovalKind = (typeof APPROVAL_KINDS)[number];
@@ -26,6 +27,8 @@ export interface Task extends TaskRef {
   openedAt: Instant;
   deadline: Instant;
   done: boolean;
+  /** Null while open, and when it ended without one, as on a withdrawal. */
+  decision: Decision | null;
 }
 
 export const taskId = ({ kind, refId }: TaskRef) => `${kind}-${refId}`;
