@@ -2,8 +2,13 @@ import { z } from 'zod';
 import { zoneSchema } from '../calendar';
 import { textSchema } from '../input';
 import { currencySchema } from '../money';
+import { absenceSettingsSchema } from '../absence/settings';
+import { balanceSettingsSchema } from '../balances/settings';
 import { claimSettingsSchema } from '../claims/settings';
 import { colleagueSettingsSchema } from '../colleagues/settings';
+import { holidaySettingsSchema } from '../holidays/settings';
+import { punchSettingsSchema } from '../punch/settings';
+import { timeReportSettingsSchema } from '../time-report/settings';
 import { tripSettingsSchema } from '../trips/settings';
 import { deadlinesSchema } from './deadlines';
 import { dimensionKindSchema, MAX_DIMENSION_KINDS } from './dimensions';
@@ -16,8 +21,13 @@ export const organisationSettingsSchema = z.strictObject({
   periods: periodsSchema.default({ every: 'month' }),
   deadlines: deadlinesSchema.prefault({}),
   dimensionKinds: z.array(dimensionKindSchema).max(MAX_DIMENSION_KINDS).default([]),
+  absence: absenceSettingsSchema.prefault({}),
+  balances: balanceSettingsSchema.prefault({}),
   claims: claimSettingsSchema.prefault({}),
   colleagues: colleagueSettingsSchema.prefault({}),
+  holidays: holidaySettingsSchema.prefault({}),
+  punch: punchSettingsSchema.prefault({}),
+  timeReport: timeReportSettingsSchema.prefault({}),
   trips: tripSettingsSchema.prefault({}),
 });
 

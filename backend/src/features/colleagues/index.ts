@@ -1,0 +1,3 @@
+import type { ServerFeature } from '../../server';
+
+export const colleaguesFeature: ServerFeature = {};

@@ -1,0 +1,18 @@
+import { commonRefusal } from '@hourwell/domain/refusal';
+import { openDatabase } from '../database/openDatabase';
+import { getOrganisation } from '../features/organisation/organisationRepository';
+import { getPerson } from '../features/people/peopleRepository';
+import { type CallContext, contextFor, type Server } from '../server/Context';
+import { identityOf } from '../services/Accounts';
+
+/** The token says only who calls. Their role, staff and settings are read afresh, in one round trip. */
+export async function authenticate(server: Server, idToken: string | null): Promise<CallContext> {
+  const uid = idToken && (await server.services.accounts.uidOf(idToken));
+  const identity = uid && identityOf(uid);
+  if (!identity) throw commonRefusal('signed-out');
+
+  const db = openDatabase(server.services.documents, identity.organisationId);
+  const [organisation, caller] = await Promise.all([getOrganisation(db), getPerson(db, identity.personId)]);
+  if (!organisation || !caller?.active) throw commonRefusal('signed-out');
+  return { ...contextFor(server, organisation), caller };
+}

@@ -1,0 +1,3 @@
+import type { DemoFeature } from './DemoFeature';
+
+export const shiftsDemo: DemoFeature = {};

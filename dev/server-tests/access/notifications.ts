@@ -1,0 +1,3 @@
+import type { AccessCase } from './AccessCase';
+
+export const notificationsAccess: AccessCase[] = [];
