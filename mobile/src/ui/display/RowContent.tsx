@@ -1,0 +1,80 @@
+import { space, type Tone } from '@hourwell/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../foundation/icons';
+import type { Ink } from '../foundation/ink';
+import { Text } from '../foundation/Text';
+import { useLayout } from '../foundation/useLayout';
+import { IconTile } from './IconTile';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  /** The colour of the icon's tile. */
+  tone?: Tone;
+  /** In place of the icon: an avatar, a thumbnail, a date. */
+  leading?: ReactNode;
+  /** A figure at the end of the row. */
+  value?: string | null;
+  valueColor?: Ink;
+  valueHint?: string | null;
+  trailing?: ReactNode;
+  /** Under the subtitle: pills or a warning. */
+  children?: ReactNode;
+}
+
+export function RowContent(props: RowContentProps) {
+  const { title, subtitle, icon, tone, leading, value, valueColor, valueHint, trailing, children } = props;
+  const { hasLargeText, isTablet } = useLayout();
+  const inline = isTablet || !hasLargeText;
+  const align = inline ? 'right' : 'left';
+  return (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={[styles.middle, inline && styles.inline]}>
+        <View style={[styles.words, inline && styles.middle]}>
+          <Text variant="strong">{title}</Text>
+          {!!subtitle && (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!value && (
+          <View style={[styles.words, inline && styles.figures]}>
+            <Text variant="strong" color={valueColor} align={align} tabular>
+              {value}
+            </Text>
+            {!!valueHint && (
+              <Text variant="small" color="muted" align={align} tabular>
+                {valueHint}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      {!!trailing && <View style={styles.figures}>{trailing}</View>}
+    </>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.ms,
+    paddingHorizontal: space.md,
+    paddingVertical: space.ms,
+  },
+  flush: { paddingHorizontal: 0 },
+});
+
+const styles = StyleSheet.create({
+  middle: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  words: { gap: space.xxs },
+  figures: { maxWidth: '55%' },
+});

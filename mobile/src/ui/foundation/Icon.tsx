@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { icons, type IconName } from './icons';
+import { inkColor, type Ink } from './ink';
+import { useTheme } from './useTheme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: Ink;
+  bold?: boolean;
+  /** Only for an icon that says something no nearby text does. */
+  label?: string;
+}
+
+export function Icon({ name, size = 20, color = 'text', bold, label }: IconProps) {
+  const theme = useTheme();
+  const Glyph = icons[name];
+  return (
+    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+      <Glyph size={size} color={inkColor(theme, color)} strokeWidth={bold ? 2.25 : 1.75} />
+    </View>
+  );
+}

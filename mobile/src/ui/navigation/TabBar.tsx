@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../foundation/makeStyles';
+import { barBottom, barHeight, discRise, discSize } from './tabBarMetrics';
+import { TabButton, type Tab } from './TabButton';
+import { TabDisc, type TabDiscProps } from './TabDisc';
+
+interface TabBarProps {
+  /** Half stand on each side of the disc. */
+  tabs: readonly Tab[];
+  disc: TabDiscProps;
+}
+
+/** Floats over the screen. `Screen` and `List` keep their content clear of it. */
+export function TabBar({ tabs, disc }: TabBarProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const buttons = tabs.map(({ key, ...tab }) => <TabButton key={key} {...tab} />);
+  const half = Math.ceil(tabs.length / 2);
+  return (
+    <View style={[styles.dock, { bottom: barBottom(insets.bottom) }]}>
+      <View role="tablist" style={styles.bar}>
+        {buttons.slice(0, half)}
+        <View style={styles.notch} />
+        {buttons.slice(half)}
+      </View>
+      <View style={styles.disc}>
+        <TabDisc {...disc} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadow, space }) => ({
+  dock: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    paddingTop: discRise,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 520,
+    height: barHeight,
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: 22,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: shadow.raised,
+  },
+  notch: { width: discSize + space.xs },
+  disc: { position: 'absolute', top: 0 },
+}));

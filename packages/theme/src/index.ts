@@ -1,0 +1,4 @@
+export * from './palettes';
+export * from './scales';
+export * from './mark';
+export * from './themes';
