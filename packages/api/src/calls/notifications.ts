@@ -34,7 +34,6 @@ export interface Reminder {
 }
 
 export interface NoticeSummary {
-  /** It stops counting at 100. */
   unread: number;
   /** Of the open tasks that are due next, for the phone to schedule. */
   reminders: Reminder[];

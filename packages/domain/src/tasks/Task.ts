@@ -1,4 +1,5 @@
 import type { DateRange, Instant } from '../calendar';
+import type { Person } from '../people';
 import type { Decision } from './Decision';
 
 export const APPROVAL_KINDS = ['approve_absence', 'approve_time', 'approve_claim', 'approve_shift'] as const;
@@ -34,3 +35,6 @@ export interface Task extends TaskRef {
 export const taskId = ({ kind, refId }: TaskRef) => `${kind}-${refId}`;
 
 export const isApproval = (kind: TaskKind): kind is ApprovalKind => kind !== 'submit_time';
+
+export const assigneeOf = (kind: TaskKind, employee: Pick<Person, 'id' | 'managerId'>) =>
+  isApproval(kind) ? employee.managerId : employee.id;

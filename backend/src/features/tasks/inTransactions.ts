@@ -1,0 +1,15 @@
+import type { Database, Transaction } from '../../server';
+
+const ITEMS_PER_TRANSACTION = 100;
+
+/** Works through a list of any length, a part in each transaction. */
+export async function inTransactions<Item>(
+  db: Database,
+  items: readonly Item[],
+  work: (tx: Transaction, item: Item) => Promise<void>,
+) {
+  for (let start = 0; start < items.length; start += ITEMS_PER_TRANSACTION) {
+    const part = items.slice(start, start + ITEMS_PER_TRANSACTION);
+    await db.transaction((tx) => Promise.all(part.map((item) => work(tx, item))));
+  }
+}
