@@ -10,31 +10,31 @@ import { homeAccess } from './home';
 import { notificationsAccess } from './notifications';
 import { payslipsAccess } from './payslips';
 import { punchAccess } from './punch';
-import { recei.tsAccess } from './recei.ts';
+import { receiptsAccess } from './receipts';
 import { scheduleAccess } from './schedule';
-import { shi.tsAccess } from './shi.ts';
+import { shiftsAccess } from './shifts';
 import { signInAccess } from './sign-in';
 import { tasksAccess } from './tasks';
 import { timeReportAccess } from './time-report';
 import { tripsAccess } from './trips';
 
 export const accessCases: AccessCase[] = [
-...absenceAccess,
-...balancesAccess,
-...cardsAccess,
-...claimsAccess,
-...colleaguesAccess,
-...detailsAccess,
-...dimensionsAccess,
-...homeAccess,
-...notificationsAccess,
-...payslipsAccess,
-...punchAccess,
-...recei.tsAccess,
-...scheduleAccess,
-...shi.tsAccess,
-...signInAccess,
-...tasksAccess,
-...timeReportAccess,
-...tripsAccess,
+  ...absenceAccess,
+  ...balancesAccess,
+  ...cardsAccess,
+  ...claimsAccess,
+  ...colleaguesAccess,
+  ...detailsAccess,
+  ...dimensionsAccess,
+  ...homeAccess,
+  ...notificationsAccess,
+  ...payslipsAccess,
+  ...punchAccess,
+  ...receiptsAccess,
+  ...scheduleAccess,
+  ...shiftsAccess,
+  ...signInAccess,
+  ...tasksAccess,
+  ...timeReportAccess,
+  ...tripsAccess,
 ];
