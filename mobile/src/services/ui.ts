@@ -1,1 +1,5 @@
-export type UiServices = object;
+import type { UiDevice } from '../ui';
+
+export interface UiServices {
+  ui: UiDevice;
+}
