@@ -1,29 +1,22 @@
 import {
   type CalendarDate,
-  type ClockTime,
   type DateRange,
   datesIn,
   isoWeekday,
   minuteOfDay,
   timeAtMinute,
 } from '../calendar';
+import type { Holiday } from '../holidays';
 import { type Minutes, minutes, sumMinutes } from '../minutes';
 import { isEmployedOn, type Person, type ReportingMode, type Terms, termsOn } from '../people';
 import { breakSpan, clockSpan, nthShiftId, type Shift, workingSpans } from './Shift';
 import { lengthOf, without } from './Span';
 
-/** What a holiday means for the schedule. */
-export interface Closure {
-  name: string;
-  /** Null when the whole day is closed. */
-  closedFrom: ClockTime | null;
-}
-
 export interface ScheduleFacts {
   person: Pick<Person, 'hired' | 'left' | 'balancesFrom' | 'terms'>;
   /** The person's imported and granted shifts. */
   roster: readonly Shift[];
-  holidayOn(date: CalendarDate, terms: Terms): Closure | null;
+  holidayOn(date: CalendarDate, terms: Terms): Holiday | null;
 }
 
 export interface PlannedDay {
@@ -31,7 +24,7 @@ export interface PlannedDay {
   mode: ReportingMode;
   /** Earliest first. */
   shifts: Shift[];
-  holiday: Closure | null;
+  holiday: Holiday | null;
   /** False outside employment and before `balancesFrom`: nothing is expected, and nothing can be reported. */
   counted: boolean;
   /** The shifts' wall-clock length less breaks. */
@@ -42,7 +35,7 @@ export interface PlannedDay {
 
 export const shiftMinutes = (shift: Shift) => minutes(lengthOf([clockSpan(shift)]) - shift.breakMinutes);
 
-function cutByHoliday(shift: Shift, { closedFrom }: Closure): Shift[] {
+function cutByHoliday(shift: Shift, { closedFrom }: Holiday): Shift[] {
   if (!closedFrom) return [];
   const left = without(workingSpans(shift), [{ from: minuteOfDay(closedFrom), to: Infinity }]);
   const last = left[left.length - 1];
@@ -77,8 +70,7 @@ function patternShift(date: CalendarDate, { pattern }: Terms): Shift | null {
 function planDay(date: CalendarDate, rostered: readonly Shift[], facts: ScheduleFacts): PlannedDay {
   const { person } = facts;
   const terms = termsOn(person, date);
-  const closure = facts.holidayOn(date, terms);
-  const holiday = closure && { name: closure.name, closedFrom: closure.closedFrom };
+  const holiday = facts.holidayOn(date, terms);
   const employed = isEmployedOn(person, date);
   const counted = employed && date >= person.balancesFrom;
 

@@ -8,7 +8,7 @@ export interface TimeAway {
   to: CalendarDate;
   fromTime: ClockTime | null;
   toTime: ClockTime | null;
-  cancelledDates: readonly CalendarDate[];
+  cancelledDates: CalendarDate[];
 }
 
 /**

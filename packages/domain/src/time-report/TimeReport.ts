@@ -18,6 +18,10 @@ export interface TimeReport {
   rows: TimeRow[];
   /** Punched time that counts only if the employee takes it. */
   suggestions: TimeRow[];
+  /** The suggestions that the employee has seen and left. */
+  dismissedIds: string[];
+  /** The latest edits applied, by which a repeat is known. */
+  editIds: string[];
 }
 
 export const reportIdOf = (userId: string, periodStart: CalendarDate) => `${userId}_${periodStart}`;
@@ -46,4 +50,6 @@ export const emptyReport = (userId: string, period: DateRange): TimeReport => ({
   decidedBy: null,
   rows: [],
   suggestions: [],
+  dismissedIds: [],
+  editIds: [],
 });

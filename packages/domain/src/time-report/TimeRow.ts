@@ -1,6 +1,8 @@
-import type { CalendarDate, ClockTime, Instant } from '../calendar';
-import { type Minutes, sumMinutes } from '../minutes';
+import { type CalendarDate, type ClockTime, dateAt, type Instant, MS_PER_MINUTE } from '../calendar';
+import { type Minutes, minutes, sumMinutes } from '../minutes';
 import type { Dimensions } from '../organisation/dimensions';
+import { overlapOf, type Span } from '../schedule';
+import { ORDINARY } from './settings';
 
 /** Worked time. Rows are the only thing counted; punches are evidence that produces them. */
 export interface TimeRow {
@@ -26,3 +28,36 @@ export interface TimeRow {
 
 export const totalMinutes = (rows: readonly { minutes: Minutes }[]) =>
   sumMinutes(rows.map((row) => row.minutes));
+
+export const ordinaryRow = (
+  row: Pick<TimeRow, 'id' | 'date' | 'minutes' | 'source'> & Partial<TimeRow>,
+): TimeRow => ({
+  start: null,
+  end: null,
+  startsAt: null,
+  breakMinutes: minutes(0),
+  timeCode: ORDINARY,
+  dimensions: {},
+  comment: '',
+  replacesShiftId: null,
+  ...row,
+});
+
+/** Its times on the wall clock, with the date on which it starts; null for typed hours. */
+export const clockTimesOf = ({ start, end, startsAt }: TimeRow, zone: string) =>
+  start && end && startsAt !== null ? { date: dateAt(startsAt, zone), start, end } : null;
+
+/** The real time that it takes up, break included, in minutes since 1970. Typed hours take up none. */
+export function realSpan(row: TimeRow): Span {
+  if (row.startsAt === null) return { from: 0, to: 0 };
+  const from = Math.floor(row.startsAt / MS_PER_MINUTE);
+  return { from, to: from + row.minutes + row.breakMinutes };
+}
+
+export const rowsOverlap = (a: TimeRow, b: TimeRow) => overlapOf(realSpan(a), realSpan(b)) > 0;
+
+/** By start, with typed hours last in the order that they were entered. */
+export const inClockOrder = (rows: readonly TimeRow[]) => [
+  ...rows.filter((row) => row.startsAt !== null).sort((a, b) => realSpan(a).from - realSpan(b).from),
+  ...rows.filter((row) => row.startsAt === null),
+];

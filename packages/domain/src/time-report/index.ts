@@ -1,4 +1,16 @@
+export * from './applyEdit';
+export { MAX_ROWS_PER_REPORT } from './changeRows';
+export * from './gridLines';
+export { type PunchSuggestion, suggestionOn } from './punchSuggestion';
+export * from './recordStay';
+export * from './reportDays';
+export * from './ReportEdit';
+export * from './ReportProgress';
+export * from './reviewOf';
+export * from './rowFromEntry';
 export * from './settings';
+export * from './timeRefusal';
 export * from './TimeReport';
 export * from './TimeRow';
+export * from './Timesheet';
 export * from './workedRows';

@@ -1,7 +1,9 @@
-import { dateAt, minutesBetween, timeAtMinute } from '../calendar';
+import { type CalendarDate, dateAt, minutesBetween, timeAtMinute } from '../calendar';
 import { minutes } from '../minutes';
 import {
   awaySpans,
+  breakSpan,
+  clockSpan,
   instantFrom,
   lengthOf,
   type PlannedDay,
@@ -10,42 +12,47 @@ import {
   spanFrom,
   type TimeAway,
   without,
-  workingSpans,
 } from '../schedule';
-import { ORDINARY } from './settings';
-import type { TimeRow } from './TimeRow';
+import { clockTimesOf, ordinaryRow, type TimeRow } from './TimeRow';
 
-/** A row's clock times, in wall-clock minutes from the midnight that begins its work date. */
-export const rowSpans = ({ date, start, end, startsAt }: TimeRow, zone: string): Span[] =>
-  start && end && startsAt !== null ? [spanFrom(date, { date: dateAt(startsAt, zone), start, end })] : [];
-
-/** The row for working what `gaps` leave of a shift, or null when they leave nothing. */
-export function scheduledRow(shift: Shift, gaps: readonly Span[], zone: string): TimeRow | null {
-  const worked = without(workingSpans(shift), gaps);
-  const [from, to] = [worked[0]?.from, worked[worked.length - 1]?.to];
-  if (from === undefined || to === undefined) return null;
-  const startsAt = instantFrom(shift.date, from, zone);
-  const breakMinutes = minutes(to - from - lengthOf(worked));
-  return {
-    id: `scheduled_${shift.id}`,
-    date: shift.date,
-    minutes: minutes(Math.max(0, minutesBetween(startsAt, instantFrom(shift.date, to, zone)) - breakMinutes)),
-    start: timeAtMinute(from),
-    end: timeAtMinute(to),
-    startsAt,
-    breakMinutes,
-    timeCode: ORDINARY,
-    dimensions: {},
-    comment: '',
-    source: 'schedule',
-    replacesShiftId: shift.id,
-  };
+/** A row's clock times, in wall-clock minutes from the midnight that begins `date`. */
+export function rowSpans(date: CalendarDate, row: TimeRow, zone: string): Span[] {
+  const times = clockTimesOf(row, zone);
+  return times ? [spanFrom(date, times)] : [];
 }
+
+/** The rows for working a shift as scheduled: one for each stretch that `gaps` leave of it. */
+export function scheduledRows(shift: Shift, gaps: readonly Span[], zone: string): TimeRow[] {
+  return without([clockSpan(shift)], gaps).flatMap((stretch, index) => {
+    const worked = without([stretch], [breakSpan(shift)]);
+    const [from, to] = [worked[0]?.from, worked[worked.length - 1]?.to];
+    if (from === undefined || to === undefined) return [];
+    const startsAt = instantFrom(shift.date, from, zone);
+    const elapsed = minutesBetween(startsAt, instantFrom(shift.date, to, zone));
+    const breakMinutes = minutes(to - from - lengthOf(worked));
+    return ordinaryRow({
+      id: `scheduled_${shift.id}_${index}`,
+      date: shift.date,
+      minutes: minutes(Math.max(0, elapsed - breakMinutes)),
+      start: timeAtMinute(from),
+      end: timeAtMinute(to),
+      startsAt,
+      breakMinutes,
+      source: 'schedule',
+      replacesShiftId: shift.id,
+    });
+  });
+}
+
+/** In discrepancy mode, the shifts that count as worked because no row replaces them. */
+export const standingShifts = (day: PlannedDay, rows: readonly TimeRow[]) =>
+  day.mode === 'discrepancy' && day.counted
+    ? day.shifts.filter((shift) => !rows.some((row) => row.replacesShiftId === shift.id))
+    : [];
 
 /**
  * What counts as worked on a day, given the rows of that work date and the approved absences.
- * In discrepancy mode each shift that no row replaces counts too, less absence and less any time that a row
- * already holds. Such a row replaces its shift, so handing the result back in adds nothing.
+ * A standing shift counts less absence, and less any time that a row already holds.
  */
 export function workedRows(
   day: PlannedDay,
@@ -53,8 +60,8 @@ export function workedRows(
   absences: readonly TimeAway[],
   zone: string,
 ): readonly TimeRow[] {
-  if (day.mode !== 'discrepancy' || !day.counted || day.shifts.length === 0) return rows;
-  const gaps = [...awaySpans(day.date, absences), ...rows.flatMap((row) => rowSpans(row, zone))];
-  const standing = day.shifts.filter((shift) => !rows.some((row) => row.replacesShiftId === shift.id));
-  return [...standing.flatMap((shift) => scheduledRow(shift, gaps, zone) ?? []), ...rows];
+  const standing = standingShifts(day, rows);
+  if (standing.length === 0) return rows;
+  const gaps = [...awaySpans(day.date, absences), ...rows.flatMap((row) => rowSpans(day.date, row, zone))];
+  return [...standing.flatMap((shift) => scheduledRows(shift, gaps, zone)), ...rows];
 }

@@ -1,0 +1,2 @@
+export * from './OpenShift';
+export * from './shiftObstacle';

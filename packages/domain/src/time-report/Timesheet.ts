@@ -1,0 +1,56 @@
+import type { Absence, AbsenceType } from '../absence';
+import type { CalendarDate } from '../calendar';
+import type { PlannedDay, TimeAway } from '../schedule';
+import type { TimeCode } from './settings';
+import type { TimeReport } from './TimeReport';
+import type { TimeRow } from './TimeRow';
+import { workedRows } from './workedRows';
+
+export interface SheetAbsence extends TimeAway, Pick<AbsenceType, 'name' | 'draws'> {
+  id: string;
+  pending: boolean;
+}
+
+export const sheetAbsence = (absence: Absence): SheetAbsence => {
+  const { id, from, to, fromTime, toTime, cancelledDates, type, status } = absence;
+  const { name, draws } = type;
+  return { id, from, to, fromTime, toTime, cancelledDates, name, draws, pending: status === 'pending' };
+};
+
+/** A report with all that its rules need to know. The app and the server run the same rules on it. */
+export interface Timesheet {
+  report: TimeReport;
+  /** At least the period's days. The server adds those around whatever it is checking. */
+  days: PlannedDay[];
+  absences: SheetAbsence[];
+  /** The rows that the person's other reports hold for those days. */
+  elsewhere: TimeRow[];
+  /** The end of the last approved period. */
+  approvedThrough: CalendarDate | null;
+  timeCodes: TimeCode[];
+  zone: string;
+}
+
+export const plannedOn = (sheet: Timesheet, date: CalendarDate) =>
+  sheet.days.find((day) => day.date === date) ?? null;
+
+export const approvedAbsences = (sheet: Timesheet) => sheet.absences.filter(({ pending }) => !pending);
+
+/** What is stored for a work date, in this report and in others. */
+export const rowsOn = (sheet: Timesheet, date: CalendarDate) =>
+  [...sheet.elsewhere, ...sheet.report.rows].filter((row) => row.date === date);
+
+/** Approval turns the schedule into rows, so from then on a change of schedule adds nothing. */
+export const isSettled = ({ approvedThrough }: Timesheet, date: CalendarDate) =>
+  approvedThrough !== null && date <= approvedThrough;
+
+export function workedOn(sheet: Timesheet, date: CalendarDate) {
+  const day = plannedOn(sheet, date);
+  const rows = rowsOn(sheet, date);
+  return day && !isSettled(sheet, date) ? workedRows(day, rows, approvedAbsences(sheet), sheet.zone) : rows;
+}
+
+export const withReport = (sheet: Timesheet, changes: Partial<TimeReport>): Timesheet => ({
+  ...sheet,
+  report: { ...sheet.report, ...changes },
+});

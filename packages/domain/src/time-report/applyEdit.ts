@@ -1,0 +1,65 @@
+import { addRows, checkRestoredShifts, removeRows, setAside } from './changeRows';
+import { lineKey } from './gridLines';
+import { answerSuggestion } from './punchSuggestion';
+import { type EditOf, MAX_ROW_COMMENT, type ReportEdit, type RowEntry } from './ReportEdit';
+import { rowsFromSchedule } from './reportDays';
+import { rowFromEntry } from './rowFromEntry';
+import { isCorrection, isEditable } from './TimeReport';
+import { timeRefusal } from './timeRefusal';
+import { ordinaryRow, type TimeRow } from './TimeRow';
+import { type Timesheet, withReport } from './Timesheet';
+
+const EDITS_REMEMBERED = 50;
+
+function saveRow(sheet: Timesheet, entry: RowEntry) {
+  if (entry.date > sheet.report.periodEnd) throw timeRefusal('other-period', { date: entry.date });
+  // A correction only adds: the shifts of its date belong to another report.
+  const row = rowFromEntry(
+    sheet,
+    isCorrection(entry, sheet.report) ? { ...entry, replacesShiftId: null } : entry,
+  );
+  const clear = row.source === 'punch' ? removeRows : setAside;
+  return addRows(
+    clear(sheet, ({ id }) => id === row.id),
+    [row],
+  );
+}
+
+function typeInCell(sheet: Timesheet, { kind: _kind, minutes, ...cell }: EditOf<'cell'>, id: string) {
+  const { periodStart, periodEnd, rows } = sheet.report;
+  if (cell.date < periodStart || cell.date > periodEnd)
+    throw timeRefusal('other-period', { date: cell.date });
+  const isInCell = (row: TimeRow) => row.date === cell.date && lineKey(row) === lineKey(cell);
+  const comments = new Set(rows.filter(isInCell).flatMap((row) => row.comment || []));
+  const comment = [...[...comments].join('; ')].slice(0, MAX_ROW_COMMENT).join('');
+  const typed = minutes === null ? [] : [ordinaryRow({ id, ...cell, minutes, comment, source: 'manual' })];
+  return addRows(setAside(sheet, isInCell), typed);
+}
+
+function change(sheet: Timesheet, edit: ReportEdit, editId: string): Timesheet {
+  switch (edit.kind) {
+    case 'row':
+      return saveRow(sheet, edit.row);
+    case 'remove':
+      return removeRows(sheet, ({ id }) => id === edit.rowId);
+    case 'cell':
+      return typeInCell(sheet, edit, editId);
+    case 'fill':
+      return addRows(
+        sheet,
+        rowsFromSchedule(sheet, edit.dates).map((row, index) => ({ ...row, id: `${editId}_${index}` })),
+      );
+    case 'punches':
+      return answerSuggestion(sheet, edit, editId);
+  }
+}
+
+/** The sheet after one edit, or a thrown refusal. A repeat of `editId` changes nothing. */
+export function applyEdit(sheet: Timesheet, edit: ReportEdit, editId: string): Timesheet {
+  const { editIds } = sheet.report;
+  if (editIds.includes(editId)) return sheet;
+  if (!isEditable(sheet.report)) throw timeRefusal('read-only');
+  const changed = change(sheet, edit, editId);
+  checkRestoredShifts(sheet, changed);
+  return withReport(changed, { editIds: [...editIds, editId].slice(-EDITS_REMEMBERED) });
+}

@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+import { lateSuggestions, nextToSubmit, openPeriodFor } from '.';
+import { shiftOn } from '../schedule/schedule.fixture';
+import { dayOf, edited, emptySheet, entered, punched } from './timesheet.fixture';
+
+const MON = '2026-09-07';
+const stays = (sheet, ...pairs) =>
+  pairs.reduce((sofar, [from, to]) => punched(sofar, `${MON} ${from}`, `${MON} ${to}`), sheet);
+const answered = (sheet, { date, pairs }, choice) =>
+  edited(sheet, { kind: 'punches', date, ids: pairs.map(({ id }) => id), choice });
+
+describe('a closed pair of punches', () => {
+  it.each([
+    ['spans the scheduled break', [['08:00', '17:20']], 500],
+    ['ends during the break', [['08:00', '12:30']], 270],
+    [
+      'follows a punched lunch',
+      [
+        ['08:00', '12:00'],
+        ['12:45', '17:00'],
+      ],
+      495,
+    ],
+    [
+      'spans the break after an early lunch',
+      [
+        ['08:00', '11:00'],
+        ['11:30', '17:00'],
+      ],
+      510,
+    ],
+    [
+      'spans the break before a late lunch',
+      [
+        ['08:00', '13:30'],
+        ['14:00', '17:00'],
+      ],
+      510,
+    ],
+    [
+      'is split by a slip of the thumb',
+      [
+        ['08:00', '16:00'],
+        ['16:01', '17:00'],
+      ],
+      479,
+    ],
+    [
+      'is followed by an evening call-out',
+      [
+        ['08:00', '17:00'],
+        ['19:00', '21:00'],
+      ],
+      600,
+    ],
+  ])('has the break deducted once when it %s', (_, pairs, worked) => {
+    expect(dayOf(stays(emptySheet('day'), ...pairs), MON)).toMatchObject({
+      workedMinutes: worked,
+      suggestion: null,
+    });
+  });
+
+  it('lands on the date of its night shift, after midnight too', () => {
+    const roster = [shiftOn('2026-09-30', '23:00', '07:00', { breakMinutes: 30, breakStart: '03:00' })];
+    const first = punched(emptySheet('day', { roster }), '2026-09-30 23:00', '2026-10-01 03:00');
+    const both = punched(first, '2026-10-01 03:30', '2026-10-01 07:00');
+    expect(dayOf(both, '2026-09-30')).toMatchObject({ workedMinutes: 450, flexMinutes: 0 });
+  });
+
+  it('stays a punched row when only its comment changes', () => {
+    const sheet = stays(emptySheet('day'), ['08:00', '17:00']);
+    const save = (end) =>
+      entered(
+        sheet,
+        MON,
+        { start: '08:00', end, breakMinutes: 60 },
+        { id: sheet.report.rows[0].id, comment: 'Hi' },
+      );
+    expect([save('17:00'), save('17:30')].map(({ report }) => report.rows[0].source)).toEqual([
+      'punch',
+      'manual',
+    ]);
+  });
+});
+
+describe('a suggestion', () => {
+  const typed = entered(emptySheet('period'), MON, { minutes: 480 }, { dimensions: { project: 'P-1' } });
+
+  it('is all that a pair becomes on a day with typed hours, until the employee answers it', () => {
+    const sheet = stays(typed, ['08:00', '17:20']);
+    const { workedMinutes, suggestion } = dayOf(sheet, MON);
+    expect(workedMinutes).toBe(480);
+    expect(suggestion.choices).toEqual([
+      { choice: 'replace', total: 500 },
+      { choice: 'add', total: 980 },
+    ]);
+    const after = (choice) => dayOf(answered(sheet, suggestion, choice), MON);
+    expect(after('replace')).toMatchObject({
+      suggestion: null,
+      rows: [{ minutes: 500, dimensions: { project: 'P-1' } }],
+    });
+    expect(after('add')).toMatchObject({ suggestion: null, workedMinutes: 980 });
+    expect(after('dismiss')).toMatchObject({ suggestion: null, workedMinutes: 480 });
+  });
+
+  it('cannot be added on top of a row that it overlaps', () => {
+    const sheet = stays(entered(emptySheet('day'), MON, { start: '08:00', end: '10:00' }), [
+      '09:00',
+      '12:00',
+    ]);
+    expect(dayOf(sheet, MON).suggestion.choices).toEqual([{ choice: 'replace', total: 180 }]);
+  });
+
+  it('is not shown when the punches agree with the report', () => {
+    expect(dayOf(stays(typed, ['08:00', '17:00']), MON).suggestion).toBeNull();
+  });
+
+  it('still holds the morning’s pair after the cell was typed over at lunch', () => {
+    const atLunch = edited(stays(emptySheet('period'), ['08:00', '12:00']), {
+      kind: 'cell',
+      date: MON,
+      minutes: 480,
+    });
+    expect(dayOf(atLunch, MON).suggestion).toBeNull();
+    expect(dayOf(stays(atLunch, ['13:00', '17:30']), MON).suggestion.choices[0]).toEqual({
+      choice: 'replace',
+      total: 510,
+    });
+  });
+
+  it('replaces the shift in discrepancy mode, and only when taken', () => {
+    const sheet = stays(emptySheet('discrepancy'), ['08:00', '12:00'], ['13:00', '18:00']);
+    const { workedMinutes, suggestion } = dayOf(sheet, MON);
+    expect([workedMinutes, suggestion.choices]).toEqual([480, [{ choice: 'replace', total: 540 }]]);
+    expect(dayOf(answered(sheet, suggestion, 'replace'), MON).workedMinutes).toBe(540);
+  });
+});
+
+describe('time that turns up for a period that is handed in', () => {
+  const LAST = '2026-08-31';
+  const late = (mode, elsewhere) =>
+    punched(emptySheet(mode, { elsewhere, approvedThrough: LAST }), `${LAST} 08:00`, `${LAST} 18:00`);
+
+  it('is a row with its original date', () => {
+    expect(late('day', []).report.rows).toMatchObject([{ date: LAST, minutes: 540 }]);
+  });
+
+  it('adds only what goes beyond the hours already reported', () => {
+    const sheet = late(
+      'day',
+      entered(emptySheet('day', { month: '2026-08' }), LAST, { minutes: 480 }).report.rows,
+    );
+    expect(sheet.report.rows).toEqual([]);
+    const taken = answered(sheet, lateSuggestions(sheet)[0], 'replace');
+    expect(taken.report.rows).toMatchObject([{ date: LAST, minutes: 60 }]);
+    expect(lateSuggestions(taken)).toEqual([]);
+  });
+
+  it('goes to the first report that is still open', () => {
+    const progress = { approvedThrough: '2026-07-31', submitted: ['2026-08-01', '2026-10-01'] };
+    const periods = { every: 'month' };
+    expect(openPeriodFor('2026-06-15', progress, periods).from).toBe('2026-09-01');
+    expect(openPeriodFor('2026-10-15', progress, periods).from).toBe('2026-11-01');
+    expect(nextToSubmit({ balancesFrom: '2026-01-12' }, progress, periods).from).toBe('2026-09-01');
+  });
+});

@@ -1,0 +1,46 @@
+import { type Minutes, sumMinutes } from '../minutes';
+import { type GridLine, gridLines, lineKey } from './gridLines';
+import type { PunchSuggestion } from './punchSuggestion';
+import { correctionsOf, lateSuggestions, type ReportDay, reportDays } from './reportDays';
+import { type TimeRow, totalMinutes } from './TimeRow';
+import type { Timesheet } from './Timesheet';
+
+/** What the employee checks before submitting, and the approver before deciding. */
+export interface ReportReview {
+  days: ReportDay[];
+  corrections: TimeRow[];
+  /** Corrections included, here and in `lines`. */
+  workedMinutes: Minutes;
+  lines: (GridLine & { minutes: Minutes })[];
+  targetMinutes: Minutes;
+  absentMinutes: Minutes;
+  /** What the period's days do to flex, with unreported days as zero. */
+  flexMinutes: Minutes;
+  unreported: ReportDay[];
+  suggestions: PunchSuggestion[];
+  hasPendingAbsence: boolean;
+}
+
+export function reviewOf(sheet: Timesheet): ReportReview {
+  const days = reportDays(sheet);
+  const corrections = correctionsOf(sheet);
+  const rows = [...corrections, ...days.flatMap((day) => day.rows)];
+  const absences = days.flatMap((day) => (day.counted ? day.absences : []));
+  const keyed = rows.map((row) => ({ key: lineKey(row), minutes: row.minutes }));
+  return {
+    days,
+    corrections,
+    workedMinutes: totalMinutes(rows),
+    lines: gridLines(rows).flatMap((line) => {
+      const key = lineKey(line);
+      const total = totalMinutes(keyed.filter((row) => row.key === key));
+      return total > 0 ? { ...line, minutes: total } : [];
+    }),
+    targetMinutes: sumMinutes(days.map((day) => day.targetMinutes)),
+    absentMinutes: totalMinutes(absences.filter(({ pending }) => !pending)),
+    flexMinutes: sumMinutes(days.map((day) => day.flexMinutes)),
+    unreported: days.filter((day) => day.unreportedMinutes > 0),
+    suggestions: [...lateSuggestions(sheet), ...days.flatMap((day) => day.suggestion ?? [])],
+    hasPendingAbsence: absences.some(({ pending }) => pending),
+  };
+}
