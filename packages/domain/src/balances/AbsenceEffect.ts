@@ -1,4 +1,3 @@
-import type { CalendarDate } from '../calendar';
 import { Refusal, type RefusalData } from '../refusal';
 import { type Amount, numberOf } from './Amount';
 import { balanceRefusal } from './refusals';
@@ -10,7 +9,7 @@ export interface AbsenceEffect {
   /** The scheduled dates that it covers. */
   workdays: number;
   /** Cost and what is then left to book: for each leave year that vacation touches, or once for time. */
-  parts: { leaveYear: { from: CalendarDate; to: CalendarDate } | null; cost: Amount; left: Amount }[];
+  parts: { leaveYear: string | null; cost: Amount; left: Amount }[];
   /** Vacation days that go unpaid because of it. */
   unpaid: Amount;
   /** It reaches past the published roster, so the cost is reckoned from the days worked per week. */

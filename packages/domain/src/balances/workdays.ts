@@ -1,0 +1,130 @@
+import { type Absence, coveredMinutes, coversDate, workDatesReached } from '../absence';
+import {
+  addDays,
+  type CalendarDate,
+  dateAt,
+  type DateRange,
+  earlierDate,
+  type Instant,
+  isWithin,
+  sharedDates,
+} from '../calendar';
+import { MINUTES_PER_DAY, sumMinutes } from '../minutes';
+import { termsOn } from '../people';
+import { awaySpan, clockSpan, groupByDate, instantFrom, overlapOf, planDays, type PlannedDay } from '../schedule';
+import { isEditable, ORDINARY, periodOf, type TimeCode, type TimeRow, workedRows } from '../time-report';
+import { type Amount, amountOf, ratio } from './Amount';
+import type { Facts } from './Facts';
+import type { Rules } from './Rules';
+
+/** One work date as the ledger sees it, whatever the reporting mode. */
+export interface Workday {
+  date: CalendarDate;
+  target: number;
+  /** The target before a holiday cut it. */
+  uncut: number;
+  ordinary: number;
+  /** The rest of the worked time, once for each code. */
+  coded: { code: TimeCode; minutes: number }[];
+  /** The absences that cover scheduled time. */
+  away: { absence: Absence; minutes: number }[];
+  /** Only a reported day moves flex by its rows. The others are taken to go as scheduled. */
+  progress: 'reported' | 'unreported' | 'punched-in' | 'underway' | 'ahead';
+  approved: boolean;
+  /** Beyond the published roster the day is an average one, and this is the chance that it is worked. */
+  estimate: Amount | null;
+}
+
+export interface Viewpoint {
+  now: Instant;
+  /** The last date that counts as having come: today, or the end of a period approved in advance. */
+  asOf: CalendarDate;
+  zone: string;
+  rules: Rules;
+  /** Whether pending applications are taken as granted. */
+  withPending: boolean;
+}
+
+const endOf = ({ date, shifts }: PlannedDay, zone: string) =>
+  instantFrom(date, Math.max(0, ...shifts.map((shift) => clockSpan(shift).to)), zone);
+
+// Approval writes these down from the schedule. They are worked out anew, so that late absence replaces them.
+const isAsScheduled = (row: TimeRow) =>
+  row.source === 'schedule' && row.timeCode === ORDINARY && row.replacesShiftId !== null;
+
+function byCode(rows: readonly TimeRow[], date: CalendarDate, rules: Rules) {
+  const worked = { ordinary: 0, hasOrdinary: false, coded: [] as Workday['coded'] };
+  for (const { timeCode, minutes } of rows) {
+    const code = rules.timeCodeOn(date, timeCode);
+    const earlier = worked.coded.find((entry) => entry.code === code);
+    if (earlier) earlier.minutes += minutes;
+    else if (code && !code.ordinary) worked.coded.push({ code, minutes });
+    else {
+      worked.ordinary += minutes;
+      worked.hasOrdinary = true;
+    }
+  }
+  return worked;
+}
+
+function averageDay(date: CalendarDate, absences: readonly Absence[], { person }: Facts): Workday {
+  const { minutesPerWeek, daysPerWeek } = termsOn(person, date);
+  const target = daysPerWeek > 0 ? Math.round(minutesPerWeek / daysPerWeek) : 0;
+  const away = absences.flatMap((absence) => {
+    const span = coversDate(absence, date) && awaySpan(date, absence);
+    const minutes = span ? Math.min(target, overlapOf(span, { from: 0, to: MINUTES_PER_DAY })) : 0;
+    return minutes > 0 ? { absence, minutes } : [];
+  });
+  // Nobody asks for a few hours off on a day when they expect not to work.
+  const estimate = away.some(({ minutes }) => minutes < target) ? 1 : ratio(amountOf(daysPerWeek), 7);
+  return { date, target, uncut: target, ordinary: 0, coded: [], away, progress: 'ahead', approved: false, estimate };
+}
+
+/** The dates of `range` that can move a balance: all that have come, and those ahead on which leave draws one. */
+export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<CalendarDate, Workday> {
+  const { now, asOf, zone, rules, withPending } = view;
+  const { person, punchedInAt } = facts;
+  const rowsByDate = groupByDate(facts.reports.flatMap(({ rows }) => rows));
+  const reaches = facts.absences.map((absence) => ({ absence, dates: workDatesReached(absence) }));
+  const rosterEnd = facts.roster.reduce((last, { date, open }) => (date > last && !open ? date : last), asOf);
+  const yesterday = addDays(dateAt(now, zone), -1);
+
+  const past = planDays({ from: range.from, to: earlierDate(range.to, asOf) }, facts);
+  const ahead = reaches.flatMap(({ absence, dates }) => {
+    const coming = absence.type.draws !== 'none' && sharedDates(dates, { from: addDays(asOf, 1), to: range.to });
+    return coming ? planDays(coming, facts) : [];
+  });
+
+  const punchDate = punchedInAt === null ? null : dateAt(punchedInAt, zone);
+  const nightBefore = punchDate && past.find(({ date }) => date === addDays(punchDate, -1));
+  const openDate = nightBefore && endOf(nightBefore, zone) > (punchedInAt ?? now) ? nightBefore.date : punchDate;
+
+  function workday(planned: PlannedDay): Workday {
+    const { date, mode, shifts, targetMinutes: target, uncutMinutes: uncut } = planned;
+    const absences = reaches.filter(({ dates }) => isWithin(date, dates)).map(({ absence }) => absence);
+    if (date > rosterEnd && shifts.length === 0 && !termsOn(person, date).pattern)
+      return averageDay(date, absences, facts);
+
+    const away = absences
+      .map((absence) => ({ absence, minutes: sumMinutes(shifts.map((shift) => coveredMinutes(absence, shift))) }))
+      .filter(({ minutes }) => minutes > 0);
+    const day = { date, target, uncut, away, estimate: null };
+    if (date > asOf) return { ...day, ordinary: 0, coded: [], progress: 'ahead', approved: false };
+
+    const rows = (rowsByDate.get(date) ?? []).filter((row) => mode !== 'discrepancy' || !isAsScheduled(row));
+    const granted = absences.filter(({ status }) => withPending || status === 'approved');
+    const { ordinary, hasOrdinary, coded } = byCode(workedRows(planned, rows, granted, zone), date, rules);
+    const report = facts.reports.find((candidate) => isWithin(date, periodOf(candidate)));
+
+    function progress(): Workday['progress'] {
+      if (report && !isEditable(report)) return 'reported';
+      if (date === openDate) return 'punched-in';
+      if (ordinary + sumMinutes(away.map(({ minutes }) => minutes)) >= target) return 'reported';
+      if (date >= yesterday && now < endOf(planned, zone)) return 'underway';
+      return hasOrdinary || mode === 'discrepancy' ? 'reported' : 'unreported';
+    }
+    return { ...day, ordinary, coded, progress: progress(), approved: report?.status === 'approved' };
+  }
+
+  return new Map([...past, ...ahead].filter(({ counted }) => counted).map((day) => [day.date, workday(day)]));
+}
