@@ -1,0 +1,37 @@
+import type { Instant } from '@hourwell/domain/calendar';
+import { type Punch, type PunchState, stateAfter } from '@hourwell/domain/punch';
+import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
+
+export interface StoredPunch extends Punch {
+  userId: string;
+  /** By the server's clock. */
+  receivedAt: Instant;
+}
+
+const punches = defineCollection<StoredPunch>('punches');
+const latestPunches = defineCollection<NonNullable<PunchState> & { userId: string }>('latestPunches');
+const latestByType = defineQuery(latestPunches, { where: ['type'], orderBy: 'at' });
+
+const keyOf = (userId: string, id: string) => `${userId}:${id}`;
+
+export const getPunches = (db: Database, userId: string, ids: readonly string[]) =>
+  db.getMany(
+    punches,
+    ids.map((id) => keyOf(userId, id)),
+  );
+
+export async function getPunchState(db: Database, userId: string): Promise<PunchState> {
+  const latest = await db.get(latestPunches, userId);
+  return latest && stateAfter(latest);
+}
+
+/** Everyone who punched in at or after `since`, and has not punched out. */
+export const listPunchedIn = (db: Database, since: Instant) =>
+  db.list(latestByType({ type: 'in' }, { from: since }));
+
+/** Stores it as the person's latest. */
+export function putPunch(tx: Transaction, punch: StoredPunch) {
+  const { userId, id, type, at } = punch;
+  tx.put(punches, keyOf(userId, id), punch);
+  tx.put(latestPunches, userId, { userId, id, type, at });
+}

@@ -1,0 +1,34 @@
+import type { CalendarDate, DateRange } from '@hourwell/domain/calendar';
+import {
+  emptyReport,
+  NO_PROGRESS,
+  progressAfter,
+  reportIdOf,
+  type ReportProgress,
+  type TimeReport,
+} from '@hourwell/domain/time-report';
+import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
+
+/** A report holds its rows, so a period costs one read. It is stored once something is entered or submitted. */
+export const timeReports = defineCollection<TimeReport>('timeReports');
+const byEnd = defineQuery(timeReports, { where: ['userId'], orderBy: 'periodEnd' });
+
+const progresses = defineCollection<ReportProgress>('reportProgress');
+
+export const getReport = async (db: Database, userId: string, period: DateRange) =>
+  (await db.get(timeReports, reportIdOf(userId, period.from))) ?? emptyReport(userId, period);
+
+/** The person's stored reports that end on or after the date, oldest first. */
+export const readReportsFrom = (db: Database, userId: string, from: CalendarDate) =>
+  db.list(byEnd({ userId }, { from }));
+
+export const getProgress = async (db: Database, userId: string) =>
+  (await db.get(progresses, userId)) ?? NO_PROGRESS;
+
+export const putReport = (tx: Transaction, report: TimeReport) => tx.put(timeReports, report.id, report);
+
+/** Stores a report whose status has changed, and the person's progress with it. */
+export async function putReportWithStatus(tx: Transaction, report: TimeReport) {
+  tx.put(progresses, report.userId, progressAfter(await getProgress(tx, report.userId), report));
+  putReport(tx, report);
+}
