@@ -1,1 +1,48 @@
-export type ReceiptServices = object;
+import type { ComponentType, Ref } from 'react';
+
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+export interface CropLabels {
+  title: string;
+  done: string;
+  cancel: string;
+}
+
+/** Upright pixels in memory. None of a file's metadata, such as its position, comes with them. */
+export interface Photo extends PhotoSize {
+  /** A JPEG in base64. `quality` runs from 0 to 100. */
+  toJpeg(size: PhotoSize, quality: number): Promise<string>;
+  /** A quarter turn clockwise. */
+  rotate(): Promise<Photo>;
+  /** Lets the person crop it. Null when they cancel. */
+  crop(labels: CropLabels): Promise<Photo | null>;
+}
+
+export interface Shutter {
+  takePhoto(): Promise<Photo>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<Shutter>;
+  active: boolean;
+  torch: boolean;
+  onReady(camera: { hasTorch: boolean }): void;
+  onError(): void;
+}
+
+export type CameraPermission = 'granted' | 'unasked' | 'denied';
+
+export interface ReceiptServices {
+  camera: {
+    permission(): CameraPermission;
+    requestPermission(): Promise<boolean>;
+    openSettings(): void;
+    /** Fills its parent with what the back camera sees. */
+    Viewfinder: ComponentType<ViewfinderProps>;
+  };
+  /** Lets the person choose from the gallery. Each photo is loaded when asked for, since they are large. */
+  pickPhotos(limit: number): Promise<(() => Promise<Photo>)[]>;
+}

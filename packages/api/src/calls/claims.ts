@@ -42,10 +42,16 @@ export interface ClaimView extends ClaimStatement {
   allowed: { edit: boolean; submit: boolean };
 }
 
+export interface ClaimPage extends Page<ClaimSummary> {
+  /** What is on no claim yet. */
+  waiting: { receipts: number; cardTransactions: number };
+}
+
 /** The caller's claims, newest first. */
-export const listClaims = defineRead('claims/list', z.strictObject({ cursor: cursorSchema })).returns<
-  Page<ClaimSummary>
->();
+export const listClaims = defineRead(
+  'claims/list',
+  z.strictObject({ cursor: cursorSchema }),
+).returns<ClaimPage>();
 
 /** The caller's newest claims that can take another expense. */
 export const listOpenClaims = defineRead('claims/open', z.strictObject({})).returns<{
@@ -93,6 +99,7 @@ export const getExpenseHints = defineRead(
   'claims/expense-hints',
   z.strictObject({
     id: idSchema,
+    claimId: idSchema.nullable().default(null),
     merchant: textSchema(120).min(1),
     date: calendarDateSchema.nullable().default(null),
     amount: moneySchema.nullable().default(null),

@@ -18,6 +18,8 @@ export interface CardCharge extends Payment {
 export interface CardTransaction extends CardCharge {
   id: string;
   userId: string;
+  /** The card issuer's own, where the statement gives one. */
+  reference: string | null;
   matchedExpenseId: string | null;
   /** The claim that holds the matched expense. */
   claimId: string | null;

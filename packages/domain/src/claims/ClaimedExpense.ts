@@ -35,12 +35,12 @@ const asPurchase = ({ merchant, date, amount }: Payment) => ({ merchant, date, t
 
 /** Another expense with the same merchant, date and amount. Two card transactions prove two purchases. */
 export const duplicateOf = (
-  expense: Payment & Pick<Expense, 'id' | 'cardTxId'>,
+  expense: Payment & Pick<Expense, 'id' | 'cardTxId'> & { claimId: string | null },
   others: ClaimedExpense[],
 ): ClaimedExpense | null =>
   others.find(
     (other) =>
-      other.id !== expense.id &&
+      (other.id !== expense.id || other.claim.id !== expense.claimId) &&
       other.date === expense.date &&
       !(other.cardTxId && expense.cardTxId) &&
       isSamePurchase(asPurchase(other), asPurchase(expense)),

@@ -71,6 +71,8 @@ export interface ExpenseClaim extends ClaimHeading {
   /** Null while the claim can be changed; its totals are then worked out on each reading. */
   submission: Submission | null;
   decision: Decision | null;
+  /** The payroll export that paid it. */
+  payrollExportId: string | null;
 }
 
 /** A rejected claim is put right and submitted again. */

@@ -17,6 +17,7 @@ export const newClaim = (
   takenOffCardTxIds: [],
   submission: null,
   decision: null,
+  payrollExportId: null,
 });
 
 export function requireOpen(claim: ExpenseClaim): ExpenseClaim {

@@ -1,4 +1,6 @@
+import Fraction from 'fraction.js';
 import { addDays, type CalendarDate } from '../calendar';
+import { parseDecimalDigits } from '../input';
 
 /** What one unit of a currency was worth in the home currency on a day, as exact decimal text. */
 export interface ExchangeRate {
@@ -22,4 +24,12 @@ export function rateOn(
     if (value) return { value, date };
   }
   return null;
+}
+
+/** A typed rate, quoted for `units` of the currency, as the exact rate for one. Null unless it is above zero. */
+export function parseRate(text: string, units: 1 | 10 | 100 | 1000 = 1): string | null {
+  const digits = parseDecimalDigits(text);
+  if (!digits || digits.negative || digits.whole.length > 6) return null;
+  const rate = new Fraction(`${digits.whole}.${digits.fraction || 0}`).div(units);
+  return rate.equals(0) ? null : rate.toString(30);
 }
