@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant } from '../calendar';
 import type { Money } from '../money';
+import type { Dimensions } from '../organisation';
 import type { Vehicle } from './settings';
 
 export interface Allowance {
@@ -40,7 +41,7 @@ export interface Trip {
   registration: string;
   odometerStart: number | null;
   odometerEnd: number | null;
-  dimensionId: string | null;
+  dimensions: Dimensions;
   claimId: string | null;
   /** Set when its claim is submitted. From then on the trip cannot change. */
   lockedAllowance: Allowance | null;

@@ -1,5 +1,16 @@
 export * from './claimRules';
+export * from './distance/Fix';
+export { WORST_ACCURACY_M } from './distance/Track';
+export * from './distance/TripMeter';
+export * from './DrivingHabits';
+export * from './logTrip';
 export * from './mileageAllowance';
+export * from './packedPoints';
+export * from './Recording';
+export * from './routeStretches';
 export * from './settings';
 export * from './Trip';
+export * from './TripEntry';
 export * from './tripRefusal';
+export * from './tripsCsv';
+export * from './tripTotals';

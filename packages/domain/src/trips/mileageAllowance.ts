@@ -1,5 +1,5 @@
 import { moneyOfProduct } from '../money';
-import type { MileageRate } from './settings';
+import type { MileageRate, TripSettings } from './settings';
 import type { Allowance, PricedTrip, Trip } from './Trip';
 
 /** What mileage is paid at in one organisation. */
@@ -7,6 +7,11 @@ export interface MileageTerms {
   mileageRates: MileageRate[];
   currency: string;
 }
+
+export const mileageTerms = (organisation: { trips: TripSettings; currency: string }): MileageTerms => ({
+  mileageRates: organisation.trips.mileageRates,
+  currency: organisation.currency,
+});
 
 /** The distance at the rate for that vehicle on that day, or null when there is no such rate. */
 export function mileageAllowance(

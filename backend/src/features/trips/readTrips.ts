@@ -1,0 +1,47 @@
+import type { InputOf } from '@hourwell/api';
+import type { exportTrips, TripDetail, TripMonth } from '@hourwell/api/trips';
+import { type CalendarDate, monthAround } from '@hourwell/domain/calendar';
+import { mayApprove } from '@hourwell/domain/people';
+import { commonRefusal } from '@hourwell/domain/refusal';
+import { isLocked, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
+import type { CallContext } from '../../server';
+import { describeDimensions } from '../dimensions/requireDimensions';
+import { findRoute } from './routeRepository';
+import { oldestKeptRoute } from './routeRetention';
+import { findTrip, listDraftTrips, listLoggedTrips, pageLoggedTrips } from './tripRepository';
+
+const priced = ({ organisation }: CallContext, trips: Trip[]) =>
+  trips.map((trip) => priceTrip(trip, mileageTerms(organisation)));
+
+export async function readMonth(ctx: CallContext, { month }: { month: CalendarDate }): Promise<TripMonth> {
+  const [drafts, trips] = await Promise.all([
+    listDraftTrips(ctx.db, ctx.caller.id),
+    listLoggedTrips(ctx.db, ctx.caller.id, monthAround(month)),
+  ]);
+  return { drafts: priced(ctx, drafts), trips: priced(ctx, trips) };
+}
+
+export async function readForExport(ctx: CallContext, { cursor, ...range }: InputOf<typeof exportTrips>) {
+  const { items, next } = await pageLoggedTrips(ctx.db, ctx.caller.id, range, cursor);
+  return { items: priced(ctx, items), next };
+}
+
+export const describeTrip = async (ctx: CallContext, trip: Trip): Promise<TripDetail> => ({
+  trip: priceTrip(trip, mileageTerms(ctx.organisation)),
+  dimensions: await describeDimensions(ctx, [trip.dimensions]),
+  canChange: trip.userId === ctx.caller.id && !isLocked(trip),
+});
+
+export async function readTrip(ctx: CallContext, { id }: { id: string }) {
+  const trip = await findTrip(ctx.db, id);
+  const isShown =
+    trip && (trip.userId === ctx.caller.id || (isLocked(trip) && mayApprove(ctx.caller, trip.userId)));
+  if (!isShown) throw commonRefusal('not-found');
+  return describeTrip(ctx, trip);
+}
+
+export async function readRoute(ctx: CallContext, { id }: { id: string }) {
+  const [trip, route] = await Promise.all([findTrip(ctx.db, id), findRoute(ctx.db, id)]);
+  if (trip?.userId !== ctx.caller.id) throw commonRefusal('not-found');
+  return { points: route && route.endedAt >= oldestKeptRoute(ctx) ? route.points : null };
+}

@@ -1,0 +1,33 @@
+import type { Vehicle } from './settings';
+import type { Trip } from './Trip';
+
+const MOST_REMEMBERED = 40;
+
+/** What the form offers from the driver's own history, the most recent first. */
+export interface DrivingHabits {
+  places: string[];
+  purposes: string[];
+  cars: { vehicle: Vehicle; registration: string }[];
+}
+
+export const NO_HABITS: DrivingHabits = { places: [], purposes: [], cars: [] };
+
+const plain = (text: string) => text.toLowerCase().replace(/\s+/g, '');
+
+const distinct = <Item>(items: Item[], keyOf: (item: Item) => string) =>
+  items
+    .filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index)
+    .slice(0, MOST_REMEMBERED);
+
+export const rememberTrip = (
+  habits: DrivingHabits,
+  { from, to, purpose, vehicle, registration }: Trip,
+): DrivingHabits => ({
+  places: distinct([to, from, ...habits.places], plain),
+  purposes: distinct([purpose, ...habits.purposes], plain),
+  cars: distinct([{ vehicle, registration }, ...habits.cars], (car) => car.vehicle + plain(car.registration)),
+});
+
+/** The remembered texts that hold what has been typed so far. */
+export const suggestionsFor = (typed: string, remembered: readonly string[]) =>
+  remembered.filter((text) => text !== '' && text !== typed && plain(text).includes(plain(typed)));
