@@ -16,6 +16,7 @@ import { payslipsFeature } from './payslips';
 import { colleaguesFeature } from './colleagues';
 import { detailsFeature } from './details';
 import { settingsFeature } from './settings';
+import { crashesFeature } from './crashes';
 import type { Feature } from './Feature';
 
 export const features: readonly Feature[] = [
@@ -37,4 +38,5 @@ export const features: readonly Feature[] = [
   colleaguesFeature,
   detailsFeature,
   settingsFeature,
+  crashesFeature,
 ];
