@@ -12,6 +12,7 @@ type ItemOf<C extends Call> = OutputOf<C> extends Page<infer Item> ? Item : neve
 export function usePagedRead<C extends Call<z.ZodType, Page<unknown>>>(
   call: C,
   input: Omit<ArgumentOf<C>, 'cursor'>,
+  { offline = true } = {},
 ) {
   const { client } = useSession();
   const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } =
@@ -23,6 +24,7 @@ export function usePagedRead<C extends Call<z.ZodType, Page<unknown>>>(
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.next,
       subscribed: useIsInView(),
+      meta: { offline },
     });
   const merged = useMemo(
     () => data?.pages[0] && { ...data.pages[0], items: data.pages.flatMap((page) => page.items) },
@@ -32,5 +34,13 @@ export function usePagedRead<C extends Call<z.ZodType, Page<unknown>>>(
   function loadMore() {
     if (hasNextPage && !isFetching) void fetchNextPage();
   }
-  return { data: merged, error, dataUpdatedAt, refetch, loadMore, loadingMore: isFetchingNextPage };
+  return {
+    data: merged,
+    error,
+    dataUpdatedAt,
+    refetch,
+    hasMore: hasNextPage,
+    loadMore,
+    loadingMore: isFetchingNextPage,
+  };
 }

@@ -10,20 +10,22 @@ type ReadOptions<Output> = Pick<
 > & {
   /** False keeps the answer off the disk: signed URLs, routes, previews. */
   offline?: boolean;
+  /** False for an answer that the person’s own writes never change, so that they do not refresh it. */
+  changedByWrites?: boolean;
 };
 
 /** A call's answer: the last one at once, refreshed while its screen is showing. */
 export function useRead<C extends Call>(
   call: C,
   input: ArgumentOf<C>,
-  { offline = true, ...options }: ReadOptions<OutputOf<C>> = {},
+  { offline = true, changedByWrites = true, ...options }: ReadOptions<OutputOf<C>> = {},
 ) {
   const { client } = useSession();
   return useQuery<OutputOf<C>>({
     queryKey: queryKeyOf(call, input),
     queryFn: () => client.call(call, input),
     subscribed: useIsInView(),
-    meta: { offline },
+    meta: { offline, changedByWrites },
     ...(offline ? {} : { gcTime: 60_000 }),
     ...options,
   });

@@ -1,4 +1,3 @@
-import { signInFeature } from './sign-in';
 import { homeFeature } from './home';
 import { punchFeature } from './punch';
 import { scheduleFeature } from './schedule';
@@ -20,7 +19,6 @@ import { crashesFeature } from './crashes';
 import type { Feature } from './Feature';
 
 export const features: readonly Feature[] = [
-  signInFeature,
   homeFeature,
   punchFeature,
   scheduleFeature,

@@ -6,6 +6,7 @@ import {
   timeAt,
   yearOf,
 } from '@hourwell/domain/calendar';
+import { formatMinutes } from '@hourwell/domain/minutes';
 import { decimalsOf, decimalText, majorUnits, type Money } from '@hourwell/domain/money';
 import moment from 'moment';
 import 'moment/locale/sv';
@@ -30,6 +31,12 @@ export const formatNumber = (language: Language, value: number, mostDecimals = 2
 
 export const formatDate = (language: Language, date: CalendarDate, pattern = 'D MMM YYYY') =>
   moment.utc(Date.parse(date)).locale(language).format(pattern);
+
+/** A running time, `1:05:09`. */
+export function formatStopwatch(ms: number) {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  return `${formatMinutes(Math.floor(seconds / 60))}:${String(seconds % 60).padStart(2, '0')}`;
+}
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 

@@ -9,6 +9,8 @@ import type { TextKey, Texts, TextTree } from '../i18n/defineTexts';
 export const TAB_NAMES = ['Home', 'Schedule', 'TimeReport', 'Claims'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 
+export const isTab = (name: string): name is TabName => TAB_NAMES.some((tab) => tab === name);
+
 declare global {
   namespace ReactNavigation {
     /** Each feature adds its own screens and their parameters. */

@@ -4,7 +4,7 @@ import { Outbox } from '../outbox/Outbox';
 import type { OutboxKind } from '../outbox/OutboxKind';
 import type { DeviceServices } from '../services/DeviceServices';
 import { type Drafts, openDrafts } from './Drafts';
-import { keepLastLists, openLastLists } from './lastLists';
+import { keepLastLists, openLastLists, refreshAfterWrite } from './lastLists';
 import { accountShelf, type Shelf } from './Shelf';
 
 /** Everything that belongs to one signed-in person. Nothing in it is shared with the next. */
@@ -39,7 +39,7 @@ export async function openSession(
       shelf: shelf.within('outbox'),
       kinds,
       session: () => session,
-      onSent: () => void session.queryClient.invalidateQueries(),
+      onSent: () => refreshAfterWrite(session.queryClient),
     }),
   ]);
   const session: Session = { accountId, services, client, queryClient, shelf, drafts, outbox };

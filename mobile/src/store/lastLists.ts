@@ -1,5 +1,11 @@
 import { CallFailure } from '@hourwell/api';
-import { dehydrate, type DehydratedState, hydrate, QueryClient } from '@tanstack/react-query';
+import {
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import type { Shelf } from './Shelf';
 
 const FRESH_MS = 30_000;
@@ -58,3 +64,9 @@ export function keepLastLists(queryClient: QueryClient, shelf: Shelf) {
 }
 
 export const forgetLastLists = (shelf: Shelf) => shelf.remove(KEY);
+
+export function refreshAfterWrite(queryClient: QueryClient) {
+  const changed: QueryFilters = { predicate: ({ meta }) => meta?.changedByWrites !== false };
+  // An answer that is already on its way may be from before the write.
+  void queryClient.cancelQueries(changed).then(() => queryClient.invalidateQueries(changed));
+}

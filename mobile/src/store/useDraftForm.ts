@@ -1,21 +1,20 @@
 import { useEffect, useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm, type UseFormProps } from 'react-hook-form';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
 import { useShowError } from '../data/useShowError';
 import { useSession } from '../providers/SessionContext';
+import { useZodForm } from '../ui';
 
 /** A form that reopens with what was typed, until `discardDraft` is called: once it is saved, or given up. */
-export function useDraftForm<Values extends FieldValues, Output = Values>(
+export function useDraftForm<Values extends FieldValues, Parsed>(
   key: string,
-  options: UseFormProps<Values, unknown, Output> & { defaultValues: DefaultValues<Values> },
+  schema: z.ZodType<Parsed, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
 ) {
   const { drafts } = useSession();
   const showError = useShowError();
   const [draft] = useState(() => drafts.get<Values>(key));
-  const form = useForm<Values, unknown, Output>({
-    mode: 'onTouched',
-    ...options,
-    defaultValues: { ...options.defaultValues, ...draft },
-  });
+  const form = useZodForm(schema, { ...defaultValues, ...draft });
 
   useEffect(() => {
     const { unsubscribe } = form.watch((values, { name }) => {

@@ -1,0 +1,73 @@
+import { dateAt, type Instant } from '@hourwell/domain/calendar';
+import { FORGOTTEN_AFTER_HOURS, forgotToPunchOut, nextPunchType } from '@hourwell/domain/punch';
+import type { PropsWithChildren } from 'react';
+import { formatStopwatch } from '../../i18n/createFormat';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useProfile, useToday } from '../../providers/SessionContext';
+import { useNow } from '../../providers/useNow';
+import { Banner, Button, Card, Icon, Row, StatusPill, Text } from '../../ui';
+import { punchTexts } from './punchTexts';
+import { usePunch } from './usePunch';
+import { usePunchState } from './usePunchState';
+
+function Elapsed({ since }: { since: Instant }) {
+  return (
+    <Text
+      role="timer"
+      variant="timer"
+      tabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
+    >
+      {formatStopwatch(useNow(1000) - since)}
+    </Text>
+  );
+}
+
+/** The state, the running time and the punch button. Its children stand above the button. */
+export function PunchCard({ children }: PropsWithChildren) {
+  const t = useTexts(punchTexts);
+  const format = useFormat();
+  const today = useToday();
+  const { zone } = useProfile().organisation;
+  const { state, pendingSync } = usePunchState();
+  const punchNow = usePunch();
+  const forgot = forgotToPunchOut(state, useNow(30_000));
+  const next = nextPunchType(state);
+  const isIn = state?.type === 'in';
+  const when = (at: Instant) => (dateAt(at, zone) === today ? format.time(at) : format.dayAndTime(at));
+
+  return (
+    <Card gap="ms">
+      <Row justify="space-between" wrap>
+        <StatusPill label={t(isIn ? 'state.in' : 'state.out')} tone={isIn ? 'success' : 'neutral'} />
+        <Text variant="small" color="muted">
+          {state ? t(`punchedAt.${state.type}`, { time: when(state.at) }) : t('neverPunched')}
+        </Text>
+      </Row>
+      {isIn &&
+        (forgot ? (
+          <Banner tone="warning" message={t('forgot', { hours: FORGOTTEN_AFTER_HOURS })} />
+        ) : (
+          <Elapsed since={state.at} />
+        ))}
+      {children}
+      <Button
+        label={forgot ? t('sayWhenYouLeft') : t(`action.${next}`)}
+        icon={`log-${next}`}
+        variant={isIn && !forgot ? 'tinted' : 'filled'}
+        onPress={punchNow}
+      />
+      {pendingSync > 0 && (
+        <Row justify="center">
+          <Icon name="cloud-upload" size={16} color="muted" />
+          <Text variant="small" color="muted">
+            {t('waiting', { count: pendingSync })}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { dateAt } from '@hourwell/domain/calendar';
+import { useShowError } from '../../data/useShowError';
+import { commonTexts } from '../../i18n/commonTexts';
+import { useErrorText } from '../../i18n/useErrorText';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useProfile, useSession } from '../../providers/SessionContext';
+import { Banner, useConfirm } from '../../ui';
+import { punchTexts } from './punchTexts';
+import { repairOf } from './repairPunch';
+import { usePunchState } from './usePunchState';
+
+/** Each punch that the server refused, with why and the way to put it right. */
+export function RefusedPunches() {
+  const t = useTexts(punchTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const errorText = useErrorText();
+  const showError = useShowError();
+  const confirm = useConfirm();
+  const navigation = useAppNavigation();
+  const { outbox } = useSession();
+  const { zone } = useProfile().organisation;
+  const { state, refused } = usePunchState();
+
+  async function discard(id: string) {
+    const question = {
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: common('discard'),
+      destructive: true,
+    };
+    if (await confirm(question)) await outbox.discard(id).catch(showError);
+  }
+
+  return refused.map((item) => {
+    const { type, at } = item.payload;
+    const repair = repairOf(item, state);
+    return (
+      <Banner
+        key={item.id}
+        tone="danger"
+        title={t(`refused.${type}`, { time: format.dayAndTime(at) })}
+        message={errorText(item.refusal)}
+        action={{
+          label: t(`repair.${repair}`),
+          onPress: () =>
+            repair === 'report-by-hand'
+              ? navigation.navigate('TimeReportDay', { date: dateAt(at, zone) })
+              : navigation.navigate('PunchTime', { refusedId: item.id }),
+        }}
+        secondaryAction={{ label: common('discard'), onPress: () => void discard(item.id) }}
+      />
+    );
+  });
+}

@@ -1,3 +1,0 @@
-import type { Feature } from '../Feature';
-
-export const signInFeature: Feature = { texts: [] };
