@@ -42,6 +42,8 @@ export interface VacationSummary {
 
 export interface BalanceSummary {
   asOf: CalendarDate;
+  /** The first date for which there are balances. */
+  from: CalendarDate;
   approvedThrough: CalendarDate | null;
   /** Flex and vacation are null where the policy does not keep them. */
   flex: TimeSummary | null;

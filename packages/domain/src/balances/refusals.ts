@@ -9,4 +9,5 @@ export const balanceRefusal = defineRefusals('balances', [
   'no-flex',
   'unpaid-unconfirmed',
   'too-far-ahead',
+  'before-start',
 ]);

@@ -60,6 +60,7 @@ export function summarise(facts: Facts, settings: LedgerSettings, now: Instant) 
   );
   const summary: BalanceSummary = {
     asOf,
+    from: facts.person.balancesFrom,
     approvedThrough: book.settledThrough,
     flex: flex.enabled || totals.flex !== 0 ? { ...standing(book, 'flex'), ...reserved(book, 'flex'), max: flex.max, min: flex.min } : null,
     vacation: vacation.enabled || totals.vacation !== 0 ? vacationSummary(book) : null,

@@ -1,0 +1,134 @@
+import { createHash } from 'node:crypto';
+import {
+  byDate,
+  ledger,
+  linesOf,
+  minus,
+  negated,
+  numberOf,
+  plus,
+  sumLines,
+  unitOf,
+} from '@hourwell/domain/balances';
+import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
+import { BALANCE_NAMES, balanceNamed, checkLot, lotColumns, readAmount } from './balanceColumns';
+import {
+  findAdjustment,
+  getPayrollFigures,
+  putAdjustment,
+  putPayrollFigures,
+  type StoredAdjustment,
+} from './balanceRepository';
+import { forEachPerson } from './forEachPerson';
+import { loadFacts } from './loadFacts';
+
+const columns = {
+  person: column.person(),
+  date: column.date().alias('Datum'),
+  balance: column.custom(BALANCE_NAMES, balanceNamed).alias('Saldo'),
+  kind: column
+    .choice(['correction', 'payout', 'reconciliation'], {
+      rättelse: 'correction',
+      korrigering: 'correction',
+      utbetalning: 'payout',
+      avstämning: 'reconciliation',
+    })
+    .alias('Type', 'Typ'),
+  amount: column.text(24).alias('Value', 'Värde', 'Antal'),
+  reason: column.text(200).alias('Orsak', 'Anledning'),
+  author: column.text(100).optional().alias('By', 'Av'),
+  reference: column.text(100).optional().alias('Referens'),
+  ...lotColumns,
+};
+
+type AdjustmentRow = Row<typeof columns>;
+
+// Neither amount nor reason is part of it, so an edited row can never be booked beside its first version.
+const idOf = ({ person, date, balance, kind, leaveYear, reference }: AdjustmentRow) =>
+  createHash('sha256')
+    .update(JSON.stringify([person.id, date, balance, kind, leaveYear, reference]))
+    .digest('hex')
+    .slice(0, 32);
+
+function dateError({ today }: ImportContext, { person, date, kind }: AdjustmentRow) {
+  if (date < person.balancesFrom)
+    return `This person’s balances begin on ${person.balancesFrom}; change the opening balance instead`;
+  if (person.left && date > person.left)
+    return `This person left on ${person.left}; use that date or an earlier one`;
+  return kind === 'reconciliation' && date >= today
+    ? 'A balance can be reconciled only for a day that is over'
+    : null;
+}
+
+function adjustmentOf(ctx: ImportContext, row: AdjustmentRow): StoredAdjustment | null {
+  const { person, date, balance, kind, leaveYear, lastDay, reason, author } = row;
+  const [given, wrongDate] = [readAmount(row, 'amount', row.amount, balance), dateError(ctx, row)];
+  if (wrongDate) row.error('date', wrongDate);
+  if (kind === 'reconciliation' && leaveYear !== null)
+    row.error('leaveYear', 'A reconciliation gives the whole balance; use a correction for one leave year');
+  if (kind === 'payout' && (balance === 'overtime' || balance === 'unpaid'))
+    row.error('kind', 'Only flex, comp and vacation can be paid out');
+  checkLot(ctx.organisation, row, balance, date);
+  if (given === null || wrongDate) return null;
+  return {
+    id: idOf(row),
+    userId: person.id,
+    balance,
+    kind,
+    date,
+    given,
+    amount: kind === 'payout' && numberOf(given) > 0 ? negated(given) : given,
+    year: unitOf(balance) === 'days' ? leaveYear : null,
+    granted: null,
+    expires: lastDay,
+    reason,
+    author: author ?? '',
+  };
+}
+
+/** What must be added for the balance to end the row's date at payroll's figure. */
+async function differenceTo(figure: StoredAdjustment, ctx: ImportContext, row: AdjustmentRow) {
+  const { person, date, balance } = row;
+  const facts = await loadFacts(ctx, person, { changedDates: [date] });
+  const absences = facts.absences.filter(({ status }) => status === 'approved');
+  const { course, settledThrough } = ledger({ ...facts, absences }, ctx.organisation, ctx.now, date);
+  if (!settledThrough || date > settledThrough)
+    row.warn('date', 'Its time report is not approved yet, so the balance for that date can still change');
+  const lines = linesOf(course.lines, balance).filter(
+    (line) => line.date <= date && line.reason.kind !== 'leaving',
+  );
+  return minus(figure.given, plus(course.opening[balance], sumLines(lines)));
+}
+
+async function book(ctx: ImportContext, row: AdjustmentRow) {
+  const adjustment = adjustmentOf(ctx, row);
+  if (!adjustment) return;
+  const [earlier, figures] = await Promise.all([
+    findAdjustment(ctx.db, adjustment.id),
+    getPayrollFigures(ctx.db, row.person.id),
+  ]);
+  if (earlier && earlier.given !== adjustment.given)
+    row.error(
+      'amount',
+      `A ${row.kind} for this date was booked with another amount; add a row with its own Reference to change it`,
+    );
+  if (earlier) return;
+  const amount = row.kind === 'reconciliation' ? await differenceTo(adjustment, ctx, row) : adjustment.amount;
+  putAdjustment(ctx.db, { ...adjustment, amount });
+  putPayrollFigures(ctx.db, row.person.id, {
+    ...figures,
+    importedDates: [...figures.importedDates, row.date],
+  });
+}
+
+/** Payroll's corrections, payouts and own figures. Each becomes a line that the employee sees, and is never altered. */
+export const adjustmentsImport = defineImport({
+  kind: 'adjustments',
+  columns,
+  apply: (ctx, rows) =>
+    forEachPerson(refuseRepeats(rows, 'reference', idOf), async (_person, ownRows) => {
+      const isFigure = ({ kind }: AdjustmentRow) => Number(kind === 'reconciliation');
+      for (const row of ownRows.sort((a, b) => byDate(a, b) || isFigure(a) - isFigure(b)))
+        await book(ctx, row);
+    }),
+});

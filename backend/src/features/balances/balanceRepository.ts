@@ -1,0 +1,78 @@
+import type { Adjustment, Checkpoint, Line, Settlement } from '@hourwell/domain/balances';
+import type { CalendarDate } from '@hourwell/domain/calendar';
+import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
+
+/** Where a person's ledger starts from. Calls write it; the balance imports never do. */
+export interface BalanceAccount {
+  last: Checkpoint | null;
+  /** The earliest date of any absence or shift written since. */
+  changedFrom: CalendarDate | null;
+  /** How many of the imported dates the last settlement took in. */
+  importsSettled: number;
+}
+
+/** What payroll has sent for a person. The balance imports write it; calls never do. */
+export interface PayrollFigures {
+  openings: Adjustment[];
+  /** Calendar days away in the earning year before go-live, by absence type. */
+  absentBefore: Record<string, number>;
+  /** The date of every figure imported so far, in the order that they came. */
+  importedDates: CalendarDate[];
+}
+
+export interface StoredAdjustment extends Adjustment {
+  userId: string;
+  /** What the row said: the change, or for a reconciliation payroll's own figure. */
+  given: Adjustment['amount'];
+}
+
+/** Lines are kept as text: Firestore would index every field of them, and decodes text many times faster. */
+type StoredSettlement = Checkpoint & { lines: string };
+
+const accounts = defineCollection<BalanceAccount>('balances');
+const payrollFigures = defineCollection<PayrollFigures>('payrollFigures');
+const settlements = defineCollection<StoredSettlement>('settlements');
+const adjustments = defineCollection<StoredAdjustment>('adjustments');
+const adjustmentsByDate = defineQuery(adjustments, { where: ['userId'], orderBy: 'date' });
+
+const settlementId = (userId: string, through: CalendarDate) => `${userId}_${through}`;
+
+export const getAccount = async (db: Database, userId: string): Promise<BalanceAccount> =>
+  (await db.get(accounts, userId)) ?? { last: null, changedFrom: null, importsSettled: 0 };
+
+export const putAccount = (tx: Transaction, userId: string, account: BalanceAccount) =>
+  tx.put(accounts, userId, account);
+
+export const getPayrollFigures = async (db: Database, userId: string): Promise<PayrollFigures> =>
+  (await db.get(payrollFigures, userId)) ?? { openings: [], absentBefore: {}, importedDates: [] };
+
+export const putPayrollFigures = (tx: Transaction, userId: string, figures: PayrollFigures) =>
+  tx.put(payrollFigures, userId, figures);
+
+export async function findSettlement(
+  db: Database,
+  userId: string,
+  through: CalendarDate,
+): Promise<Settlement | null> {
+  const stored = await db.get(settlements, settlementId(userId, through));
+  return stored && { ...stored, lines: JSON.parse(stored.lines) as Line[] };
+}
+
+export const findSettlements = async (db: Database, userId: string, periodEnds: readonly CalendarDate[]) =>
+  (await Promise.all(periodEnds.map((end) => findSettlement(db, userId, end)))).filter(
+    (found) => found !== null,
+  );
+
+export const putSettlement = (tx: Transaction, userId: string, settlement: Settlement) =>
+  tx.put(settlements, settlementId(userId, settlement.through), {
+    ...settlement,
+    lines: JSON.stringify(settlement.lines),
+  });
+
+export const findAdjustment = (db: Database, id: string) => db.get(adjustments, id);
+
+export const listAdjustmentsFrom = (db: Database, userId: string, from: CalendarDate) =>
+  db.list(adjustmentsByDate({ userId }, { from }));
+
+export const putAdjustment = (tx: Transaction, adjustment: StoredAdjustment) =>
+  tx.put(adjustments, adjustment.id, adjustment);
