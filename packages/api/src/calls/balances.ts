@@ -1,5 +1,4 @@
 import {
-  type Amount,
   BALANCE_KINDS,
   type BalancesOnDate,
   type BalanceSummary,
@@ -14,8 +13,8 @@ export const getBalances = defineRead('balances/get', z.strictObject({})).return
 
 /** A balance's lines, newest first. Vacation's include those of its unpaid days. */
 export interface StatementPage extends Page<Line> {
-  /** The balance on the morning of the page's first date. With every later line it makes today's figure. */
-  broughtForward: { date: CalendarDate; amount: Amount };
+  /** The first date that the page covers. */
+  from: CalendarDate;
   /** On the first page. */
   today: { summary: BalanceSummary; forecast: Line[] } | null;
 }
