@@ -1,3 +1,5 @@
-import type { ServerFeature } from '../../server';
+import { getMyDetails } from '@hourwell/api/details';
+import { route, type ServerFeature } from '../../server';
+import { describeCaller } from './describeCaller';
 
-export const detailsFeature: ServerFeature = {};
+export const detailsFeature: ServerFeature = { routes: [route(getMyDetails, describeCaller)] };

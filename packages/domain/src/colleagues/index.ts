@@ -1,1 +1,3 @@
+export * from './Colleague';
+export * from './presence';
 export * from './settings';
