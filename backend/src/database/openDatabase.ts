@@ -11,7 +11,8 @@ const PAGE_SIZE = 25;
 /** Firestore's limit on the combinations of `in` values in one query. */
 const MAX_ALTERNATIVES = 30;
 
-export const organisationPath = (organisationId: string) => `organisations/${organisationId}`;
+export const ORGANISATIONS = 'organisations';
+export const organisationPath = (organisationId: string) => `${ORGANISATIONS}/${organisationId}`;
 
 const collectionPath = (organisationId: string, { name }: Collection<unknown>) =>
   `${organisationPath(organisationId)}/${name}`;

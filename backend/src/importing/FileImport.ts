@@ -17,6 +17,8 @@ export type Columns = Record<string, Column<unknown>>;
 export interface RowNotes<Name = string> {
   /** As a spreadsheet numbers it. */
   rowNumber: number;
+  /** Whether the file has this column at all. */
+  has(column: Name): boolean;
   /** Stops the whole import. */
   error(column: Name, message: string): void;
   warn(column: Name, message: string): void;

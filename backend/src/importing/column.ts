@@ -17,6 +17,8 @@ export interface CellSurroundings {
 export interface Column<Value> {
   /** Whether the file must have the column. */
   required: boolean;
+  /** What messages call it, when that is not its name. */
+  heading?: string;
   aliases: string[];
   read(text: string, around: CellSurroundings): Value;
   /** An empty cell, or no such column, gives null. */
@@ -25,7 +27,9 @@ export interface Column<Value> {
   alias(...headings: string[]): Column<Value>;
 }
 
-function columnOf<Value>(parts: Pick<Column<Value>, 'required' | 'aliases' | 'read'>): Column<Value> {
+function columnOf<Value>(
+  parts: Pick<Column<Value>, 'required' | 'heading' | 'aliases' | 'read'>,
+): Column<Value> {
   return {
     ...parts,
     optional: () =>
@@ -56,6 +60,14 @@ const custom = <Value>(
 
 /** A heading or a choice without its letter case, spaces and punctuation. */
 export const plainWord = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+export const EMPLOYEE_NUMBER = [
+  'Employee number',
+  'Employee no',
+  'Anställningsnummer',
+  'Anställningsnr',
+  'Anst.nr',
+];
 
 const YES = ['yes', 'y', 'true', 'ja', 'j', 'sant', '1', 'x'];
 const NO = ['no', 'n', 'false', 'nej', 'falskt', '0'];
@@ -101,15 +113,9 @@ export const column = {
     return custom(`one of ${values.join(', ')}`, (text) => byWord.get(plainWord(text)));
   },
   person: () =>
-    custom('a known employee number', (text, { people }) => people.get(personIdOf(text))).alias(
-      ...EMPLOYEE_NUMBER,
-    ),
+    columnOf({
+      ...custom('a known employee number', (text, { people }) => people.get(personIdOf(text))),
+      heading: EMPLOYEE_NUMBER[0],
+      aliases: EMPLOYEE_NUMBER,
+    }),
 };
-
-export const EMPLOYEE_NUMBER = [
-  'Employee number',
-  'Employee no',
-  'Anställningsnummer',
-  'Anställningsnr',
-  'Anst.nr',
-];

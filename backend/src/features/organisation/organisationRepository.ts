@@ -1,6 +1,8 @@
 import { type Organisation, organisationSettingsSchema, type Provider } from '@hourwell/domain/organisation';
 import { defineCollection } from '../../database/Collection';
 import type { Database, Transaction } from '../../database/Database';
+import { organisationPath, ORGANISATIONS } from '../../database/openDatabase';
+import type { DocumentStore } from '../../services/DocumentStore';
 
 /** Every call reads the settings, and one text is far quicker to fetch than a deep map. */
 const settings = defineCollection<{ organisationId: string; json: string }>('settings');
@@ -26,3 +28,12 @@ export const putOrganisation = (tx: Transaction, { id, ...rest }: Organisation) 
 
 export const getProvider = (db: Database) => db.get(providers, CURRENT);
 export const putProvider = (tx: Transaction, provider: Provider) => tx.put(providers, CURRENT, provider);
+
+/** The document above an organisation's collections holds nothing; it lets scheduled work find them. */
+export const registerOrganisation = (store: DocumentStore, id: string) =>
+  store.transaction(async () => [{ path: organisationPath(id), fields: { formatVersion: 1 } }]);
+
+export const listOrganisationIds = async (store: DocumentStore) =>
+  (await store.query({ collection: ORGANISATIONS, filters: [], orderBy: null, descending: false })).map(
+    ({ id }) => id,
+  );

@@ -1,3 +1,11 @@
-import type { ServerFeature } from '../../server';
+import { exchangeToken, findOrganisation, getProfile } from '@hourwell/api/sign-in';
+import { anonymousRoute, route, type ServerFeature } from '../../server';
+import { describeCaller, describeSignInPage, signIn } from './signInService';
 
-export const signInFeature: ServerFeature = {};
+export const signInFeature: ServerFeature = {
+  routes: [
+    anonymousRoute(findOrganisation, describeSignInPage),
+    anonymousRoute(exchangeToken, signIn),
+    route(getProfile, describeCaller),
+  ],
+};

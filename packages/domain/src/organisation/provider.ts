@@ -11,7 +11,7 @@ export const companySchema = z
 export const parseCompany = (typed: string) => companySchema.safeParse(typed.replace(/\s/g, '')).data ?? null;
 
 export const providerSchema = z.strictObject({
-  issuer: z.url({ protocol: /^https?$/ }),
+  issuer: z.url().regex(/^https:|^http:\/\/(127\.0\.0\.1|localhost)[:/]/, 'Use an https address'),
   clientId: z.string().min(1),
   clientSecret: z.string().min(1).nullable().default(null),
   scopes: z

@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Organisation, Provider } from '@hourwell/domain/organisation';
+import { transactionOver } from '../database/openDatabase';
+import { PendingWrites } from '../database/PendingWrites';
+import {
+  getOrganisation,
+  putOrganisation,
+  putProvider,
+} from '../features/organisation/organisationRepository';
+import { listPeople } from '../features/people/peopleRepository';
+import type { Context } from '../server/Context';
+import type { FileImport, ImportContext } from './FileImport';
+import type { ImportReport } from './ImportReport';
+import type { ImportSource } from './ImportSource';
+import { readCsv } from './readCsv';
+import { plainWord } from './column';
+
+export interface SettingsFile {
+  name: string;
+  organisation: Organisation;
+  provider: Provider;
+}
+
+/** The kind that the name starts with; the longest, if there are several. */
+const importFor = (name: string, imports: FileImport[]) =>
+  imports
+    .filter(({ kind }) => /\.(csv|tsv|txt)$/i.test(name) && plainWord(name).startsWith(plainWord(kind)))
+    .sort((a, b) => b.kind.length - a.kind.length)[0];
+
+/** Runs every file through its feature with all writes held back. What is wrong is added to the report. */
+export async function planImport(
+  live: Context,
+  settings: SettingsFile | null,
+  tables: ImportSource[],
+  report: ImportReport,
+) {
+  const pending = new PendingWrites(live.services.documents);
+  const db = transactionOver(pending, live.organisation.id);
+  const uploads: (() => Promise<void>)[] = [];
+  const [before, peopleBefore] = await Promise.all([getOrganisation(db), listPeople(db)]);
+  const ctx: Omit<ImportContext, 'readFile'> = {
+    ...live,
+    db,
+    people: new Map(peopleBefore.map((person) => [person.id, person])),
+    files: {
+      ...live.files,
+      put: async (...file) => void uploads.push(() => live.files.put(...file)),
+      delete: async (path) => db.afterCommit(() => live.files.delete(path)),
+    },
+  };
+
+  if (settings) {
+    putOrganisation(db, settings.organisation);
+    putProvider(db, settings.provider);
+  }
+
+  const imports = live.features.flatMap((feature) => feature.imports ?? []);
+  for (const { name: file } of tables.filter(({ name }) => !importFor(name, imports))) {
+    const message = `Save it as CSV, under a name that starts with one of: ${imports.map(({ kind }) => kind).join(', ')}`;
+    report.errors.push({ file, row: null, column: null, message });
+  }
+  for (const definition of imports) {
+    for (const source of tables.filter(({ name }) => importFor(name, imports) === definition))
+      await definition.apply(
+        { ...ctx, readFile: source.readBeside },
+        readCsv(source, definition.columns, ctx.people, report),
+      );
+    // A person who could not be read would be an error on each of their rows in the other files too.
+    if (definition.kind === 'people' && report.errors.length > 0) break;
+  }
+
+  const settingsChanged = !isDeepStrictEqual(before, live.organisation);
+  if (settings && settingsChanged)
+    for (const feature of live.features)
+      for (const [column, message] of Object.entries((await feature.checkSettings?.(ctx, before)) ?? {}))
+        report.errors.push({ file: settings.name, row: null, column, message });
+
+  const unchanged = new Set(
+    peopleBefore.filter((person) => isDeepStrictEqual(person, ctx.people.get(person.id))).map(({ id }) => id),
+  );
+  return {
+    pending,
+    uploads,
+    settingsChanged,
+    changedPeople: [...ctx.people.keys()].filter((id) => !unchanged.has(id)),
+  };
+}

@@ -1,0 +1,28 @@
+import { openDatabase } from '../database/openDatabase';
+import { getOrganisation, listOrganisationIds } from '../features/organisation/organisationRepository';
+import { contextFor, type Server } from './Context';
+import { inChunks } from './inChunks';
+
+const ORGANISATIONS_AT_ONCE = 10;
+
+/** A failure stops no other feature or organisation. The run rejects at its end, with every failure. */
+export async function runScheduled(server: Server, organisationIds?: string[]) {
+  const { documents } = server.services;
+  const failures: unknown[] = [];
+  const noteFailure = (error: unknown) => void failures.push(error);
+
+  async function runFor(id: string) {
+    const organisation = await getOrganisation(openDatabase(documents, id));
+    if (!organisation) return;
+    for (const feature of server.features)
+      await feature.scheduled?.(contextFor(server, organisation)).catch(noteFailure);
+  }
+
+  for (const ids of inChunks(
+    organisationIds ?? (await listOrganisationIds(documents)),
+    ORGANISATIONS_AT_ONCE,
+  ))
+    await Promise.all(ids.map((id) => runFor(id).catch(noteFailure)));
+  if (failures.length > 0)
+    throw new AggregateError(failures, `Scheduled work failed: ${failures.join('; ')}`);
+}
