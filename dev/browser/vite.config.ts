@@ -1,35 +1,14 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { workletsPlugin } from './workletsPlugin.ts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 /** The `.web` files are the libraries' own; Hourwell has none. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-/** Reanimated needs its Babel plugin wherever a worklet is written, as under Metro. */
-const worklets = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: /(\/mobile\/src\/|react-native-(reanimated|worklets|gesture-handler|keyboard-controller)\/|@gorhom\/).*\.(tsx?|js)$/,
-      code: /worklet|reanimated|Gesture\./,
-    },
-    async handler(source: string, filename: string) {
-      const result = await transformAsync(source, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }]],
-      });
-      return result?.code ? { code: result.code, map: result.map } : null;
-    },
-  },
-} satisfies Plugin;
+const worklets = workletsPlugin(here('../../.dev/worklets'));
 
 export default defineConfig(({ mode }) => {
   const define = {

@@ -30,7 +30,7 @@ export async function openLastLists(shelf: Shelf) {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  hydrate(queryClient, await shelf.read<DehydratedState>(KEY));
+  hydrate(queryClient, (await shelf.read<DehydratedState>(KEY)) ?? {});
   await queryClient.invalidateQueries();
   return queryClient;
 }

@@ -1,0 +1,28 @@
+const shipsUncompiled = [
+  '@?react-native',
+  '@react-navigation',
+  '@notifee',
+  '@noble',
+  '@?firebase',
+  'standard-navigation',
+  'uuid',
+  'lucide-react-native',
+  'react-error-boundary',
+];
+
+const onPlatform = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/mobile', '<rootDir>/dev/screen-tests'],
+  testMatch,
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: require.resolve('./mobile/babel.config.js') }] },
+  transformIgnorePatterns: [`node_modules/(?!${shipsUncompiled.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/mobile/jest.setup.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [onPlatform('ios', ['**/*.test.[jt]s?(x)']), onPlatform('android', ['**/mobile/index.test.js'])],
+};
