@@ -35,7 +35,7 @@ export async function lookUpPublicHolidays({ country, region }: Place, year: num
       return Array.from({ length: days }, (_, day): Holiday => ({
         date: addDays(date.slice(0, 10) as CalendarDate, day),
         closedFrom: day === 0 && time !== '00:00' ? time : null,
-        name: { en: name, sv },
+        name: { en: name, sv: sv.charAt(0).toUpperCase() + sv.slice(1) },
       }));
     });
   });

@@ -62,7 +62,16 @@ export type HolidaySettings = z.infer<typeof holidaySettingsSchema>;
 export const calendarNames = (settings: HolidaySettings) => Object.keys(settings.calendars);
 
 // The zone database lets these zones stand for neighbouring countries too.
-const COUNTRY_OF_SHARED_ZONE: Record<string, string> = { 'Europe/Berlin': 'DE', 'Europe/London': 'GB' };
+const COUNTRY_OF_SHARED_ZONE: Record<string, string> = {
+  'Europe/Berlin': 'DE',
+  'Europe/Brussels': 'BE',
+  'Europe/Helsinki': 'FI',
+  'Europe/London': 'GB',
+  'Europe/Paris': 'FR',
+  'Europe/Prague': 'CZ',
+  'Europe/Rome': 'IT',
+  'Europe/Zurich': 'CH',
+};
 
 /** Null when the zone does not tell. */
 export function countryOfZone(zone: string): string | null {
