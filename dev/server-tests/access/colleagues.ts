@@ -1,3 +1,4 @@
-import type { AccessCase } from './AccessCase';
+import { listColleagues } from '@hourwell/api/colleagues';
+import { type AccessCase, accessCase } from './AccessCase';
 
-export const colleaguesAccess: AccessCase[] = [];
+export const colleaguesAccess: AccessCase[] = [accessCase(listColleagues, { others: 'shared', prepare: () => ({}) })];

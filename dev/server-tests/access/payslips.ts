@@ -1,3 +1,10 @@
-import type { AccessCase } from './AccessCase';
+import { getPayslip, listPayslips } from '@hourwell/api/payslips';
+import { payslipFiles } from '../../testing/payslipFiles';
+import { type AccessCase, accessCase } from './AccessCase';
 
-export const payslipsAccess: AccessCase[] = [];
+const files = payslipFiles({ payDate: '2026-02-25' });
+
+export const payslipsAccess: AccessCase[] = [
+  accessCase(listPayslips, { others: 'own-data', prepare: (org) => org.import({ files }).then(() => ({})) }),
+  accessCase(getPayslip, { others: 'refused', prepare: (org) => org.import({ files }).then(() => ({ id: '2026-02-25_1' })) }),
+];

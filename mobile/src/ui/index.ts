@@ -22,6 +22,7 @@ export * from './layout/Row';
 export * from './layout/RowGroup';
 export * from './layout/Screen';
 export * from './layout/Section';
+export * from './layout/sectionsBy';
 export * from './layout/SideBySide';
 export * from './layout/Stack';
 export { Card } from './layout/Card';

@@ -14,4 +14,4 @@ export interface Payslip {
 /** `run` tells apart payslips of the same pay date. */
 export const payslipIdOf = (payDate: CalendarDate, run: number) => `${payDate}_${run}`;
 
-export const payslipRefusal = defineRefusals('payslips', ['not-on-device']);
+export const payslipRefusal = defineRefusals('payslips', ['not-on-device', 'unreadable']);
