@@ -1,21 +1,18 @@
-import { type Absence, absenceDates, holdsDates, workDatesReached } from '@hourwell/domain/absence';
+import { type Absence, holdsDates, workDatesReached } from '@hourwell/domain/absence';
 import { type CalendarDate, type DateRange, sharedDates, yearOf } from '@hourwell/domain/calendar';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
-/** The added fields are what queries find it by. */
 interface StoredAbsence extends Absence {
-  /** The years in which it holds dates. */
+  /** The years in which it holds dates, so that looking at an old month does not read every later absence. */
   heldYears: number[];
-  approvedDates: CalendarDate[];
 }
 
 const absences = defineCollection<StoredAbsence>('absences');
 const latestFirst = defineQuery(absences, { where: ['userId'], orderBy: 'to', descending: true });
 const byEnd = defineQuery(absences, { where: ['userId', 'status'], orderBy: 'to' });
 const byYear = defineQuery(absences, { where: ['userId'], contains: 'heldYears', orderBy: 'to' });
-const byApprovedDate = defineQuery(absences, { contains: 'approvedDates' });
 
-const plain = ({ heldYears, approvedDates, ...absence }: StoredAbsence): Absence => absence;
+const plain = ({ heldYears, ...absence }: StoredAbsence): Absence => absence;
 
 const yearsOf = ({ from, to }: DateRange) =>
   Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index);
@@ -30,9 +27,12 @@ export async function pageAbsences(db: Database, userId: string, cursor: string 
   return { items: items.map(plain), next };
 }
 
-/** A person's pending and approved absences that end on or after the date. */
-export const listAbsencesFrom = async (db: Database, userId: string, from: CalendarDate) =>
-  (await db.list(byEnd({ userId, status: ['pending', 'approved'] }, { from }))).map(plain);
+/** The pending and approved absences, of one person or several, that end on or after the date. */
+export const listAbsencesFrom = async (
+  db: Database,
+  userId: string | readonly string[],
+  from: CalendarDate,
+) => (await db.list(byEnd({ userId, status: ['pending', 'approved'] }, { from }))).map(plain);
 
 /** A person's pending and approved absences that can touch a shift of these work dates. */
 export async function listAbsencesIn(db: Database, userId: string, range: DateRange) {
@@ -43,13 +43,8 @@ export async function listAbsencesIn(db: Database, userId: string, range: DateRa
   return [...distinct.values()].filter((absence) => sharedDates(workDatesReached(absence), range));
 }
 
-/** Everyone's approved absences that cover the date, or a part of it. */
-export const listApprovedAbsencesOn = async (db: Database, date: CalendarDate) =>
-  (await db.list(byApprovedDate({ approvedDates: date }))).map(plain);
-
 export const putAbsence = (tx: Transaction, absence: Absence) =>
   tx.put(absences, absence.id, {
     ...absence,
     heldYears: holdsDates(absence) ? yearsOf(workDatesReached(absence)) : [],
-    approvedDates: absence.status === 'approved' ? absenceDates(absence) : [],
   });

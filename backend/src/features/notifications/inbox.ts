@@ -1,9 +1,11 @@
-import type { Collected } from '@hourwell/api/notifications';
+import type { Collected, NoticeSummary } from '@hourwell/api/notifications';
 import { addMinutes, type Instant, instant } from '@hourwell/domain/calendar';
 import { MINUTES_PER_DAY } from '@hourwell/domain/minutes';
 import type { Notice } from '@hourwell/domain/notifications';
 import type { CallContext, Context, Transaction } from '../../server';
+import { upcomingReminders } from '../tasks/reminders';
 import {
+  countUnreadNotices,
   deleteNotice,
   getNotices,
   listNoticesBefore,
@@ -25,6 +27,14 @@ export async function collect(
   const from = instant(Math.min(Number(token ?? certainUntil), certainUntil));
   const unread = await listUnreadNotices(db, caller.id, { from }, MOST_AT_ONCE);
   return { messages: unread.reverse(), token: String(certainUntil) };
+}
+
+export async function summarise(ctx: CallContext): Promise<NoticeSummary> {
+  const [unread, reminders] = await Promise.all([
+    countUnreadNotices(ctx.db, ctx.caller.id),
+    upcomingReminders(ctx),
+  ]);
+  return { unread, reminders };
 }
 
 export function markAsRead(tx: Transaction, userId: string, notices: readonly Notice[]) {

@@ -13,7 +13,8 @@ import { findTask, putTask } from './taskRepository';
 /** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
 async function taskToApprove({ caller }: CallContext, db: Database, id: string) {
   const task = await findTask(db, id);
-  if (task && isApproval(task.kind) && mayApprove(caller, task.employeeId)) return task;
+  if (task && isApproval(task.kind) && mayApprove(caller, task.employeeId))
+    return { ...task, kind: task.kind };
   throw commonRefusal(task?.employeeId === caller.id ? 'forbidden' : 'not-found');
 }
 

@@ -19,7 +19,7 @@ export async function sendReminders(ctx: Context) {
 }
 
 export async function upcomingReminders({ db, caller, now }: CallContext): Promise<Reminder[]> {
-  return (await listTasksDueAfter(db, caller.id, now, MOST_ON_A_PHONE)).flatMap((task) => {
+  return (await listTasksDueAfter(db, caller, now, MOST_ON_A_PHONE)).flatMap((task) => {
     const at = reminderTime(task);
     return at === null ? [] : { at, message: reminderMessage(task) };
   });

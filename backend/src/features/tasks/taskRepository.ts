@@ -1,4 +1,5 @@
 import type { Instant } from '@hourwell/domain/calendar';
+import type { Person } from '@hourwell/domain/people';
 import type { Task } from '@hourwell/domain/tasks';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
@@ -9,18 +10,28 @@ export interface StoredTask extends Task {
 
 const tasks = defineCollection<StoredTask>('tasks');
 const byAssignee = defineQuery(tasks, { where: ['assigneeId', 'done'], orderBy: 'deadline' });
+const ownByDeadline = defineQuery(tasks, {
+  where: ['assigneeId', 'employeeId', 'done'],
+  orderBy: 'deadline',
+});
 const byEmployee = defineQuery(tasks, { where: ['employeeId', 'done'] });
 const byReminder = defineQuery(tasks, { orderBy: 'remindAt' });
 
-const openFor = (assigneeId: string, after?: Instant) => byAssignee({ assigneeId, done: false }, { after });
+type Assignee = Pick<Person, 'id' | 'role'>;
+
+/** Approvals wait unseen with a manager who is not an admin. */
+const openFor = ({ id, role }: Assignee, after?: Instant) =>
+  role === 'admin'
+    ? byAssignee({ assigneeId: id, done: false }, { after })
+    : ownByDeadline({ assigneeId: id, employeeId: id, done: false }, { after });
 
 export const findTask = (db: Database, id: string) => db.get(tasks, id);
 
-export const pageOpenTasks = (db: Database, assigneeId: string, cursor: string | null) =>
-  db.page(openFor(assigneeId), cursor);
-export const countOpenTasks = (db: Database, assigneeId: string) => db.count(openFor(assigneeId));
-export const listTasksDueAfter = (db: Database, assigneeId: string, after: Instant, limit: number) =>
-  db.list(openFor(assigneeId, after), limit);
+export const pageOpenTasks = (db: Database, assignee: Assignee, cursor: string | null) =>
+  db.page(openFor(assignee), cursor);
+export const countOpenTasks = (db: Database, assignee: Assignee) => db.count(openFor(assignee));
+export const listTasksDueAfter = (db: Database, assignee: Assignee, after: Instant, limit: number) =>
+  db.list(openFor(assignee, after), limit);
 
 export const listOpenTasksAbout = (db: Database, employeeIds: readonly string[]) =>
   db.list(byEmployee({ employeeId: employeeIds, done: false }));

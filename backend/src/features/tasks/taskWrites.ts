@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DateRange, Instant } from '@hourwell/domain/calendar';
-import { decisionMessage, taskMessage } from '@hourwell/domain/notifications';
+import { type DecidedTask, decisionMessage, taskMessage } from '@hourwell/domain/notifications';
 import type { Person } from '@hourwell/domain/people';
 import {
   assigneeOf,
@@ -61,7 +61,7 @@ export const closeTask = (_ctx: Context, tx: Transaction, ref: TaskRef) => delet
 export function declineTask(
   ctx: Context,
   tx: Transaction,
-  { kind, refId, employeeId, dates }: TaskRef & Pick<Task, 'employeeId' | 'dates'>,
+  { kind, refId, employeeId, dates }: DecidedTask & Pick<Task, 'employeeId'>,
 ) {
   closeTask(ctx, tx, { kind, refId });
   const declined = { kind, refId, dates: { from: dates.from, to: dates.to }, revision: randomUUID() };

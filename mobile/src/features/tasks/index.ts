@@ -1,3 +1,22 @@
+import { defineScreen } from '../../navigation/defineScreen';
 import type { Feature } from '../Feature';
+import { TaskDetailScreen } from './TaskDetailScreen';
+import { TasksScreen } from './TasksScreen';
+import { taskTexts } from './taskTexts';
 
-export const tasksFeature: Feature = { texts: [] };
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Tasks: undefined;
+      TaskDetail: { id: string };
+    }
+  }
+}
+
+export const tasksFeature: Feature = {
+  texts: [taskTexts],
+  screens: [
+    defineScreen('Tasks', TasksScreen, taskTexts, 'title'),
+    defineScreen('TaskDetail', TaskDetailScreen, taskTexts, 'detailTitle'),
+  ],
+};

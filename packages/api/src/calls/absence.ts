@@ -1,10 +1,10 @@
 import {
   type Absence,
-  type AbsenceChange,
+  type AbsenceAction,
   applicationSchema,
   changeRequestSchema,
 } from '@hourwell/domain/absence';
-import type { AbsenceEffect } from '@hourwell/domain/balances';
+import type { AbsenceEffect, Amount } from '@hourwell/domain/balances';
 import { cursorSchema, idSchema, type Page } from '@hourwell/domain/input';
 import type { RefusalData } from '@hourwell/domain/refusal';
 import { z } from 'zod';
@@ -13,15 +13,14 @@ import { defineRead, defineWrite } from '../Call';
 /** The same for the employee and, as the detail of an `approve_absence` task, for the approver. */
 export interface AbsenceFigures {
   absence: Absence;
-  /** Null when it draws no balance or no longer counts. */
+  /** Null when it draws no balance, no longer counts, or is over with nothing left to decide. */
   effect: AbsenceEffect | null;
-  /** The effect if its pending change is approved. */
-  effectAfterChange: AbsenceEffect | null;
+  /** What goes back to that balance if its pending change is approved. */
+  returns: Amount | null;
 }
 
 export interface AbsenceDetail extends AbsenceFigures {
-  /** `withdraw` takes back whatever waits: the application, or a change to it. */
-  actions: ('withdraw' | AbsenceChange['kind'])[];
+  actions: AbsenceAction[];
 }
 
 export interface AbsencePreview {

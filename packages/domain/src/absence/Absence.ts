@@ -50,3 +50,7 @@ export const holdsDates = ({ status }: Pick<Absence, 'status'>) =>
 
 export const pendingChange = ({ changes }: Pick<Absence, 'changes'>) =>
   changes.find(({ status }) => status === 'pending') ?? null;
+
+/** The application, or a change to it, waits for a decision. */
+export const isWaiting = (absence: Absence) =>
+  absence.status === 'pending' || pendingChange(absence) !== null;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, type DateRange, type Instant, isWithin } from '../calendar';
 import { idSchema } from '../input';
 import type { Decision } from '../tasks';
-import { type Absence, type AbsenceChange, type AbsenceExtent, pendingChange } from './Absence';
+import { type Absence, type AbsenceChange, type AbsenceExtent, isWaiting, pendingChange } from './Absence';
 import { absenceRefusal } from './absenceRefusal';
 import { absenceCommentSchema, decideAbsence, newAbsence } from './application';
 import { absenceDates, partOf } from './coverage';
@@ -29,7 +29,13 @@ export function possibleChanges(absence: Absence, settings: AbsenceSettings): Ab
   return absence.type.kind !== 'sick' && sickType(settings) ? ['cancel', 'sick'] : ['cancel'];
 }
 
-export const datesTakenOut = (absence: AbsenceExtent, range: DateRange) =>
+/** `withdraw` takes back whatever waits: the application, or a change to it. */
+export type AbsenceAction = 'withdraw' | AbsenceChange['kind'];
+
+export const ownerActions = (absence: Absence, settings: AbsenceSettings): AbsenceAction[] =>
+  isWaiting(absence) ? ['withdraw'] : possibleChanges(absence, settings);
+
+const datesTakenOut = (absence: AbsenceExtent, range: DateRange) =>
   absenceDates(absence).filter((date) => isWithin(date, range));
 
 export function requestChange(
@@ -40,15 +46,11 @@ export function requestChange(
 ): Absence {
   if (!possibleChanges(absence, settings).includes(request.kind)) throw absenceRefusal('not-changeable');
   if (request.to < request.from) throw absenceRefusal('ends-before-start');
-  const dates = datesTakenOut(absence, request);
-  const [from, to] = [dates[0], dates.at(-1)];
   // Sick days beyond the absence would otherwise be dropped without a word.
-  if (!from || !to || request.from < absence.from || request.to > absence.to)
+  if (request.from < absence.from || request.to > absence.to || datesTakenOut(absence, request).length === 0)
     throw absenceRefusal('no-dates', { from: absence.from, to: absence.to });
   const change: AbsenceChange = {
     ...request,
-    from,
-    to,
     status: 'pending',
     requestedAt: now,
     decisionComment: null,

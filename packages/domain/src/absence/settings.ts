@@ -17,7 +17,7 @@ const absenceTypeSchema = z
     /** How many of its calendar days in an earning year still earn vacation. */
     earnsVacationDays: z.union([z.enum(['all', 'none']), z.int().min(0).max(366)]).optional(),
     payrollCode: textSchema(40).min(1).optional(),
-    /** A retired type stays listed, so that earlier applications keep their meaning. */
+    /** False takes it off the form. */
     active: z.boolean().default(true),
   })
   .refine(({ kind, draws = 'none' }) => kind !== 'sick' || draws === 'none', {

@@ -1,5 +1,5 @@
 import type { CalendarDate, Instant } from '../calendar';
-import type { Outcome, Task } from '../tasks';
+import type { ApprovalKind, Outcome, Task } from '../tasks';
 
 export const NOTICE_KINDS = ['task', 'reminder', 'decision', 'payslip'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
@@ -7,10 +7,12 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 /** All that a notice knows of a task. It has no title, type, comment or amount to show on a locked screen. */
 export type NoticedTask = Pick<Task, 'kind' | 'refId' | 'employeeName' | 'dates' | 'deadline'>;
 
+export type DecidedTask = Pick<Task, 'refId' | 'dates'> & { kind: ApprovalKind };
+
 /** What is sent. The app words it in the reader's language. One event always has the same id. */
 export type PushMessage = { id: string } & (
   | { kind: 'task' | 'reminder'; task: NoticedTask }
-  | { kind: 'decision'; task: Pick<Task, 'kind' | 'refId' | 'dates'>; outcome: Outcome }
+  | { kind: 'decision'; task: DecidedTask; outcome: Outcome }
   | { kind: 'payslip'; payslipId: string; payDate: CalendarDate }
 );
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar';
 import type { Outcome, Task } from '../tasks';
-import type { NoticedTask, PushMessage } from './Notice';
+import type { DecidedTask, NoticedTask, PushMessage } from './Notice';
 
 const noticed = ({ kind, refId, employeeName, dates, deadline }: Task): NoticedTask => ({
   kind,
@@ -23,7 +23,7 @@ export const reminderMessage = (task: Task): PushMessage => ({
 });
 
 export const decisionMessage = (
-  { kind, refId, dates, revision }: Pick<Task, 'kind' | 'refId' | 'dates' | 'revision'>,
+  { kind, refId, dates, revision }: DecidedTask & Pick<Task, 'revision'>,
   outcome: Outcome,
 ): PushMessage => ({ id: `decision-${revision}`, kind: 'decision', task: { kind, refId, dates }, outcome });
 

@@ -1,0 +1,32 @@
+import { type Absence, holdsDates, pendingChange } from '@hourwell/domain/absence';
+import { useLanguage, useTexts } from '../../i18n/useTexts';
+import { ListRow, type ListRowProps, StatusPill, Text } from '../../ui';
+import { iconOf, statusTones } from './absenceLooks';
+import { absenceTexts } from './absenceTexts';
+import { shownSpans, useSpanText } from './useSpanText';
+
+export function AbsenceRow({
+  absence,
+  ...row
+}: { absence: Absence } & Pick<ListRowProps, 'onPress' | 'flush'>) {
+  const t = useTexts(absenceTexts);
+  const language = useLanguage();
+  const spanText = useSpanText();
+  return (
+    <ListRow
+      {...row}
+      icon={iconOf(absence.type)}
+      tone={holdsDates(absence) ? 'accent' : 'neutral'}
+      title={absence.type.name[language]}
+      subtitle={shownSpans(absence).map(spanText).join(', ')}
+      chevron={false}
+      trailing={<StatusPill tone={statusTones[absence.status]} label={t(`status.${absence.status}`)} />}
+    >
+      {pendingChange(absence) && (
+        <Text variant="smallStrong" color="warning">
+          {t('changePending')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

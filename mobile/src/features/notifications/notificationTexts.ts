@@ -1,0 +1,101 @@
+import { defineTexts } from '../../i18n/defineTexts';
+
+export const notificationTexts = defineTexts('notifications', {
+  en: {
+    title: 'Notifications',
+    new: 'New',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    markAllRead: 'Mark all as read',
+    empty: {
+      title: 'No notifications',
+      message: 'New tasks, decisions and payslips show up here.',
+      action: 'Open tasks',
+    },
+    task: {
+      approve_absence: 'Absence to approve',
+      approve_time: 'Time report to approve',
+      approve_claim: 'Expense claim to approve',
+      approve_shift: 'Shift request to approve',
+      submit_time: 'Submit your time report',
+    },
+    reminder: 'Reminder: {{task}}',
+    due: 'Due {{deadline}}',
+    approved: {
+      approve_absence: 'Absence request approved',
+      approve_time: 'Time report approved',
+      approve_claim: 'Expense claim approved',
+      approve_shift: 'You got the shift',
+    },
+    rejected: {
+      approve_absence: 'Absence request rejected',
+      approve_time: 'Time report rejected',
+      approve_claim: 'Expense claim rejected',
+      approve_shift: 'You did not get the shift',
+    },
+    payslip: 'New payslip',
+    payDate: 'Pay date {{date}}',
+    kinds: {
+      task: 'New tasks',
+      reminder: 'Deadline reminders',
+      decision: 'Decisions',
+      payslip: 'New payslips',
+    },
+    hints: {
+      task: 'Something to approve or submit',
+      reminder: '24 hours before a task is due',
+      decision: 'Answers to what you sent in',
+      payslip: 'When one is ready to read',
+    },
+    settingsNote:
+      'These apply to this phone. Everything still shows under the bell. While Hourwell is closed, only reminders of deadlines that it already knows arrive.',
+    blocked: 'This phone does not let Hourwell show notifications.',
+    openSettings: 'Open phone settings',
+  },
+  sv: {
+    title: 'Aviseringar',
+    new: 'Ny',
+    today: 'I dag',
+    yesterday: 'I går',
+    markAllRead: 'Markera alla som lästa',
+    empty: {
+      title: 'Inga aviseringar',
+      message: 'Nya uppgifter, beslut och lönebesked visas här.',
+      action: 'Öppna uppgifter',
+    },
+    task: {
+      approve_absence: 'Frånvaro att godkänna',
+      approve_time: 'Tidrapport att godkänna',
+      approve_claim: 'Reseräkning att godkänna',
+      approve_shift: 'Passförfrågan att godkänna',
+      submit_time: 'Skicka in din tidrapport',
+    },
+    reminder: 'Påminnelse: {{task}}',
+    due: 'Senast {{deadline}}',
+    approved: {
+      approve_absence: 'Frånvaroärende godkänt',
+      approve_time: 'Tidrapport godkänd',
+      approve_claim: 'Reseräkning godkänd',
+      approve_shift: 'Du fick passet',
+    },
+    rejected: {
+      approve_absence: 'Frånvaroärende avslaget',
+      approve_time: 'Tidrapport avslagen',
+      approve_claim: 'Reseräkning avslagen',
+      approve_shift: 'Du fick inte passet',
+    },
+    payslip: 'Nytt lönebesked',
+    payDate: 'Utbetalningsdag {{date}}',
+    kinds: { task: 'Nya uppgifter', reminder: 'Påminnelser', decision: 'Beslut', payslip: 'Nya lönebesked' },
+    hints: {
+      task: 'Något att godkänna eller skicka in',
+      reminder: '24 timmar innan en uppgift ska vara klar',
+      decision: 'Svar på det du har skickat in',
+      payslip: 'När ett finns att läsa',
+    },
+    settingsNote:
+      'Valen gäller den här telefonen. Allt visas ändå under klockan. När Hourwell är stängd kommer bara påminnelser om uppgifter som appen redan känner till.',
+    blocked: 'Telefonen tillåter inte att Hourwell visar aviseringar.',
+    openSettings: 'Öppna telefonens inställningar',
+  },
+});

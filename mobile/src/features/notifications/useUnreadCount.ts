@@ -1,0 +1,3 @@
+import { useNoticeSummary } from './useNoticeSummary';
+
+export const useUnreadCount = () => useNoticeSummary()?.unread ?? 0;

@@ -1,0 +1,78 @@
+import { defineTexts } from '../../i18n/defineTexts';
+
+export const taskTexts = defineTexts('tasks', {
+  en: {
+    title: 'Tasks',
+    detailTitle: 'Approval',
+    empty: {
+      title: 'Nothing to do',
+      message: 'What you need to approve or submit shows up here, the nearest deadline first.',
+      action: 'Open time report',
+    },
+    urgency: { overdue: 'Overdue', soon: 'Due within 24 hours', later: 'Coming up' },
+    kinds: {
+      approve_absence: 'Absence',
+      approve_time: 'Time report',
+      approve_claim: 'Expense claim',
+      approve_shift: 'Shift request',
+      submit_time: 'Submit your time report',
+    },
+    due: 'Due {{deadline}}',
+    wasDue: 'Was due {{deadline}}',
+    approve: 'Approve',
+    reject: 'Reject',
+    comment: 'Comment',
+    commentHint: '{{name}} sees this. Say why, or what to change.',
+    sendRejection: 'Send rejection',
+    decided: { approved: 'Approved. {{name}} is notified.', rejected: 'Rejected. {{name}} is notified.' },
+    decidedBy: { approved: 'Approved by {{name}}', rejected: 'Rejected by {{name}}' },
+    resubmitted: 'This was changed since you last saw it. Check it again before you decide.',
+    gone: {
+      title: 'No longer waiting for you',
+      message: 'It was withdrawn, settled or moved to another approver.',
+      action: 'Open tasks',
+    },
+    refusals: {
+      'comment-required': 'Write a comment that says why.',
+      'already-handled': 'This has already been decided.',
+      changed: 'This was changed while you looked at it. Check it again, then decide.',
+    },
+  },
+  sv: {
+    title: 'Uppgifter',
+    detailTitle: 'Godkännande',
+    empty: {
+      title: 'Inget att göra',
+      message: 'Det du ska godkänna eller skicka in visas här, det mest brådskande först.',
+      action: 'Öppna tidrapporten',
+    },
+    urgency: { overdue: 'Försenade', soon: 'Inom 24 timmar', later: 'Kommande' },
+    kinds: {
+      approve_absence: 'Frånvaro',
+      approve_time: 'Tidrapport',
+      approve_claim: 'Reseräkning',
+      approve_shift: 'Passförfrågan',
+      submit_time: 'Skicka in din tidrapport',
+    },
+    due: 'Senast {{deadline}}',
+    wasDue: 'Gick ut {{deadline}}',
+    approve: 'Godkänn',
+    reject: 'Avslå',
+    comment: 'Kommentar',
+    commentHint: '{{name}} ser kommentaren. Skriv varför, eller vad som ska ändras.',
+    sendRejection: 'Skicka avslag',
+    decided: { approved: 'Godkänt. {{name}} får besked.', rejected: 'Avslaget. {{name}} får besked.' },
+    decidedBy: { approved: 'Godkänt av {{name}}', rejected: 'Avslaget av {{name}}' },
+    resubmitted: 'Det här har ändrats sedan du såg det senast. Granska det igen innan du beslutar.',
+    gone: {
+      title: 'Väntar inte längre på dig',
+      message: 'Ärendet har återkallats, avgjorts eller flyttats till en annan chef.',
+      action: 'Öppna uppgifter',
+    },
+    refusals: {
+      'comment-required': 'Skriv en kommentar som förklarar varför.',
+      'already-handled': 'Det här är redan beslutat.',
+      changed: 'Det här ändrades medan du tittade på det. Granska det igen och besluta sedan.',
+    },
+  },
+});
