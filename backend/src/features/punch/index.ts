@@ -1,3 +1,5 @@
-import type { ServerFeature } from '../../server';
+import { syncPunches } from '@hourwell/api/punch';
+import { route, type ServerFeature } from '../../server';
+import { receivePunches } from './receivePunches';
 
-export const punchFeature: ServerFeature = {};
+export const punchFeature: ServerFeature = { routes: [route(syncPunches, receivePunches)] };

@@ -1,6 +1,6 @@
 import type { Instant } from '@hourwell/domain/calendar';
 import { type Punch, type PunchState, stateAfter } from '@hourwell/domain/punch';
-import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
+import { type Database, defineCollection, type Transaction } from '../../server';
 
 export interface StoredPunch extends Punch {
   userId: string;
@@ -10,7 +10,6 @@ export interface StoredPunch extends Punch {
 
 const punches = defineCollection<StoredPunch>('punches');
 const latestPunches = defineCollection<NonNullable<PunchState> & { userId: string }>('latestPunches');
-const latestByType = defineQuery(latestPunches, { where: ['type'], orderBy: 'at' });
 
 const keyOf = (userId: string, id: string) => `${userId}:${id}`;
 
@@ -24,10 +23,6 @@ export async function getPunchState(db: Database, userId: string): Promise<Punch
   const latest = await db.get(latestPunches, userId);
   return latest && stateAfter(latest);
 }
-
-/** Everyone who punched in at or after `since`, and has not punched out. */
-export const listPunchedIn = (db: Database, since: Instant) =>
-  db.list(latestByType({ type: 'in' }, { from: since }));
 
 /** Stores it as the person's latest. */
 export function putPunch(tx: Transaction, punch: StoredPunch) {

@@ -1,3 +1,9 @@
-import type { ServerFeature } from '../../server';
+import { getSchedule } from '@hourwell/api/schedule';
+import { route, type ServerFeature } from '../../server';
+import { loadSchedule } from './loadPlan';
+import { shiftsImport } from './shiftsImport';
 
-export const scheduleFeature: ServerFeature = {};
+export const scheduleFeature: ServerFeature = {
+  routes: [route(getSchedule, async (ctx, range) => ({ days: await loadSchedule(ctx, ctx.caller, range) }))],
+  imports: [shiftsImport],
+};

@@ -11,6 +11,7 @@ import { type Database, defineCollection, defineQuery, type Transaction } from '
 
 /** A report holds its rows, so a period costs one read. It is stored once something is entered or submitted. */
 export const timeReports = defineCollection<TimeReport>('timeReports');
+const everyReport = defineQuery(timeReports);
 const byEnd = defineQuery(timeReports, { where: ['userId'], orderBy: 'periodEnd' });
 
 const progresses = defineCollection<ReportProgress>('reportProgress');
@@ -24,6 +25,8 @@ export const readReportsFrom = (db: Database, userId: string, from: CalendarDate
 
 export const getProgress = async (db: Database, userId: string) =>
   (await db.get(progresses, userId)) ?? NO_PROGRESS;
+
+export const hasAnyReport = async (db: Database) => (await db.first(everyReport({}))) !== null;
 
 export const putReport = (tx: Transaction, report: TimeReport) => tx.put(timeReports, report.id, report);
 

@@ -1,8 +1,17 @@
-import { type CalendarDate, calendarDateSchema } from '@hourwell/domain/calendar';
+import {
+  type CalendarDate,
+  calendarDateSchema,
+  type DateRange,
+  type Instant,
+} from '@hourwell/domain/calendar';
 import { idSchema } from '@hourwell/domain/input';
+import type { Minutes } from '@hourwell/domain/minutes';
+import type { PunchState } from '@hourwell/domain/punch';
+import type { Shift } from '@hourwell/domain/schedule';
 import {
   reportEditSchema,
   type ReportProgress,
+  type ReportStatus,
   type TimeReport,
   type Timesheet,
 } from '@hourwell/domain/time-report';
@@ -12,10 +21,23 @@ import { defineRead, defineWrite } from '../Call';
 export interface ReportView {
   sheet: Timesheet;
   progress: ReportProgress;
+  /** A punch in with no punch out has no row yet, and flags its day. */
+  punch: PunchState;
   /** The first day on which the person's time is counted. */
   balancesFrom: CalendarDate;
   /** Whether their agreement has a flex balance. */
   keepsFlex: boolean;
+}
+
+export interface TimeGlance {
+  punch: PunchState;
+  /** Today's, and last night's while it lasts. */
+  shifts: Shift[];
+  targetMinutes: Minutes;
+  /** Today's closed pairs of punches. */
+  workedMinutes: Minutes;
+  /** The earliest report that is still to be submitted, or else the current one. */
+  report: { period: DateRange; status: ReportStatus; deadline: Instant };
 }
 
 const periodStart = calendarDateSchema;

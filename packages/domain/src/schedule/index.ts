@@ -1,5 +1,6 @@
 export * from './matchingShift';
 export * from './planDays';
+export * from './rangeOver';
 export * from './Shift';
 export * from './Span';
 export * from './timeAway';

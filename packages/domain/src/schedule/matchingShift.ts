@@ -1,7 +1,14 @@
+import { addDays, type DateRange } from '../calendar';
 import { type Shift, spanFrom } from './Shift';
 import { overlapOf } from './Span';
 
 type Timed = Pick<Shift, 'date' | 'start' | 'end'>;
+
+/** A day more at each end, since work and shifts reach across midnight. */
+export const withNeighbours = ({ from, to }: DateRange): DateRange => ({
+  from: addDays(from, -1),
+  to: addDays(to, 1),
+});
 
 /** Wall-clock minutes that two stretches share. Each is given by the date on which it starts. */
 export const sharedMinutes = (a: Timed, b: Timed) => overlapOf(spanFrom(a.date, a), spanFrom(a.date, b));

@@ -17,8 +17,6 @@ export interface ShiftRequest {
   userId: string;
   status: ShiftRequestStatus;
   createdAt: Instant;
-  /** The start of the shift, by which a person's coming requests are found. */
-  startsAt: Instant;
   /** The approver's reason for a denial; null when the shift went to someone else or was withdrawn. */
   comment: string | null;
 }
@@ -35,5 +33,4 @@ export const shiftRefusal = defineRefusals('shifts', [
   'clashes-with-absence',
   'not-employed',
   'already-decided',
-  'period-closed',
 ]);

@@ -7,17 +7,22 @@ import type { TimeReport } from './TimeReport';
 export interface ReportProgress {
   /** The end of the last approved period. Periods are approved in date order. */
   approvedThrough: CalendarDate | null;
-  /** The starts of the periods that wait for a decision. */
+  /** The starts of the periods whose reports have these statuses. */
   submitted: CalendarDate[];
+  rejected: CalendarDate[];
 }
 
-export const NO_PROGRESS: ReportProgress = { approvedThrough: null, submitted: [] };
+export const NO_PROGRESS: ReportProgress = { approvedThrough: null, submitted: [], rejected: [] };
 
 export function progressAfter(progress: ReportProgress, report: TimeReport): ReportProgress {
-  const others = progress.submitted.filter((start) => start !== report.periodStart);
+  const having = (status: 'submitted' | 'rejected') => [
+    ...progress[status].filter((start) => start !== report.periodStart),
+    ...(report.status === status ? [report.periodStart] : []),
+  ];
   return {
     approvedThrough: report.status === 'approved' ? report.periodEnd : progress.approvedThrough,
-    submitted: report.status === 'submitted' ? [...others, report.periodStart] : others,
+    submitted: having('submitted'),
+    rejected: having('rejected'),
   };
 }
 

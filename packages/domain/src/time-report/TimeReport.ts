@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange, Instant } from '../calendar';
+import type { DimensionValue } from '../organisation/dimensions';
 import type { TimeRow } from './TimeRow';
 
 /** A rejected report is a draft again, with the approver's comment. */
@@ -22,6 +23,10 @@ export interface TimeReport {
   suggestions: TimeRow[];
   /** The suggestions that the employee has seen and left. */
   dismissedIds: string[];
+  /** The names of the dimension values that its rows use. */
+  dimensionValues: DimensionValue[];
+  /** The starts of the later periods whose reports hold corrections to this one. */
+  correctedIn: CalendarDate[];
   /** The latest edits applied, by which a repeat is known. */
   editIds: string[];
 }
@@ -54,5 +59,7 @@ export const emptyReport = (userId: string, period: DateRange): TimeReport => ({
   rows: [],
   suggestions: [],
   dismissedIds: [],
+  dimensionValues: [],
+  correctedIn: [],
   editIds: [],
 });

@@ -2,7 +2,7 @@ import type { Absence, AbsenceType } from '../absence';
 import type { CalendarDate } from '../calendar';
 import type { PlannedDay, TimeAway } from '../schedule';
 import type { TimeCode } from './settings';
-import type { TimeReport } from './TimeReport';
+import { isEditable, type TimeReport } from './TimeReport';
 import type { TimeRow } from './TimeRow';
 import { workedRows } from './workedRows';
 
@@ -43,6 +43,9 @@ export const rowsOn = (sheet: Timesheet, date: CalendarDate) =>
 /** Approval turns the schedule into rows, so from then on a change of schedule adds nothing. */
 export const isSettled = ({ approvedThrough }: Timesheet, date: CalendarDate) =>
   approvedThrough !== null && date <= approvedThrough;
+
+export const isOpen = (sheet: Timesheet) =>
+  isEditable(sheet.report) && !isSettled(sheet, sheet.report.periodEnd);
 
 export function workedOn(sheet: Timesheet, date: CalendarDate) {
   const day = plannedOn(sheet, date);

@@ -4,10 +4,10 @@ import { answerSuggestion } from './punchSuggestion';
 import { type EditOf, MAX_ROW_COMMENT, type ReportEdit, type RowEntry } from './ReportEdit';
 import { rowsFromSchedule } from './reportDays';
 import { rowFromEntry } from './rowFromEntry';
-import { isCorrection, isEditable } from './TimeReport';
-import { timeRefusal } from './timeRefusal';
+import { isCorrection } from './TimeReport';
+import { orRefusal, timeRefusal } from './timeRefusal';
 import { ordinaryRow, type TimeRow } from './TimeRow';
-import { type Timesheet, withReport } from './Timesheet';
+import { isOpen, type Timesheet, withReport } from './Timesheet';
 
 const EDITS_REMEMBERED = 50;
 
@@ -58,8 +58,11 @@ function change(sheet: Timesheet, edit: ReportEdit, editId: string): Timesheet {
 export function applyEdit(sheet: Timesheet, edit: ReportEdit, editId: string): Timesheet {
   const { editIds } = sheet.report;
   if (editIds.includes(editId)) return sheet;
-  if (!isEditable(sheet.report)) throw timeRefusal('read-only');
+  if (!isOpen(sheet)) throw timeRefusal('read-only');
   const changed = change(sheet, edit, editId);
   checkRestoredShifts(sheet, changed);
   return withReport(changed, { editIds: [...editIds, editId].slice(-EDITS_REMEMBERED) });
 }
+
+/** The same, with the refusal as a value. */
+export const tryEdit = (...args: Parameters<typeof applyEdit>) => orRefusal(() => applyEdit(...args));

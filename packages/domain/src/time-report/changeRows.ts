@@ -31,7 +31,8 @@ function limitRefusal(sheet: Timesheet, date: CalendarDate): Refusal | null {
 export function rowRefusal(sheet: Timesheet, row: TimeRow): Refusal | null {
   const { date } = row;
   if (plannedOn(sheet, date)?.counted === false) return timeRefusal('not-counted', { date });
-  if (!sheet.timeCodes.some(({ id }) => id === row.timeCode)) return timeRefusal('unknown-code');
+  if (!sheet.timeCodes.some(({ id, active }) => active && id === row.timeCode))
+    return timeRefusal('unknown-code');
   if (sheet.report.rows.length >= MAX_ROWS_PER_REPORT)
     return timeRefusal('too-many-rows', { limit: MAX_ROWS_PER_REPORT });
   return overlapRefusal(sheet, row) ?? limitRefusal(withRow(sheet, row), date);

@@ -6,7 +6,7 @@ import { addRows, removeRows } from './changeRows';
 import type { EditOf, PunchChoice } from './ReportEdit';
 import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
-import { timeRefusal } from './timeRefusal';
+import { orRefusal, timeRefusal } from './timeRefusal';
 import { clockTimesOf, inClockOrder, ordinaryRow, rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
 import { plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
 
@@ -77,14 +77,9 @@ export function suggestionOn(sheet: Timesheet, date: CalendarDate): PunchSuggest
 
   const worked = workedOn(sheet, date);
   const outcome = (choice: 'replace' | 'add') => {
-    try {
-      const ids = pairs.map(({ id }) => id);
-      const after = answerSuggestion(sheet, { kind: 'punches', date, ids, choice }, 'preview');
-      return [{ choice, total: totalMinutes(workedOn(after, date)) }];
-    } catch (error) {
-      if (error instanceof Refusal) return [];
-      throw error;
-    }
+    const ids = pairs.map(({ id }) => id);
+    const after = orRefusal(() => answerSuggestion(sheet, { kind: 'punches', date, ids, choice }, 'preview'));
+    return after instanceof Refusal ? [] : [{ choice, total: totalMinutes(workedOn(after, date)) }];
   };
   const replace = outcome('replace');
   if (replace[0]?.total === totalMinutes(worked)) return null;

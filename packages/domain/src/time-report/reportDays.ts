@@ -1,13 +1,13 @@
 import { coveredMinutes } from '../absence';
 import { creditDay } from '../balances/creditDay';
-import { type CalendarDate, isWithin } from '../calendar';
+import { addDays, type CalendarDate, isWithin } from '../calendar';
 import { type Minutes, minutes, sumMinutes } from '../minutes';
 import { awaySpans, type PlannedDay } from '../schedule';
 import { type PunchSuggestion, suggestionOn } from './punchSuggestion';
 import { isCorrection, periodOf } from './TimeReport';
 import { inClockOrder, type TimeRow, totalMinutes } from './TimeRow';
-import { type SheetAbsence, type Timesheet, workedOn } from './Timesheet';
-import { scheduledRows } from './workedRows';
+import { rowsOn, type SheetAbsence, type Timesheet, workedOn } from './Timesheet';
+import { rowSpans, scheduledRows } from './workedRows';
 
 export interface DayAbsence extends Pick<SheetAbsence, 'id' | 'name' | 'draws' | 'pending'> {
   /** The scheduled minutes that it covers. */
@@ -22,7 +22,7 @@ export interface ReportDay extends PlannedDay {
   absences: DayAbsence[];
   /** Ordinary time and approved absence against the target. */
   flexMinutes: Minutes;
-  /** Scheduled time that neither a row nor an absence accounts for, on a day with no rows. */
+  /** Scheduled time that no absence accounts for, on a day with no ordinary row. */
   unreportedMinutes: Minutes;
   suggestion: PunchSuggestion | null;
 }
@@ -40,6 +40,7 @@ export function reportDay(sheet: Timesheet, day: PlannedDay): ReportDay {
   const ordinary = rows.filter((row) =>
     sheet.timeCodes.some(({ id, ordinary }) => ordinary && id === row.timeCode),
   );
+  const reported = day.mode === 'discrepancy' || ordinary.length > 0;
   const approved = absences.filter(({ pending }) => !pending);
   return {
     ...day,
@@ -47,7 +48,7 @@ export function reportDay(sheet: Timesheet, day: PlannedDay): ReportDay {
     workedMinutes: totalMinutes(rows),
     absences,
     flexMinutes: creditDay(day.targetMinutes, totalMinutes(ordinary), approved).flex,
-    unreportedMinutes: minutes(rows.length > 0 ? 0 : Math.max(0, day.targetMinutes - totalMinutes(absences))),
+    unreportedMinutes: minutes(reported ? 0 : Math.max(0, day.targetMinutes - totalMinutes(absences))),
     suggestion: suggestionOn(sheet, day.date),
   };
 }
@@ -70,9 +71,14 @@ export function lateSuggestions(sheet: Timesheet): PunchSuggestion[] {
 export const rowsFromSchedule = (sheet: Timesheet, dates: readonly CalendarDate[]) =>
   daysOfPeriod(sheet)
     .filter((day) => dates.includes(day.date) && reportDay(sheet, day).unreportedMinutes > 0)
-    .flatMap(({ date, shifts }) =>
-      shifts.flatMap((shift) => scheduledRows(shift, awaySpans(date, sheet.absences), sheet.zone)),
-    );
+    .flatMap(({ date, shifts }) => {
+      const near = [-1, 0, 1].flatMap((days) => rowsOn(sheet, addDays(date, days)));
+      const taken = [
+        ...awaySpans(date, sheet.absences),
+        ...near.flatMap((row) => rowSpans(date, row, sheet.zone)),
+      ];
+      return shifts.flatMap((shift) => scheduledRows(shift, taken, sheet.zone));
+    });
 
 /** All the time that approving the report pays for, as rows. */
 export const rowsToSettle = (sheet: Timesheet) => [

@@ -4,16 +4,21 @@ import { idSchema, textSchema } from '../input';
 /** The code that a row has unless the employee picks another. */
 export const ORDINARY = 'ordinary';
 
+const nameSchema = textSchema(60).min(1);
+
 export const timeCodeSchema = z
   .strictObject({
     id: idSchema,
-    name: textSchema(60).min(1),
+    /** One name for both languages, or one for each. */
+    name: z.union([nameSchema, z.strictObject({ en: nameSchema, sv: nameSchema })]),
     /** Ordinary time counts towards the day's target, and so towards flex. */
     ordinary: z.boolean().optional(),
     countsAsOvertime: z.boolean().default(false),
     /** Comp time earned per hour; 0 when the hours are paid instead. */
     compFactor: z.number().min(0).max(10).default(0),
     payrollCode: textSchema(40).min(1).optional(),
+    /** A retired code stays listed, so that earlier rows keep their meaning. */
+    active: z.boolean().default(true),
   })
   .refine((code) => !(code.ordinary && (code.countsAsOvertime || code.compFactor > 0)), {
     path: ['ordinary'],
@@ -21,6 +26,7 @@ export const timeCodeSchema = z
   })
   .transform((code) => ({
     ...code,
+    name: typeof code.name === 'string' ? { en: code.name, sv: code.name } : code.name,
     ordinary: code.ordinary ?? code.id === ORDINARY,
     payrollCode: code.payrollCode ?? code.id,
   }));
@@ -28,7 +34,7 @@ export const timeCodeSchema = z
 export type TimeCode = z.output<typeof timeCodeSchema>;
 
 const isPlainlyOrdinary = (code: TimeCode) =>
-  code.id === ORDINARY && code.ordinary && !code.countsAsOvertime && code.compFactor === 0;
+  code.id === ORDINARY && code.active && code.ordinary && !code.countsAsOvertime && code.compFactor === 0;
 
 export const timeReportSettingsSchema = z.strictObject({
   timeCodes: z
@@ -39,7 +45,7 @@ export const timeReportSettingsSchema = z.strictObject({
       'Two time codes have the same id',
     )
     .refine((codes) => codes.some(isPlainlyOrdinary), `Include ordinary time, with the id "${ORDINARY}"`)
-    .prefault([{ id: ORDINARY, name: 'Ordinary time' }]),
+    .prefault([{ id: ORDINARY, name: { en: 'Ordinary time', sv: 'Ordinarie tid' } }]),
 });
 
 export type TimeReportSettings = z.output<typeof timeReportSettingsSchema>;

@@ -1,0 +1,101 @@
+import type { ShiftOffer } from '@hourwell/api/shifts';
+import type { Page } from '@hourwell/domain/input';
+import { commonRefusal } from '@hourwell/domain/refusal';
+import {
+  type OpenShift,
+  shiftOf,
+  shiftRefusal,
+  type ShiftRequest,
+  shiftRequestId,
+} from '@hourwell/domain/shifts';
+import type { CallContext, Context, Transaction } from '../../server';
+import { closeTask, declineTask, openTask } from '../tasks/taskWrites';
+import { loadObstacles } from './loadObstacles';
+import {
+  findOpenShift,
+  findRequest,
+  listPendingRequests,
+  pageUngrantedShifts,
+  putRequest,
+} from './shiftRepository';
+
+const kind = 'approve_shift';
+
+export async function listOffers(
+  ctx: CallContext,
+  { cursor }: { cursor: string | null },
+): Promise<Page<ShiftOffer>> {
+  const { db, caller } = ctx;
+  const { items, next } = await pageUngrantedShifts(db, ctx.now, cursor);
+  const [obstacles, requests] = await Promise.all([
+    loadObstacles(ctx, caller, items),
+    Promise.all(items.map(({ id }) => findRequest(db, shiftRequestId(id, caller.id)))),
+  ]);
+  const offers = items.map((shift, index) => ({
+    shift: shiftOf(shift),
+    request: requests[index] ?? null,
+    obstacle: obstacles[index]?.toJSON() ?? null,
+  }));
+  return { items: offers, next };
+}
+
+export const askForShift = (ctx: CallContext, { shiftId }: { shiftId: string }) =>
+  ctx.db.transaction(async (tx): Promise<ShiftRequest> => {
+    const { caller, now } = ctx;
+    const id = shiftRequestId(shiftId, caller.id);
+    const [shift, earlier] = await Promise.all([findOpenShift(tx, shiftId), findRequest(tx, id)]);
+    if (earlier?.status === 'pending' || earlier?.status === 'granted') return earlier;
+    if (!shift) throw shiftRefusal('taken');
+    if (shift.startsAt <= now) throw shiftRefusal('started');
+    const [obstacle] = await loadObstacles({ ...ctx, db: tx }, caller, [shift]);
+    if (obstacle) throw obstacle;
+
+    const request: ShiftRequest = {
+      id,
+      shiftId,
+      userId: caller.id,
+      status: 'pending',
+      createdAt: now,
+      comment: null,
+    };
+    putRequest(tx, request);
+    openTask(ctx, tx, {
+      kind,
+      refId: id,
+      employee: caller,
+      dates: { from: shift.date, to: shift.date },
+      title: `${shift.start}–${shift.end} ${shift.location}`.trim(),
+      neededBy: shift.startsAt,
+    });
+    return request;
+  });
+
+export const cancelRequest = (ctx: CallContext, { shiftId }: { shiftId: string }) =>
+  ctx.db.transaction(async (tx): Promise<ShiftRequest> => {
+    const request = await findRequest(tx, shiftRequestId(shiftId, ctx.caller.id));
+    if (request?.userId !== ctx.caller.id) throw commonRefusal('not-found');
+    if (request.status === 'cancelled') return request;
+    if (request.status !== 'pending') throw shiftRefusal('already-decided');
+    const cancelled: ShiftRequest = { ...request, status: 'cancelled' };
+    putRequest(tx, cancelled);
+    closeTask(ctx, tx, { kind, refId: request.id });
+    return cancelled;
+  });
+
+/** Says no to everyone who still waits for one of these shifts. */
+export async function denyPendingRequests(ctx: Context, tx: Transaction, shifts: readonly OpenShift[]) {
+  const pending = await listPendingRequests(
+    tx,
+    shifts.map(({ id }) => id),
+  );
+  for (const { id, date } of shifts)
+    for (const request of pending.filter(({ shiftId }) => shiftId === id)) {
+      putRequest(tx, { ...request, status: 'denied' });
+      declineTask(ctx, tx, {
+        kind,
+        refId: request.id,
+        employeeId: request.userId,
+        dates: { from: date, to: date },
+      });
+    }
+}

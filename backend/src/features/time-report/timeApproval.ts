@@ -1,0 +1,65 @@
+import type { ReportView } from '@hourwell/api/time-report';
+import type { Person } from '@hourwell/domain/people';
+import type { Decision } from '@hourwell/domain/tasks';
+import type { DateRange } from '@hourwell/domain/calendar';
+import {
+  nextToApprove,
+  reviewOf,
+  rowsToSettle,
+  type TimeReport,
+  timeRefusal,
+} from '@hourwell/domain/time-report';
+import type { Context, Transaction } from '../../server';
+import { prepareSettlement } from '../balances/prepareSettlement';
+import type { ApprovalHandler } from '../tasks/ApprovalHandler';
+import { openTask } from '../tasks/taskWrites';
+import { withCorrectionsTakenBack } from './corrections';
+import { loadTimesheet } from './loadTimesheet';
+import { getReport, putReportWithStatus } from './reportRepository';
+import { viewReport } from './viewReport';
+
+const decided = (report: TimeReport, { outcome, comment, by, at }: Decision): TimeReport => ({
+  ...report,
+  status: outcome,
+  rejectComment: outcome === 'rejected' ? comment : null,
+  decidedAt: at,
+  decidedBy: by.name,
+});
+
+async function approve(
+  ctx: Context,
+  tx: Transaction,
+  employee: Person,
+  period: DateRange,
+  decision: Decision,
+) {
+  const { sheet, progress } = await loadTimesheet({ ...ctx, db: tx }, employee, period);
+  const due = nextToApprove(employee, progress, ctx.organisation.periods);
+  if (due.from < period.from) throw timeRefusal('approve-earlier-first', { ...due });
+  // Otherwise the same hours could be paid as work now, and as absence once that is approved.
+  if (reviewOf(sheet).hasPendingAbsence) throw timeRefusal('absence-pending');
+
+  const report = decided({ ...sheet.report, rows: rowsToSettle(sheet) }, decision);
+  const settle = await prepareSettlement(ctx, tx, employee, report);
+  await putReportWithStatus(tx, report);
+  settle();
+}
+
+async function reject(
+  ctx: Context,
+  tx: Transaction,
+  employee: Person,
+  period: DateRange,
+  decision: Decision,
+) {
+  const report = await withCorrectionsTakenBack(ctx, tx, await getReport(tx, employee.id, period));
+  await putReportWithStatus(tx, decided(report, decision));
+  openTask(ctx, tx, { kind: 'submit_time', refId: report.id, employee, dates: period, quiet: true });
+}
+
+export const timeApproval: ApprovalHandler<ReportView> = {
+  kind: 'approve_time',
+  describe: (ctx, { task, employee }) => viewReport(ctx, employee, task.dates),
+  decide: (ctx, tx, { task, employee, decision }) =>
+    (decision.outcome === 'approved' ? approve : reject)(ctx, tx, employee, task.dates, decision),
+};

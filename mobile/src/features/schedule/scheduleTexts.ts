@@ -1,0 +1,36 @@
+import { defineTexts } from '../../i18n/defineTexts';
+
+export const scheduleTexts = defineTexts('schedule', {
+  en: {
+    title: 'Schedule',
+    views: { week: 'Week', month: 'Month', open: 'Open shifts' },
+    previous: { week: 'Previous week', month: 'Previous month' },
+    next: { week: 'Next week', month: 'Next month' },
+    week: 'Week {{week}}',
+    scheduled: '{{total, minutes}} scheduled',
+    dayOff: 'Day off',
+    break: '{{length}} min break',
+    nextDay: 'Ends the next day',
+    extraShift: 'Extra shift',
+    pendingAbsence: '{{name}}, pending',
+    empty: { week: 'No shifts this week', month: 'No shifts this month' },
+    emptyHint: 'Your shifts show here once the roster is published.',
+    seeOpenShifts: 'See open shifts',
+  },
+  sv: {
+    title: 'Schema',
+    views: { week: 'Vecka', month: 'Månad', open: 'Lediga pass' },
+    previous: { week: 'Föregående vecka', month: 'Föregående månad' },
+    next: { week: 'Nästa vecka', month: 'Nästa månad' },
+    week: 'Vecka {{week}}',
+    scheduled: '{{total, minutes}} schemalagt',
+    dayOff: 'Ledig',
+    break: '{{length}} min rast',
+    nextDay: 'Slutar nästa dag',
+    extraShift: 'Extrapass',
+    pendingAbsence: '{{name}}, väntar',
+    empty: { week: 'Inga pass den här veckan', month: 'Inga pass den här månaden' },
+    emptyHint: 'Dina pass visas här när schemat är publicerat.',
+    seeOpenShifts: 'Visa lediga pass',
+  },
+});

@@ -1,0 +1,52 @@
+import type { ShiftOffer } from '@hourwell/api/shifts';
+import { useErrorText } from '../../i18n/useErrorText';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { Button, Card, Icon, Row, Stack, StatusPill, Text } from '../../ui';
+import { clockRange } from '../schedule/shiftWords';
+import { ShiftHeading } from './ShiftHeading';
+import { shiftTexts } from './shiftTexts';
+import { useShiftRequest } from './useShiftRequest';
+
+const TONES = { pending: 'warning', denied: 'danger', granted: 'success' } as const;
+
+export function OpenShiftCard({ offer, listedAt }: { offer: ShiftOffer; listedAt: number }) {
+  const t = useTexts(shiftTexts);
+  const errorText = useErrorText();
+  const format = useFormat();
+  const { shift, obstacle } = offer;
+  const { request, busy, toggle } = useShiftRequest(offer, listedAt);
+  const pending = request?.status === 'pending';
+  const label = t(pending ? 'cancel' : 'request');
+  return (
+    <Card gap="ms">
+      <ShiftHeading shift={shift} />
+      {!!request?.comment && <Text variant="small">{request.comment}</Text>}
+      {obstacle && (
+        <Row>
+          <Icon name="ban" size={16} color="muted" />
+          <Text variant="small" color="muted" grow>
+            {errorText(obstacle)}
+          </Text>
+        </Row>
+      )}
+      {(pending || !obstacle) && (
+        <Row>
+          <Stack grow>
+            {request && request.status !== 'cancelled' && (
+              <StatusPill label={t(`status.${request.status}`)} tone={TONES[request.status]} />
+            )}
+          </Stack>
+          <Button
+            size="small"
+            variant={pending ? 'outlined' : 'tinted'}
+            label={label}
+            aria-label={`${label}, ${format.day(shift.date)} ${clockRange(shift)}`}
+            loading={busy}
+            onPress={toggle}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

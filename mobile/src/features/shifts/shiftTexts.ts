@@ -1,0 +1,48 @@
+import { defineTexts } from '../../i18n/defineTexts';
+
+export const shiftTexts = defineTexts('shifts', {
+  en: {
+    request: 'Request',
+    cancel: 'Cancel',
+    status: { pending: 'Pending', denied: 'Denied', granted: 'Granted' },
+    requested: 'Requested. Your manager decides.',
+    cancelled: 'Request cancelled',
+    empty: 'No open shifts',
+    emptyHint: 'Shifts that need someone show here.',
+    seeSchedule: 'See my schedule',
+    theirWeek: 'Their week without it',
+    cannotGrant: 'This shift cannot be granted',
+    rivals_one: 'One other person has asked for this shift. Approving denies their request.',
+    rivals_other: '{{count}} others have asked for this shift. Approving denies their requests.',
+    refusals: {
+      taken: 'This shift is no longer open.',
+      started: 'This shift has already started.',
+      'clashes-with-shift': 'It clashes with a scheduled shift, {{start}}–{{end}}.',
+      'clashes-with-absence': 'It clashes with approved absence.',
+      'not-employed': 'It lies outside the time of employment.',
+      'already-decided': 'This request has already been decided. See your schedule.',
+    },
+  },
+  sv: {
+    request: 'Ansök',
+    cancel: 'Återkalla',
+    status: { pending: 'Väntar', denied: 'Avslagen', granted: 'Beviljad' },
+    requested: 'Ansökan är skickad. Din chef beslutar.',
+    cancelled: 'Ansökan är återkallad',
+    empty: 'Inga lediga pass',
+    emptyHint: 'Pass som behöver bemannas visas här.',
+    seeSchedule: 'Visa mitt schema',
+    theirWeek: 'Veckan utan passet',
+    cannotGrant: 'Passet kan inte beviljas',
+    rivals_one: 'En person till har sökt passet. Om du godkänner avslås den ansökan.',
+    rivals_other: '{{count}} andra har sökt passet. Om du godkänner avslås deras ansökningar.',
+    refusals: {
+      taken: 'Passet är inte längre ledigt.',
+      started: 'Passet har redan börjat.',
+      'clashes-with-shift': 'Det krockar med ett schemalagt pass, {{start}}–{{end}}.',
+      'clashes-with-absence': 'Det krockar med godkänd frånvaro.',
+      'not-employed': 'Det ligger utanför anställningstiden.',
+      'already-decided': 'Ansökan är redan avgjord. Se ditt schema.',
+    },
+  },
+});

@@ -1,0 +1,81 @@
+import type { CalendarDate } from '@hourwell/domain/calendar';
+import { isOpen } from '@hourwell/domain/time-report';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useIsInView } from '../../../data/useIsInView';
+import { useErrorText } from '../../../i18n/useErrorText';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { useProfile, useSession } from '../../../providers/SessionContext';
+import { Banner, Button, Row, Text } from '../../../ui';
+import { timeReportTexts } from '../timeReportTexts';
+import type { Report } from '../useReport';
+import { HoursGrid } from './HoursGrid';
+import { NewLineSheet } from './NewLineSheet';
+import { saveTypedCells, typedCellsIn } from './typedCells';
+import { useGridLines } from './useGridLines';
+
+function RefusedCell({ periodStart }: { periodStart: CalendarDate }) {
+  const t = useTexts(timeReportTexts);
+  const format = useFormat();
+  const errorText = useErrorText();
+  const cell = useStore(useSession().drafts.store, (all) =>
+    typedCellsIn(all, periodStart).find(({ refusal }) => refusal),
+  );
+  if (!cell) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={t('grid.refused', { text: cell.text, day: format.date(cell.date) })}
+      message={errorText(cell.refusal)}
+    />
+  );
+}
+
+export function PeriodMode({ report }: { report: Report }) {
+  const t = useTexts(timeReportTexts);
+  const session = useSession();
+  const { dimensionKinds } = useProfile().organisation;
+  const { sheet, review } = report;
+  const { periodStart } = sheet.report;
+  const open = isOpen(sheet);
+  const grid = useGridLines(
+    review.days.flatMap(({ rows }) => rows),
+    open,
+  );
+  const [adding, setAdding] = useState(false);
+  const inView = useIsInView();
+
+  // A cell that was never left, as when the app was closed on it, is saved when the grid comes or goes.
+  useEffect(() => {
+    const save = () => void saveTypedCells(session, periodStart).catch(() => undefined);
+    if (!open || !inView) return;
+    save();
+    return save;
+  }, [session, periodStart, open, inView]);
+
+  return (
+    <>
+      {open && (
+        <Row gap="ms">
+          <Text variant="small" color="muted" grow>
+            {t('grid.hint')}
+          </Text>
+          {dimensionKinds.length + sheet.timeCodes.length > 1 && (
+            <Button
+              size="small"
+              variant="tinted"
+              icon="plus"
+              label={t('grid.addColumn')}
+              onPress={() => setAdding(true)}
+            />
+          )}
+        </Row>
+      )}
+      {open && <RefusedCell periodStart={periodStart} />}
+      <HoursGrid report={report} lines={grid.lines} />
+      {grid.hasEmpty && <Button variant="bare" label={t('grid.hideEmpty')} onPress={grid.hideEmpty} />}
+      {adding && <NewLineSheet onAdd={grid.add} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { defineTexts } from '../../../i18n/defineTexts';
+
+export const reviewTexts = defineTexts('time-review', {
+  en: {
+    title: 'Review and submit',
+    worked: 'Worked',
+    absent: 'Approved absence',
+    scheduled: 'Scheduled',
+    flex: 'Change in flex',
+    flexWithoutCorrections: 'Before corrections',
+    unreported_one: '1 scheduled day is not reported',
+    unreported_other: '{{count}} scheduled days are not reported',
+    costsFlex: 'Submitting counts that time as not worked, which takes {{cost, minutes}} from your flex.',
+    costsHours: 'Submitting counts those {{cost, minutes}} as not worked.',
+    punchesDiffer_one: 'On 1 day the punches differ from the report',
+    punchesDiffer_other: 'On {{count}} days the punches differ from the report',
+    early: 'The period runs until {{to, date}}. Time that you add after submitting goes on your next report.',
+    rejectedBefore: 'Sent back earlier with this comment',
+    submit: 'Submit',
+    submitted: 'Time report submitted',
+  },
+  sv: {
+    title: 'Granska och lämna in',
+    worked: 'Arbetat',
+    absent: 'Godkänd frånvaro',
+    scheduled: 'Schemalagt',
+    flex: 'Ändring av flex',
+    flexWithoutCorrections: 'Före rättelser',
+    unreported_one: '1 schemalagd dag är inte rapporterad',
+    unreported_other: '{{count}} schemalagda dagar är inte rapporterade',
+    costsFlex: 'Om du lämnar in räknas tiden som inte arbetad, vilket drar {{cost, minutes}} från din flex.',
+    costsHours: 'Om du lämnar in räknas de {{cost, minutes}} som inte arbetade.',
+    punchesDiffer_one: 'Stämplingarna skiljer sig från rapporten 1 dag',
+    punchesDiffer_other: 'Stämplingarna skiljer sig från rapporten {{count}} dagar',
+    early:
+      'Perioden pågår till {{to, date}}. Tid som du lägger till efter inlämningen hamnar på nästa rapport.',
+    rejectedBefore: 'Tidigare återsänd med den här kommentaren',
+    submit: 'Lämna in',
+    submitted: 'Tidrapporten är inlämnad',
+  },
+});
