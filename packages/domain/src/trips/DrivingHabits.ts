@@ -27,7 +27,3 @@ export const rememberTrip = (
   purposes: distinct([purpose, ...habits.purposes], plain),
   cars: distinct([{ vehicle, registration }, ...habits.cars], (car) => car.vehicle + plain(car.registration)),
 });
-
-/** The remembered texts that hold what has been typed so far. */
-export const suggestionsFor = (typed: string, remembered: readonly string[]) =>
-  remembered.filter((text) => text !== '' && text !== typed && plain(text).includes(plain(typed)));

@@ -7,7 +7,7 @@ import { vehicleSchema } from './settings';
 export const LONGEST_TRIP_KM = 5000;
 export const TRIP_TEXT_LIMITS = { place: 120, purpose: 200, registration: 16, reason: 300 };
 
-const kilometresSchema = z.number().min(0).max(9_999_999).nullable();
+const kilometresSchema = z.number().min(0).max(10_000_000).nullable();
 
 export const tripEntrySchema = z.strictObject({
   from: textSchema(TRIP_TEXT_LIMITS.place).min(1),

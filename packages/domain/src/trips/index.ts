@@ -6,6 +6,7 @@ export * from './DrivingHabits';
 export * from './logTrip';
 export * from './mileageAllowance';
 export * from './packedPoints';
+export * from './parseKilometres';
 export * from './Recording';
 export * from './routeStretches';
 export * from './settings';

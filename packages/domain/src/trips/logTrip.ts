@@ -32,11 +32,6 @@ const blankTrip = ({ id, userId }: Owner, times: Times): Trip => ({
   lockedAllowance: null,
 });
 
-function withinLimit(km: number) {
-  if (km > LONGEST_TRIP_KM) throw tripRefusal('too-far', { limit: LONGEST_TRIP_KM });
-  return km;
-}
-
 /** A stopped drive is a draft, whatever it measured. */
 export function draftTrip(
   owner: Owner,
@@ -49,9 +44,12 @@ export function draftTrip(
   return {
     ...blankTrip(owner, { date: dateAt(start, zone), start, end }),
     measured,
-    distanceKm: withinLimit(measured.distanceKm),
+    distanceKm: measured.distanceKm,
   };
 }
+
+export const odometerDistance = (first: number | null, last: number | null) =>
+  first === null || last === null ? null : roundKm(last - first);
 
 type StatedDistance = Pick<TripEntry, 'distanceKm' | 'odometerStart' | 'odometerEnd' | 'correctionReason'>;
 
@@ -60,11 +58,10 @@ export function paidDistance(
   entry: StatedDistance,
   measured: Measurement | null,
 ): Pick<Trip, 'distanceKm' | 'correctionReason'> {
-  const { odometerStart, odometerEnd } = entry;
-  const byOdometer =
-    odometerStart !== null && odometerEnd !== null ? roundKm(odometerEnd - odometerStart) : null;
+  const byOdometer = odometerDistance(entry.odometerStart, entry.odometerEnd);
   if (byOdometer !== null && byOdometer < 0) throw tripRefusal('odometer-backwards');
-  const distanceKm = withinLimit(roundKm(entry.distanceKm ?? measured?.distanceKm ?? byOdometer ?? 0));
+  const distanceKm = roundKm(entry.distanceKm ?? measured?.distanceKm ?? byOdometer ?? 0);
+  if (distanceKm > LONGEST_TRIP_KM) throw tripRefusal('too-far', { limit: LONGEST_TRIP_KM });
   if (distanceKm === 0) throw tripRefusal('distance-needed');
   if (!measured && byOdometer !== null && Math.abs(distanceKm - byOdometer) > ODOMETER_SLACK_KM)
     throw tripRefusal('odometer-disagrees', { km: byOdometer });

@@ -1,0 +1,35 @@
+import type { Position } from '@hourwell/domain/trips';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+import type { RouteViewProps } from '../../services/trips';
+import { useTheme } from '../../ui';
+
+const coordinateOf = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
+
+export function RouteMap({ stretches, start, end, area, live }: RouteViewProps) {
+  const { tones } = useTheme();
+  const region = { ...coordinateOf(area), latitudeDelta: area.latSpan, longitudeDelta: area.lngSpan };
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      {...(live ? { region } : { initialRegion: region })}
+      scrollEnabled={!live}
+      zoomEnabled={!live}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+    >
+      {stretches.map(({ kind, points }, index) => (
+        <Polyline
+          key={`${kind}${index}`}
+          coordinates={points.map(coordinateOf)}
+          strokeWidth={4}
+          strokeColor={tones[kind === 'gap' ? 'warning' : 'accent'].solid}
+          lineDashPattern={kind === 'gap' ? [4, 10] : undefined}
+        />
+      ))}
+      <Marker coordinate={coordinateOf(start)} pinColor={tones.success.solid} />
+      <Marker coordinate={coordinateOf(end)} pinColor={tones[live ? 'accent' : 'danger'].solid} />
+    </MapView>
+  );
+}
