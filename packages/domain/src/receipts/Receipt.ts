@@ -34,6 +34,13 @@ export interface ReceiptReading {
   hint: PhotoHint | null;
 }
 
+export const FAILED_READING: ReceiptReading = {
+  ocrStatus: 'failed',
+  fields: NO_RECEIPT_FIELDS,
+  unsure: [],
+  hint: null,
+};
+
 /** An earlier receipt of the same user that this one seems to repeat. It is a warning only. */
 export interface ReceiptDuplicate {
   reason: 'same-image' | 'same-purchase';

@@ -2,3 +2,4 @@ export * from './isSamePurchase';
 export * from './Receipt';
 export * from './receiptLimits';
 export * from './receiptRefusal';
+export * from './spendReading';

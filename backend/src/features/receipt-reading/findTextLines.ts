@@ -1,0 +1,103 @@
+import { findPatches } from './findPatches';
+import { cornersOf, type Frame, frameAround, grown, type Point, turn } from './Frame';
+import { cutOut, type GreyImage, resized, stretched } from './GreyImage';
+import type { Models } from './loadModels';
+
+/** The first look is at this many pixels, which is enough for most receipts. */
+const GLANCE_PIXELS = 400_000;
+/** Bounds the time and the memory of the second look. */
+const MOST_PIXELS = 1_300_000;
+/** Lines lower than this many pixels run together or are missed. */
+const LOWEST_LINE = 13;
+const GOOD_LINE = 19;
+const MOST_TILT = (6 * Math.PI) / 180;
+
+/** The detector marks only the core of a line; this says how far to grow it back. */
+const UNCLIP = 1.35;
+const LIKELY_PIXEL = 0.3;
+const LIKELY_LINE = 0.5;
+
+export interface TextLines {
+  lines: Frame[];
+  /** The direction of reading, or its opposite. */
+  angle: number;
+}
+
+const isLong = (line: Frame) => line.width > 3 * line.height;
+
+/** The direction in which the points spread the most. */
+function directionOf(points: readonly Point[]): number {
+  let [sumX, sumY, xx, yy, xy] = [0, 0, 0, 0, 0];
+  for (const { x, y } of points) {
+    sumX += x;
+    sumY += y;
+    xx += x * x;
+    yy += y * y;
+    xy += x * y;
+  }
+  const count = points.length;
+  return Math.atan2(2 * (xy - (sumX * sumY) / count), xx - yy - (sumX ** 2 - sumY ** 2) / count) / 2;
+}
+
+function lineAround(core: readonly Point[]): Frame {
+  const slanted = frameAround(core, directionOf(core));
+  // A word of two or three letters has no direction of its own.
+  const frame = grown(slanted.width > 4 * slanted.height ? slanted : frameAround(core, 0), 0.5);
+  return grown(frame, (UNCLIP * frame.width * frame.height) / (2 * (frame.width + frame.height)));
+}
+
+/** Finds the lines within `view` at about `scale`, and gives them in the image's own coordinates. */
+async function look(models: Models, image: GreyImage, view: Frame, scale: number): Promise<Frame[]> {
+  const inBlocks = (size: number) => Math.ceil((size * scale) / 32) * 32;
+  const [width, height] = [inBlocks(view.width), inBlocks(view.height)];
+  const scaled = await resized(image, image.width * scale, image.height * scale);
+  const window = { x: view.x * scale, y: view.y * scale, width, height, angle: view.angle };
+  const likelihood = await models.detect([stretched(cutOut(scaled, window, width, height))]);
+  const meanOver = (core: Point[]) =>
+    core.reduce((sum, { x, y }) => sum + (likelihood[y * width + x] ?? 0), 0) / core.length;
+
+  return findPatches(width, height, (at) => (likelihood[at] ?? 0) > LIKELY_PIXEL)
+    .filter((core) => core.length >= 12 && meanOver(core) > LIKELY_LINE)
+    .map(lineAround)
+    .map((line) => {
+      const offset = turn({ x: line.x + 0.5 - width / 2, y: line.y + 0.5 - height / 2 }, view.angle);
+      return {
+        x: view.x + offset.x / scale,
+        y: view.y + offset.y / scale,
+        width: line.width / scale,
+        height: line.height / scale,
+        angle: line.angle + view.angle,
+      };
+    });
+}
+
+/** The mean direction by length. Angles are doubled, since a line and its opposite are the same line. */
+function commonAngle(lines: readonly Frame[]): number {
+  const sum = (part: (angle: number) => number) =>
+    lines.reduce((total, line) => total + line.width * part(2 * line.angle), 0);
+  return Math.atan2(sum(Math.sin), sum(Math.cos)) / 2;
+}
+
+const along = (angle: number, lines: readonly Frame[]) =>
+  lines.filter((line) => Math.abs(Math.cos(line.angle - angle)) > 0.9);
+
+/** Takes a quick look, and a second one straight at the print only if that is tilted, sideways or small. */
+export async function findTextLines(models: Models, image: GreyImage): Promise<TextLines> {
+  const { width, height } = image;
+  const scale = Math.min(2, Math.sqrt(GLANCE_PIXELS / (width * height)));
+  const glanced = await look(models, image, { x: width / 2, y: height / 2, width, height, angle: 0 }, scale);
+  const long = along(commonAngle(glanced.filter(isLong)), glanced.filter(isLong));
+  const angle = commonAngle(long);
+  const lineHeight = long.map((line) => line.height).sort((a, b) => a - b)[long.length >> 1];
+  if (!lineHeight || (Math.abs(angle) < MOST_TILT && lineHeight * scale >= LOWEST_LINE)) {
+    return { lines: along(angle, glanced), angle };
+  }
+
+  const print = grown(frameAround(glanced.flatMap(cornersOf), angle), 2 * lineHeight);
+  const closer = Math.min(
+    Math.max(scale, GOOD_LINE / lineHeight),
+    Math.sqrt(MOST_PIXELS / (print.width * print.height)),
+    2.5,
+  );
+  return { lines: along(angle, await look(models, image, print, closer)), angle };
+}

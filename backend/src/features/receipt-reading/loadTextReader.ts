@@ -1,0 +1,42 @@
+import type { Phrase } from '@hourwell/domain/receipt-reading';
+import { findTextLines } from './findTextLines';
+import { turn } from './Frame';
+import type { GreyImage } from './GreyImage';
+import { isUpsideDown } from './isUpsideDown';
+import { lineReader } from './lineReader';
+import { loadModels } from './loadModels';
+import { withoutShadows } from './withoutShadows';
+
+/** Finds the print in a photo, whichever way up it is. */
+export type TextReader = (photo: GreyImage) => Promise<Phrase[]>;
+
+export async function loadTextReader(): Promise<TextReader> {
+  const models = await loadModels();
+  const readLines = lineReader(models);
+
+  const read: TextReader = async (photo) => {
+    const image = await withoutShadows(photo);
+    const found = await findTextLines(models, image);
+    const flip = (await isUpsideDown(models, image, found.lines)) ? Math.PI : 0;
+    const tilt = found.angle + flip;
+    const lines = await readLines(
+      image,
+      found.lines.map((line) => ({ ...line, angle: line.angle + flip })),
+    );
+    return lines.map(({ frame, letters }) => ({
+      ...frame,
+      ...turn(frame, -tilt),
+      angle: frame.angle - tilt,
+      text: letters.map(({ character }) => character).join(''),
+      confidences: letters.map(({ confidence }) => confidence),
+    }));
+  };
+
+  // One photo keeps every thread busy, so photos take turns.
+  let lastInTurn: Promise<unknown> = Promise.resolve();
+  return (photo) => {
+    const phrases = lastInTurn.then(() => read(photo));
+    lastInTurn = Promise.allSettled([phrases]);
+    return phrases;
+  };
+}

@@ -1,0 +1,68 @@
+import { danish, finnish, norwegian, swedish } from '../languages';
+import type { Country } from './Country';
+
+export const nordicCountries: Country[] = [
+  {
+    code: 'SE',
+    currency: 'SEK',
+    signs: ['kr'],
+    languages: [swedish],
+    vatRates: [25, 12, 6],
+    phone: 46,
+    domain: 'se',
+    companyForms: 'ab, hb, kb, aktiebolag',
+    places:
+      'sverige, sweden, stockholm, göteborg, malmö, uppsala, linköping, örebro, västerås, helsingborg, umeå, arlanda',
+    marks: [/\b(55|[179]\d)\d{4}-\d{4}\b/, /\bse ?\d{10} ?01\b/, /\bswish\b|kontrollenhet/],
+    dateOrder: 'ymd',
+  },
+  {
+    code: 'NO',
+    currency: 'NOK',
+    signs: ['kr'],
+    languages: [norwegian],
+    vatRates: [25, 15, 12],
+    phone: 47,
+    domain: 'no',
+    companyForms: 'as, asa, ans',
+    places: 'norge, norway, oslo, bergen, trondheim, stavanger, tromsø, drammen, kristiansand, gardermoen',
+    marks: [/\d{3} ?\d{3} ?\d{3} ?mva/, /foretaksreg|bankaxept|\bvipps\b/],
+  },
+  {
+    code: 'DK',
+    currency: 'DKK',
+    signs: ['kr'],
+    languages: [danish],
+    vatRates: [25],
+    phone: 45,
+    domain: 'dk',
+    companyForms: 'a/s, aps, i/s',
+    places:
+      'danmark, denmark, københavn, copenhagen, aarhus, odense, aalborg, esbjerg, frederiksberg, kastrup',
+    marks: [/\bcvr\b/, /\bdk ?\d{8}\b/, /dankort/],
+  },
+  {
+    code: 'FI',
+    currency: 'EUR',
+    signs: ['€', 'euro'],
+    languages: [finnish, swedish],
+    vatRates: [25.5, 24, 14, 13.5, 10],
+    phone: 358,
+    domain: 'fi',
+    companyForms: 'oy, oyj, ky, tmi, osuuskauppa',
+    places: 'suomi, finland, helsinki, helsingfors, espoo, tampere, vantaa, turku, oulu, vaasa, mariehamn',
+    marks: [/\b\d{7}-\d\b(?!-)/, /\bfi ?\d{8}\b/],
+  },
+  {
+    code: 'IS',
+    currency: 'ISK',
+    signs: ['kr'],
+    languages: [],
+    vatRates: [24, 11],
+    phone: 354,
+    domain: 'is',
+    companyForms: 'ehf, hf',
+    places: 'reykjavík, keflavík, akureyri, kópavogur',
+    marks: [/\bvsk\b/, /samtals/, /\bkt\W{0,3}\d{6}-?\d{4}/],
+  },
+];

@@ -1,0 +1,82 @@
+import { type CalendarDate, calendarDateSchema } from '../calendar';
+import type { DateOrder } from './countries';
+import { withDigitsRepaired } from './figures';
+import { entriesOf } from './fold';
+import type { Language } from './languages';
+import { confidenceOf, type Row } from './Row';
+
+export interface PrintedDate {
+  /** The days that it can mean, the customary one first. */
+  readings: CalendarDate[];
+  confidence: number;
+  /** `full` has a year of four digits or the month's name. `loose` lacks a separator, or has an odd one. */
+  form: 'full' | 'short' | 'loose';
+}
+
+/** A time often follows with no space between. */
+const END = String.raw`(?=$|\D|\d\d:\d\d)`;
+const YEAR = String.raw`(20\d\d|\d\d${END}(?!:\d))`;
+const SEPARATOR = ' ?[./-] ?';
+
+const YEAR_FIRST = new RegExp(String.raw`(?<!\d)(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)${END}`, 'g');
+const YEAR_LAST = new RegExp(String.raw`(?<!\d)(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}`, 'g');
+const DAY_THEN_NAME = new RegExp(
+  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([a-z0][a-z]{2,10})[\s.,/'-]{0,3}(?:de )?${YEAR}`,
+  'g',
+);
+const NAME_THEN_DAY = new RegExp(
+  String.raw`(?<![a-z])([a-z]{3,9})[ ./-]{0,2}(\d\d?)(?:st|nd|rd|th)?[ .,/'-]{1,3}${YEAR}`,
+  'g',
+);
+const LOOSE_YEAR_LAST = /(\d\d)[ .,/-]{0,2}(\d\d)[ .,/-]{0,2}(20\d\d)/g;
+const LOOSE_YEAR_FIRST = /(?<!\d)(20\d\d)[ .,/-]?(\d\d)[ .,/-]?(\d\d)/g;
+const SIX_DIGITS = /(?<![\w.,/-])(\d\d)(\d\d)(\d\d)(?=\s+\d\d:\d\d)/g;
+
+function existing(...candidates: [year: string, month: string | number, day: string][]): CalendarDate[] {
+  const twoDigits = (part: string | number) => String(part).padStart(2, '0');
+  const dates = candidates.map(
+    ([year, month, day]) =>
+      calendarDateSchema.safeParse(`${year.padStart(4, '20')}-${twoDigits(month)}-${twoDigits(day)}`).data,
+  );
+  return [...new Set(dates)].filter((date) => date !== undefined);
+}
+
+function inOrder(a: string, b: string, c: string, order: DateOrder, separator: string): CalendarDate[] {
+  if (order === 'mdy') return existing([c, a, b], [c, b, a]);
+  if (order === 'ymd' && a.length === 2 && c.length === 2) {
+    return separator === '-' ? existing([a, b, c], [c, b, a]) : existing([c, b, a], [a, b, c]);
+  }
+  // Only tills that write the American way put the month first, and they use no stops.
+  return separator === '.' ? existing([c, b, a]) : existing([c, b, a], [c, a, b]);
+}
+
+/** From 1 for January; 0 for a word that is no month. */
+function monthNamed(word: string, languages: readonly Language[]): number {
+  const begins = (forms: string) => forms.split(' ').some((name) => name.startsWith(word.replace('0', 'o')));
+  return languages.map(({ months }) => entriesOf(months).findIndex(begins) + 1).find(Boolean) ?? 0;
+}
+
+export function datesIn(row: Row, order: DateOrder, languages: readonly Language[]): PrintedDate[] {
+  let text = withDigitsRepaired(row.folded);
+  const dates: PrintedDate[] = [];
+
+  /** What one pattern has taken for a date is hidden from the patterns after it. */
+  function take(pattern: RegExp, read: (...parts: string[]) => CalendarDate[], isLoose = false) {
+    for (const match of text.matchAll(pattern)) {
+      const readings = read(...match.slice(1));
+      if (readings.length === 0) continue;
+      const form = isLoose ? 'loose' : /\d{4}|[a-z]/.test(match[0]) ? 'full' : 'short';
+      dates.push({ readings, confidence: confidenceOf(row, match), form });
+      text = text.replace(match[0], '#'.repeat(match[0].length));
+    }
+  }
+
+  take(YEAR_FIRST, (year, month, day) => existing([year, month, day]));
+  take(YEAR_LAST, (a, separator, b, c) => inOrder(a, b, c, order, separator));
+  take(DAY_THEN_NAME, (day, name, year) => existing([year, monthNamed(name, languages), day]));
+  take(NAME_THEN_DAY, (name, day, year) => existing([year, monthNamed(name, languages), day]));
+  take(LOOSE_YEAR_LAST, (a, b, year) => inOrder(a, b, year, order, '.'), true);
+  take(LOOSE_YEAR_FIRST, (year, month, day) => existing([year, month, day]), true);
+  take(SIX_DIGITS, (a, b, c) => inOrder(a, b, c, order, '-'), true);
+  return dates;
+}

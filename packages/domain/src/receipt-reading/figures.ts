@@ -1,0 +1,78 @@
+import { confidenceOf, type Row } from './Row';
+
+export interface Amount {
+  /** In minor units, without its sign. */
+  size: number;
+  negative: boolean;
+  confidence: number;
+  /** `2 180,00` may be a count of 2 before 180,00. This is that last part, or else the size again. */
+  lastGroup: number;
+  /** A number without decimals or a sign of money, which may be a count or have lost its decimal mark. */
+  bare: boolean;
+}
+
+export interface AmountStyle {
+  decimals: number;
+  /** Prices are usually printed without decimals. */
+  whole: boolean;
+  /** The currency's code and signs, folded. */
+  signs: readonly string[];
+}
+
+const DIGIT_LOOKALIKES: Record<string, string> = {
+  o: '0',
+  c: '0',
+  d: '0',
+  u: '0',
+  i: '1',
+  l: '1',
+  s: '5',
+  b: '8',
+};
+
+const DATES_AND_TIMES = /\d{1,4}([./-])\d{1,2}\1\d{2,4}|\d{1,2}:\d\d(:\d\d)?/g;
+const PERCENTAGE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
+const UNIT = /^ ?(kg|ml|cl|ltr|litre|liter|km|kwh|uhr|am|pm)\b/;
+
+/** Groups of thousands have one separator throughout, and never the decimal mark. */
+const WHOLE_PART = String.raw`[1-9]\d{0,2}(?:(?<separator>[ .,'])\d{3})(?:\k<separator>\d{3})?|\d{1,9}`;
+
+/** Puts digits in place of the letters that they were mistaken for, where only a digit can stand. */
+export const withDigitsRepaired = (folded: string) =>
+  folded.replace(
+    /(?<=\d[.,]\d)[ocdu](?![a-z])|(?<=\d[.,])[oilsb](?=[\do](?![a-z]))|(?<=\d[.,]o)o|(?<=\d)[oil](?=[\d.,/-]\d)|(?<![a-z]{3}|\bn)o(?=[.,]\d\d(?!\d))/g,
+    (letter) => DIGIT_LOOKALIKES[letter] ?? letter,
+  );
+
+export const percentagesIn = (row: Row) =>
+  [...row.folded.matchAll(PERCENTAGE)].map(([, rate = '']) => Number(rate.replace(',', '.')));
+
+/** The amounts of a row, from left to right. */
+export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Amount[] {
+  const blank = (found: string) => '#'.repeat(found.length);
+  const text = withDigitsRepaired(row.folded).replace(PERCENTAGE, blank).replace(DATES_AND_TIMES, blank);
+  const fraction = String.raw` ?[.,] ?(?<fraction>\d{${decimals || 2}})`;
+  const pattern = new RegExp(
+    String.raw`(?<!\d[.,]?)(?<units>${WHOLE_PART})(?:${fraction}|(?<dash>[:,.]-))?(?![.,]?\d)`,
+    'g',
+  );
+
+  return [...text.matchAll(pattern)].flatMap((match) => {
+    const { units = '', fraction, dash } = match.groups ?? {};
+    const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
+    if (UNIT.test(after)) return [];
+    const minorOf = (digits: string) =>
+      Number(digits.replace(/\D/g, '') + (fraction ?? '').padEnd(decimals, '0').slice(0, decimals));
+    const neighbours = [/([a-z]+|[^\s\w])\.?\s*$/.exec(before)?.[1], /^\s*([a-z]+|\S)/.exec(after)?.[1]];
+    const isMoney = fraction ?? dash ?? signs.find((sign) => neighbours.includes(sign));
+    return {
+      size: minorOf(units),
+      negative:
+        (/(^|[^-])-([a-z]{2,3} ?|[$£€])?$/.test(before) && !/[a-z]-[a-z]+ ?$/.test(before)) ||
+        /^-(?![-\d])/.test(after),
+      confidence: confidenceOf(row, match),
+      lastGroup: minorOf(units.split(' ').at(-1) ?? ''),
+      bare: !isMoney && !whole,
+    };
+  });
+}

@@ -1,0 +1,110 @@
+import { countries } from './countries';
+import { bestFirst, type Finding, medianOf, sumOf } from './Finding';
+import { companyFormPattern, type Origin } from './findOrigin';
+import { entriesOf, fold, lettersOf } from './fold';
+import type { Meaning } from './languages';
+import { type Name, nameIn } from './nameIn';
+import type { Row } from './Row';
+import type { Vocabulary } from './Vocabulary';
+
+const HEAD_ROWS = 10;
+const LONGEST_NAME = 80;
+/** Known words that a name may well contain. */
+const NAME_WORDS: Meaning[] = ['trade', 'common', 'including', 'excluding'];
+
+const POINTS = {
+  first: 3,
+  size: 2,
+  trade: 1,
+  repeated: 1.5,
+  aboveAddress: 1,
+  company: 0.5,
+  namingCompany: 5,
+};
+
+/** Whether a row is a title or a label with its value, rather than a name. */
+function isLabel({ text }: Name, vocabulary: Vocabulary, isLarge: boolean): boolean {
+  const { meanings, knownLetters, unknownLetters } = vocabulary(fold(text));
+  if (/\d[.,:]\d\d|:/.test(text)) return true;
+  if (meanings.includes('trade') || meanings.every((meaning) => NAME_WORDS.includes(meaning))) return false;
+  // Shops are called Netto and Total too.
+  return meanings.includes('heading')
+    ? knownLetters >= 0.6 * unknownLetters
+    : !isLarge && unknownLetters <= 3;
+}
+
+/** The name over the door, or the company where that is the custom or the only name. */
+export function findMerchant(
+  rows: readonly Row[],
+  vocabulary: Vocabulary,
+  { country, languages }: Origin,
+): Finding<string> | null {
+  const companyForm = companyFormPattern(
+    (country ? [country] : countries).map(({ companyForms }) => companyForms),
+  );
+  const places = country ? entriesOf(country.places).map(lettersOf) : [];
+  const usualHeight = medianOf(rows.map(({ height }) => height));
+  const isCompany = (text: string) => companyForm.test(fold(text));
+  const isAddress = (row: Row) => languages.some(({ street }) => street.test(row.folded));
+  const firstAddress = rows.findIndex(isAddress);
+
+  const names = rows.map((row, index) => {
+    const name = index < HEAD_ROWS || isCompany(row.text) ? nameIn(row, languages) : null;
+    if (!name || places.includes(lettersOf(name.text))) return null;
+    return isLabel(name, vocabulary, index === 0 && !/\d/.test(row.text)) && !isCompany(name.text)
+      ? null
+      : name;
+  });
+
+  /** A name goes on in the next row when that cannot stand alone: `& Sons`, `Restaurant Ltd`. */
+  function continues(above: Name, below: Name): boolean {
+    if (isCompany(above.text) || above.confidence < 0.85) return false;
+    if (above.text.endsWith('&') || /^[&(]/.test(below.text)) return true;
+    const { meanings, unknownLetters } = vocabulary(
+      fold(below.text)
+        .replace(companyForm, '')
+        .replace(/\(.*\)/, ''),
+    );
+    const isGeneric = unknownLetters <= 3 && meanings.every((meaning) => meaning === 'trade');
+    return isGeneric && (isCompany(below.text) || meanings.length > 0);
+  }
+
+  let rank = 0;
+  const candidates = names.flatMap((name, index) => {
+    const [above, below] = [names[index - 1], names[index + 1]];
+    if (!name || (above && continues(above, name))) return [];
+    const last = below && continues(name, below) ? index + 1 : index;
+    const text = last > index ? `${name.text} ${below?.text}` : name.text;
+    const letters = lettersOf(text);
+    const stem = letters.slice(0, Math.max(4, lettersOf(text.split(' ')[0] ?? '').length));
+    const isRepeated =
+      stem.length >= 3 &&
+      rows.some(
+        (row, at) => (at < index || at > last) && !isAddress(row) && lettersOf(row.text).includes(stem),
+      );
+    const doubt =
+      12 * Math.max(0, 0.93 - name.confidence) +
+      (letters.length < 3 ? 1.5 : 0) +
+      (/\d\d/.test(text) ? 0.7 : 0);
+    const score = sumOf([
+      POINTS.first / (1 + rank),
+      POINTS.size * Math.min(1, Math.max(-0.5, name.height / usualHeight - 1)),
+      POINTS.trade * Number(vocabulary(fold(text)).meanings.includes('trade')),
+      POINTS.repeated * Number(isRepeated),
+      POINTS.aboveAddress * Number(firstAddress >= last && firstAddress <= last + 2),
+      (country?.namedByCompany && index < HEAD_ROWS ? POINTS.namingCompany : POINTS.company) *
+        Number(isCompany(text)),
+      -doubt,
+    ]);
+    // Scribbles and scraps of a logo do not push the real name down.
+    if (doubt < 1) rank++;
+    return { text, score, confidence: name.confidence };
+  });
+
+  const [best, rival] = bestFirst(candidates);
+  if (!best || best.score < 0.5) return null;
+  return {
+    value: best.text.slice(0, LONGEST_NAME).trim(),
+    sure: best.score >= 3 && best.score - (rival?.score ?? 0) >= 1 && best.confidence >= 0.93,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './extractFields';
+export type * from './Phrase';

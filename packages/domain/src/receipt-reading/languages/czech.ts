@@ -1,0 +1,32 @@
+import type { Language } from './Language';
+
+export const czech: Language = {
+  words: {
+    due: 'k úhradě, k platbě, celkem k úhradě',
+    total: 'celkem, celková částka, součet, suma',
+    subtotal: 'mezisoučet',
+    net: 'základ',
+    vat: 'dph, daň',
+    including: 'včetně, vč, s',
+    excluding: 'bez',
+    ofWhich: 'z toho',
+    rounding: 'zaokrouhlení',
+    tip: 'spropitné',
+    fee: 'poplatek',
+    discount: 'sleva',
+    cash: 'hotovost, hotově, placeno, přijato',
+    card: 'karta, kartou',
+    amount: 'částka, cena, prodej',
+    change: 'vráceno, vrátit',
+    otherFigure: 'body, zůstatek, kurz',
+    refund: 'dobropis',
+    date: 'datum',
+    otherDate: 'platnost, splatnost',
+    heading: 'účtenka, účet, doklad, pokladna, stůl, ičo, dič, provozovna, děkujeme',
+    welcome: 'vítejte v',
+    trade: 'restaurace, lékárna, potraviny',
+    common: 'návštěvu, nákup, sazba',
+  },
+  months: 'ledna, února, března, dubna, května, června, července, srpna, září, října, listopadu, prosince',
+  street: /\b[a-z]+(ova|ska|ni|namesti) \d+\/\d/,
+};

@@ -1,0 +1,38 @@
+import type { Language } from './Language';
+
+export const english: Language = {
+  words: {
+    due: 'grand total, total due, amount due, balance due, to pay, total payable, amount payable, amt payable, net total, nett total, final total, rounded total, total rounded, amt rounded, total after rounding, total after adj, after rounding',
+    total: 'total, ttl, tot, nett, gross',
+    subtotal: 'subtotal, sub ttl',
+    net: 'net, taxable, tax base',
+    vat: 'vat, tax, gst, hst, pst, sst, sales tax',
+    including: 'incl, inc, including, inclusive, with',
+    excluding: 'excl, ex, excluding, exclusive, exclude, excluded, before, without',
+    ofWhich: 'includes, included, of which, included in total',
+    rounding: 'rounding, round, rounding adj, rnd, round off, adjustment, adj',
+    tip: 'tip, gratuity',
+    fee: 'service charge, serv charge, svc, chg, surcharge, delivery, fee',
+    discount: 'discount, disc, saving, savings, saved, coupon, voucher, rebate, promotion',
+    cash: 'cash, tendered, tender, paid, payment, received, pay, gift card',
+    card: 'card, visa, mastercard, master, maestro, amex, american express, debit, credit, contactless, eftpos, apple pay, google pay',
+    amount: 'amount, amt, sale, purchase',
+    change: 'change, change due, cashback, cash back',
+    otherFigure:
+      'qty, quantity, count, items sold, points, balance before, balance after, card balance, remaining, exchange rate, suggested, unit price',
+    refund: 'refund, refund receipt, credit note, return receipt',
+    date: 'date, issued, printed, closed',
+    otherDate:
+      'exp, expires, expiry, valid, until, due date, return by, best before, arrival, check in, start date, entry, since, effective, warranty',
+    heading:
+      'receipt, invoice, tax invoice, cash bill, cash sale, cash sales, bill, guest check, copy, duplicate, reprint, order, table, cashier, server, tel, telephone, phone, fax, email, reg no, co no, company no, thank you, thanks, opening hours, customer, terminal, take away, eat in, dine in, posted, welcome',
+    welcome:
+      'welcome to, thank you for shopping at, thank you for shopping with, thank you for visiting, owned by, operated by, managed by, trading as',
+    trade:
+      'restaurant, cafe, coffee, bar, grill, bistro, hotel, bakery, kitchen, pizzeria, market, supermarket, mart, store, stores, shop, pharmacy, hardware, stationery, books, trading, enterprise, services, taxi, parking',
+    common: 'please, your, the, again',
+  },
+  months: 'january, february, march, april, may, june, july, august, september, october, november, december',
+  street:
+    /(\b\d+\w?,? )?(\b[a-z]+ ){1,2}(street|road|avenue|lane|drive|blvd|highway|floor)\b|^\d+ .*\b(st|rd|ave|dr|way|square|place)\b|^(no|lot|unit|level|suite)\b[ .:]*\w?-?\d/,
+};

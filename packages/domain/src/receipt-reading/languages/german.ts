@@ -1,0 +1,35 @@
+import type { Language } from './Language';
+
+export const german: Language = {
+  words: {
+    due: 'zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, gesamtbetrag, gesamtsumme',
+    total: 'summe, gesamt, total, brutto, bruttoumsatz, gesamtpreis, fahrpreis',
+    subtotal: 'zwischensumme, zw summe, zwischentotal',
+    net: 'netto, nettobetrag, nettoumsatz, nettosumme',
+    vat: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer',
+    including: 'inkl, inklusive, mit',
+    excluding: 'exkl, ohne, vor',
+    ofWhich: 'davon, enthalten, enthaltene, enthält, darin',
+    rounding: 'rundung, rundungsdifferenz',
+    tip: 'trinkgeld',
+    fee: 'gebühr, zuschlag, versand',
+    discount: 'rabatt, nachlass, coupon, gespart, ersparnis, preisvorteil',
+    cash: 'bar, bargeld, barzahlung, gegeben, geg, bezahlt, erhalten, gutschein',
+    card: 'karte, kartenzahlung, ec, ec karte, ec cash, girocard, kreditkarte',
+    amount: 'betrag, preis',
+    change: 'rückgeld, zurück, wechselgeld, retourgeld, auszahlung',
+    otherFigure: 'punkte, punktestand, guthaben, anzahl, kurs',
+    refund: 'gutschrift, rückgabe, retoure, stornobeleg',
+    date: 'datum, rechnungsdatum, belegdatum',
+    otherDate: 'gültig, verfall, fällig, anreise, umtausch, einfahrt',
+    heading:
+      'rechnung, quittung, beleg, kassenbon, kassenbeleg, kundenbeleg, bon, kopie, kasse, tisch, telefon, steuernummer, st nr, uid, öffnungszeiten, danke, vielen dank, willkommen',
+    welcome: 'herzlich willkommen bei, herzlich willkommen im, willkommen bei, willkommen im',
+    trade: 'gasthaus, gasthof, bäckerei, apotheke, tankstelle, markt, brauhaus',
+    common: 'und, für, ihren, einkauf, besuch, uhr, bitte, sie, zahlung, erfolgt',
+  },
+  months:
+    'januar jänner, februar, märz mrz, april, mai, juni, juli, august, september, oktober, november, dezember',
+  street:
+    /\b([a-z]+[ -]){0,2}(stra(ss|s|b)e|str|platz|allee|weg)\b[. ]*\d|\b[a-z]+(stra(ss|s|b)e|str|platz|allee|weg|gasse|damm|ring|ufer)[. ]*\d/,
+};

@@ -1,0 +1,14 @@
+export type * from './Language';
+export * from './czech';
+export * from './danish';
+export * from './dutch';
+export * from './english';
+export * from './finnish';
+export * from './french';
+export * from './german';
+export * from './italian';
+export * from './malay';
+export * from './norwegian';
+export * from './polish';
+export * from './spanish';
+export * from './swedish';

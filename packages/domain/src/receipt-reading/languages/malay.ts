@@ -1,0 +1,32 @@
+import type { Language } from './Language';
+
+export const malay: Language = {
+  words: {
+    due: 'jumlah besar, jumlah perlu dibayar',
+    total: 'jumlah',
+    subtotal: 'jumlah kecil',
+    net: 'bersih',
+    vat: 'cukai',
+    including: 'termasuk',
+    excluding: 'tidak termasuk, sebelum',
+    ofWhich: 'daripadanya',
+    rounding: 'pelarasan, pembundaran, penggenapan',
+    tip: 'tip',
+    fee: 'caj perkhidmatan',
+    discount: 'diskaun',
+    cash: 'tunai, bayaran, bayar',
+    card: 'kad',
+    amount: 'amaun, harga',
+    change: 'baki',
+    otherFigure: 'kuantiti, mata',
+    refund: 'bayaran balik',
+    date: 'tarikh',
+    otherDate: 'sah sehingga, tamat',
+    heading: 'resit, invois, juruwang, terima kasih, selamat datang',
+    welcome: 'selamat datang ke, dimiliki oleh, dimiliki',
+    trade: 'restoran, kedai, perniagaan, syarikat, pasaraya, pasar, farmasi',
+    common: 'barang, yang, tidak, sila, lagi',
+  },
+  months: 'januari, februari, mac, april, mei, jun, julai, ogos, september, oktober, november, disember',
+  street: /^.*\b(jalan|jln|lorong|persiaran|lebuh)|^(taman|tmn|bandar|kawasan|seksyen)/,
+};

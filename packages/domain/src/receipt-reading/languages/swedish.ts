@@ -1,0 +1,34 @@
+import type { Language } from './Language';
+
+export const swedish: Language = {
+  words: {
+    due: 'att betala, totalt att betala, summa att betala, slutsumma',
+    total: 'totalt, total, summa, totalbelopp, totalsumma, brutto',
+    subtotal: 'delsumma, mellansumma, subtotal',
+    net: 'netto, momsunderlag, underlag, momsgrund',
+    vat: 'moms, mervärdesskatt, momsbelopp',
+    including: 'inkl, inklusive',
+    excluding: 'exkl, exklusive, ex, utan, före',
+    ofWhich: 'varav, därav, ingår',
+    rounding: 'öresavrundning, öresutjämning, avrundning, öresavr, avrundat',
+    tip: 'dricks, extra',
+    fee: 'avgift, serviceavgift, frakt',
+    discount: 'rabatt, rabatter, kupong, sparat, du sparade, avdrag',
+    cash: 'kontant, kontanter, mottaget, betalt, erhållet, presentkort',
+    card: 'kort, kortköp, kontokort, bankkort, betalkort, kreditkort, kortbetalning, swish',
+    amount: 'belopp, köp, pris',
+    change: 'växel, tillbaka, åter, kontantuttag',
+    otherFigure: 'poäng, bonus, bonusgrundande, saldo, växelkurs',
+    refund: 'returkvitto, återköp, retur, kreditnota, återbetalning',
+    date: 'datum, köpdatum, fakturadatum',
+    otherDate:
+      'giltig, giltigt, gäller, öppet köp, bytesrätt, förfallodatum, förfaller, bäst före, ankomst, senast',
+    heading:
+      'kvitto, kassakvitto, kvittonr, kopia, faktura, kassa, kassör, bord, org nr, telefon, tfn, öppettider, öppet, tack, välkommen, butiksnr, nota',
+    welcome: 'välkommen till, välkomna till, tack för att du handlar på, tack för att du handlat hos',
+    trade: 'restaurang, hotell, bageri, konditori, apotek, krog, kök, livs',
+    common: 'och, för, spara, besöket, kvittot, varor, kundens, godkänt, kontaktlös, antal',
+  },
+  months: 'januari, februari, mars, april, maj, juni, juli, augusti, september, oktober, november, december',
+  street: /\b[a-z]*(gatan|vagen|gata|vag|torget|torg|grand|plan|leden|platsen|backen|allen?) ?\d|\bbox \d/,
+};

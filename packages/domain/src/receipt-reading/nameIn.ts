@@ -1,0 +1,42 @@
+import { entriesOf, fold } from './fold';
+import type { Language } from './languages';
+import { meanOf, type Row } from './Row';
+
+/** The part of a row that could be a name. */
+export interface Name {
+  text: string;
+  confidence: number;
+  height: number;
+}
+
+const WEB_ADDRESS = /www|https?:|[a-z\d]@[a-z]/;
+/** A registration, shop or telephone number, and all that follows it. */
+const NUMBER_ONWARDS = /[(#]? ?(\b(co|reg|org|tel|tlf|no|nr)\b[ .:-]*)*(\b[a-z]{1,3})?\d[\d -]{3,}\d.*|#\d.*/;
+const POSTCODE_FIRST = /^([a-z]{1,2}-)?\d{3} ?\d{1,2}\b/;
+
+/** Cuts greetings, numbers and the street away. Null when no name is left. */
+export function nameIn(row: Row, languages: readonly Language[]): Name | null {
+  const clearest = Math.max(...row.phrases.map(({ confidences }) => meanOf(confidences)));
+  const phrases = row.phrases.filter(({ confidences }) => meanOf(confidences) > clearest - 0.2);
+  const printed = phrases
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/^#\d+/, '');
+  const folded = fold(printed);
+  if (WEB_ADDRESS.test(folded) || POSTCODE_FIRST.test(folded)) return null;
+
+  const greetings = languages.flatMap(({ words }) => entriesOf(words.welcome));
+  const greeting = new RegExp(`^\\W*(${greetings.join('|').replaceAll(' ', ' ?')})\\b`).exec(folded);
+  const ends = [NUMBER_ONWARDS, ...languages.map(({ street }) => street)].map((pattern) =>
+    folded.search(pattern),
+  );
+  const text = printed
+    .slice(greeting?.[0].length, Math.min(printed.length, ...ends.filter((index) => index >= 0)))
+    .replace(/^[^\p{L}\d&(]+|[^\p{L}\d.)&+]+$/gu, '');
+  if (!/\p{L}.*[\p{L}\d]/u.test(text)) return null;
+  return {
+    text,
+    confidence: meanOf(phrases.flatMap(({ confidences }) => confidences)),
+    height: Math.max(...phrases.map(({ height }) => height)),
+  };
+}
