@@ -2,13 +2,11 @@ import type { FunctionName } from '@hourwell/api';
 import { type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { features } from './features';
+import { REGION } from './region';
 import type { Server } from './server';
 import { createApp } from './server/createApp';
 import { runScheduled } from './server/runScheduled';
 import type { ServerServices } from './services/ServerServices';
-
-/** Keep it the same as the location of the project's Firestore. */
-export const REGION = 'europe-west1';
 
 /** `createServices` runs at the first call, since a deploy loads this module without credentials. */
 export function createFunctions(createServices: () => ServerServices, served = features) {

@@ -2,6 +2,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 export const PROJECT_ID = 'demo-hourwell';
+export const HOST = '127.0.0.1';
+
+export const portOf = (url: string) => Number(new URL(url).port);
 
 export const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
@@ -11,6 +14,8 @@ export const STACK_FILE = fromRoot('.dev/stack.json');
 /** Where the parts of a running stack are. */
 export interface Stack {
   pid: number;
+  /** Holds all that the stack writes, and goes when it stops. */
+  folder: string;
   /** The app in the browser, with its panel. */
   appUrl: string;
   /** The functions lie under it. */

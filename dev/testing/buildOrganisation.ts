@@ -33,7 +33,7 @@ export async function buildOrganisation(
   providersUrl: string,
   { id = `test-${randomUUID().slice(0, 8)}`, now, ...sketch }: NewOrganisation = {},
 ): Promise<TestOrganisation> {
-  const provider = { issuer: `${providersUrl}/${id}`, clientId: 'hourwell' };
+  const provider = { issuer: `${providersUrl}/${id}`, clientId: `hourwell-${id}` };
   let settings: Settings = {
     name: 'Testbolaget AB',
     zone: 'Europe/Stockholm',

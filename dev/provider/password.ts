@@ -1,0 +1,2 @@
+/** Every account at the development providers has it. */
+export const PASSWORD = 'hourwell';

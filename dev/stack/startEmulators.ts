@@ -1,0 +1,100 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { copyFileSync, createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { context } from 'esbuild';
+import { bundleOptions } from '../../backend/bundleOptions';
+import { freePort } from './planStack';
+import type { OnStop } from './runWithTeardown';
+import { fromRoot, HOST, portOf, PROJECT_ID, type Stack } from './Stack';
+import { StartError } from './StartError';
+
+const LOG = '.dev/emulators.log';
+
+function writeJson(file: string, content: object) {
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, JSON.stringify(content, null, 2));
+}
+
+async function buildFunctions({ folder }: Stack, onStop: OnStop, watch: boolean) {
+  const dependencies = { 'firebase-admin': '*', 'firebase-functions': '*' };
+  writeJson(join(folder, 'functions/package.json'), { type: 'module', main: 'index.js', dependencies });
+  const bundler = await context(bundleOptions(fromRoot('dev/functions/index.ts'), join(folder, 'functions')));
+  onStop(() => bundler.dispose());
+  await bundler.rebuild();
+  if (watch) await bundler.watch();
+}
+
+async function configure({ folder, serverUrl, authUrl, firestoreUrl }: Stack) {
+  const at = (port: number) => ({ host: HOST, port });
+  copyFileSync(fromRoot('backend/firestore.rules'), join(folder, 'firestore.rules'));
+  writeJson(join(folder, 'firebase.json'), {
+    functions: { source: 'functions', runtime: 'nodejs22' },
+    firestore: { rules: 'firestore.rules' },
+    emulators: {
+      auth: at(portOf(authUrl)),
+      functions: at(portOf(serverUrl)),
+      firestore: { ...at(portOf(firestoreUrl)), websocketPort: await freePort() },
+      hub: at(await freePort()),
+      logging: at(await freePort()),
+      eventarc: at(await freePort()),
+      tasks: at(await freePort()),
+      ui: { enabled: false },
+    },
+  });
+  // With these settings of its own, the CLI sends no usage figures and fetches no news.
+  writeJson(join(folder, 'config/configstore/firebase-tools.json'), {
+    usage: false,
+    motd: { fetched: Date.now() },
+  });
+}
+
+/** The first call to a function starts its process, which takes seconds. */
+async function warmFunctions({ serverUrl }: Stack) {
+  const answers = await Promise.all(
+    ['api', 'exchangeToken'].map((name) => fetch(`${serverUrl}/${name}/warm`, { method: 'POST' })),
+  );
+  if (answers.some(({ headers }) => !headers.get('Content-Type')?.includes('json')))
+    throw new StartError(`The functions did not load; see ${LOG}.`);
+}
+
+/** Auth, Firestore and Functions. With `watch`, the functions follow changes to their source. */
+export async function startEmulators(stack: Stack, onStop: OnStop, { watch = false } = {}) {
+  await Promise.all([buildFunctions(stack, onStop, watch), configure(stack)]);
+
+  const cli = spawn(
+    'firebase',
+    ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
+    {
+      cwd: stack.folder,
+      // In a group of its own it gets one signal, ours; a second would make it leave Firestore running.
+      detached: true,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      env: {
+        ...process.env,
+        XDG_CONFIG_HOME: join(stack.folder, 'config'),
+        NO_UPDATE_NOTIFIER: '1',
+        npm_config_offline: 'true',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      },
+    },
+  );
+  const exited = once(cli, 'exit');
+  onStop(() => cli.kill('SIGINT') && exited);
+
+  const log = createWriteStream(fromRoot(LOG));
+  let lastError = '';
+  const ready = new Promise<true>((resolve) => {
+    for (const input of [cli.stdout, cli.stderr])
+      createInterface({ input }).on('line', (line) => {
+        log.write(`${line}\n`);
+        if (line.includes('All emulators ready')) resolve(true);
+        if (line.includes('Error:')) lastError = ` (${line.trim()})`;
+        if (line.includes('"severity":"ERROR"')) console.error(line.replaceAll('\\n', '\n'));
+      });
+  });
+  if ((await Promise.race([ready, exited])) !== true)
+    throw new StartError(`The emulators did not start${lastError}; see ${LOG}.`);
+  await warmFunctions(stack);
+}
