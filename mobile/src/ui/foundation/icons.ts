@@ -109,6 +109,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Sun from 'lucide-react-native/icons/sun';
+import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
@@ -241,6 +242,7 @@ export const icons = {
   square: Square,
   'square-parking': SquareParking,
   sun: Sun,
+  table: Table,
   tag: Tag,
   thermometer: Thermometer,
   timer: Timer,

@@ -1,5 +1,6 @@
 import type { Absence, AbsenceType } from '../absence';
 import type { CalendarDate } from '../calendar';
+import type { TimeCode } from '../time-report';
 import type { Adjustment } from './Adjustment';
 import { type Amount, sumAmounts } from './Amount';
 import type { Entitlement } from './vacation/entitlement';
@@ -11,7 +12,8 @@ export type BalanceKind = (typeof BALANCE_KINDS)[number];
 export type Account = BalanceKind | 'unpaid';
 export type Totals = Record<Account, Amount>;
 
-export const unitOf = (balance: Account) => (balance === 'vacation' || balance === 'unpaid' ? 'days' : 'minutes');
+export const unitOf = (balance: Account) =>
+  balance === 'vacation' || balance === 'unpaid' ? 'days' : 'minutes';
 
 export interface AbsenceLink {
   id: string;
@@ -23,7 +25,7 @@ export const linkTo = ({ id, type }: Absence): AbsenceLink => ({ id, name: type.
 /** Why a line is there, with every figure that its explanation needs. */
 export type Reason =
   | { kind: 'workday'; worked: number; credited: number; target: number; flexLeave: AbsenceLink | null }
-  | { kind: 'hours'; id: string; name: string; minutes: number; factor: number }
+  | { kind: 'hours'; id: string; name: TimeCode['name']; minutes: number; factor: number }
   | ({ kind: 'absence'; estimated: boolean } & AbsenceLink)
   | ({ kind: 'grant' | 'regrant' | 'earned' } & Entitlement)
   | { kind: 'top-up'; to: Amount }
@@ -52,7 +54,8 @@ export const hasHappened = ({ state }: Line) => state === 'settled' || state ===
 
 export const sumLines = (lines: readonly Line[]) => sumAmounts(lines.map(({ amount }) => amount));
 
-export const linesOf = (lines: readonly Line[], balance: Account) => lines.filter((line) => line.balance === balance);
+export const linesOf = (lines: readonly Line[], balance: Account) =>
+  lines.filter((line) => line.balance === balance);
 
 export const byDate = (a: { date: CalendarDate }, b: { date: CalendarDate }) =>
   Number(a.date > b.date) - Number(a.date < b.date);

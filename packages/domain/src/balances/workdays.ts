@@ -11,7 +11,15 @@ import {
 } from '../calendar';
 import { MINUTES_PER_DAY, sumMinutes } from '../minutes';
 import { termsOn } from '../people';
-import { awaySpan, clockSpan, groupByDate, instantFrom, overlapOf, planDays, type PlannedDay } from '../schedule';
+import {
+  awaySpan,
+  clockSpan,
+  groupByDate,
+  instantFrom,
+  overlapOf,
+  planDays,
+  type PlannedDay,
+} from '../schedule';
 import { isEditable, ORDINARY, periodOf, type TimeCode, type TimeRow, workedRows } from '../time-report';
 import { type Amount, amountOf, ratio } from './Amount';
 import type { Facts } from './Facts';
@@ -77,7 +85,17 @@ function averageDay(date: CalendarDate, absences: readonly Absence[], { person }
   });
   // Nobody asks for a few hours off on a day when they expect not to work.
   const estimate = away.some(({ minutes }) => minutes < target) ? 1 : ratio(amountOf(daysPerWeek), 7);
-  return { date, target, uncut: target, ordinary: 0, coded: [], away, progress: 'ahead', approved: false, estimate };
+  return {
+    date,
+    target,
+    uncut: target,
+    ordinary: 0,
+    coded: [],
+    away,
+    progress: 'ahead',
+    approved: false,
+    estimate,
+  };
 }
 
 /** The dates of `range` that can move a balance: all that have come, and those ahead on which leave draws one. */
@@ -91,13 +109,15 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
 
   const past = planDays({ from: range.from, to: earlierDate(range.to, asOf) }, facts);
   const ahead = reaches.flatMap(({ absence, dates }) => {
-    const coming = absence.type.draws !== 'none' && sharedDates(dates, { from: addDays(asOf, 1), to: range.to });
+    const coming =
+      absence.type.draws !== 'none' && sharedDates(dates, { from: addDays(asOf, 1), to: range.to });
     return coming ? planDays(coming, facts) : [];
   });
 
   const punchDate = punchedInAt === null ? null : dateAt(punchedInAt, zone);
   const nightBefore = punchDate && past.find(({ date }) => date === addDays(punchDate, -1));
-  const openDate = nightBefore && endOf(nightBefore, zone) > (punchedInAt ?? now) ? nightBefore.date : punchDate;
+  const openDate =
+    nightBefore && endOf(nightBefore, zone) > (punchedInAt ?? now) ? nightBefore.date : punchDate;
 
   function workday(planned: PlannedDay): Workday {
     const { date, mode, shifts, targetMinutes: target, uncutMinutes: uncut } = planned;
@@ -106,24 +126,28 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
       return averageDay(date, absences, facts);
 
     const away = absences
-      .map((absence) => ({ absence, minutes: sumMinutes(shifts.map((shift) => coveredMinutes(absence, shift))) }))
+      .map((absence) => ({
+        absence,
+        minutes: sumMinutes(shifts.map((shift) => coveredMinutes(absence, shift))),
+      }))
       .filter(({ minutes }) => minutes > 0);
-    const day = { date, target, uncut, away, estimate: null };
-    if (date > asOf) return { ...day, ordinary: 0, coded: [], progress: 'ahead', approved: false };
 
     const rows = (rowsByDate.get(date) ?? []).filter((row) => mode !== 'discrepancy' || !isAsScheduled(row));
     const granted = absences.filter(({ status }) => withPending || status === 'approved');
-    const { ordinary, hasOrdinary, coded } = byCode(workedRows(planned, rows, granted, zone), date, rules);
+    const worked = date > asOf ? [] : workedRows(planned, rows, granted, zone);
+    const { ordinary, hasOrdinary, coded } = byCode(worked, date, rules);
     const report = facts.reports.find((candidate) => isWithin(date, periodOf(candidate)));
 
     function progress(): Workday['progress'] {
+      if (date > asOf) return 'ahead';
       if (report && !isEditable(report)) return 'reported';
       if (date === openDate) return 'punched-in';
       if (ordinary + sumMinutes(away.map(({ minutes }) => minutes)) >= target) return 'reported';
       if (date >= yesterday && now < endOf(planned, zone)) return 'underway';
       return hasOrdinary || mode === 'discrepancy' ? 'reported' : 'unreported';
     }
-    return { ...day, ordinary, coded, progress: progress(), approved: report?.status === 'approved' };
+    const approved = date <= asOf && report?.status === 'approved';
+    return { date, target, uncut, ordinary, coded, away, progress: progress(), approved, estimate: null };
   }
 
   return new Map([...past, ...ahead].filter(({ counted }) => counted).map((day) => [day.date, workday(day)]));

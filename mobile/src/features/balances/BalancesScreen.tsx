@@ -1,0 +1,58 @@
+import type { BalanceKind, BalanceSummary } from '@hourwell/domain/balances';
+import { getBalances } from '@hourwell/api/balances';
+import { ReadScreen } from '../../components/ReadScreen';
+import { useRead } from '../../data/useRead';
+import { useTexts } from '../../i18n/useTexts';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Columns, ListRow, RowGroup, Stack, Text } from '../../ui';
+import { balanceTexts } from './balanceTexts';
+import { BalanceWarnings } from './BalanceWarnings';
+import { BalanceCard } from './cards/BalanceCard';
+import { useAsOfText } from './useAsOfText';
+
+function Overview({ summary }: { summary: BalanceSummary }) {
+  const t = useTexts(balanceTexts);
+  const navigation = useAppNavigation();
+  const card = (balance: BalanceKind) => (
+    <BalanceCard
+      balance={balance}
+      summary={summary}
+      onPress={() => navigation.navigate('BalanceDetail', { balance })}
+    />
+  );
+  return (
+    <>
+      <Stack gap="sm">
+        <BalanceWarnings warnings={summary.warnings} />
+        <Columns gap="sm">
+          <Stack gap="sm">
+            {card('flex')}
+            {card('vacation')}
+          </Stack>
+          <Stack gap="sm">
+            {card('comp')}
+            {card('overtime')}
+          </Stack>
+        </Columns>
+      </Stack>
+      <RowGroup>
+        <ListRow
+          icon="calendar-clock"
+          title={t('onDate.title')}
+          subtitle={t('onDate.hint')}
+          onPress={() => navigation.navigate('BalancesOnDate')}
+        />
+        <ListRow icon="calendar-plus" title={t('apply')} onPress={() => navigation.navigate('NewAbsence')} />
+      </RowGroup>
+      <Text variant="small" color="muted" align="center">
+        {useAsOfText(summary)}
+      </Text>
+    </>
+  );
+}
+
+export function BalancesScreen() {
+  return (
+    <ReadScreen query={useRead(getBalances, {})}>{(summary) => <Overview summary={summary} />}</ReadScreen>
+  );
+}
