@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { features as allFeatures } from './src/features';
+import { CrashBoundary } from './src/features/crashes/CrashBoundary';
 import type { Feature } from './src/features/Feature';
 import { allTexts } from './src/i18n/allTexts';
 import { createI18n } from './src/i18n/createI18n';
@@ -28,7 +29,9 @@ export function App({ services, features = allFeatures }: AppProps) {
       <FeaturesContext value={features}>
         <I18nextProvider i18n={i18n}>
           <AppProviders>
-            <Root />
+            <CrashBoundary>
+              <Root />
+            </CrashBoundary>
           </AppProviders>
         </I18nextProvider>
       </FeaturesContext>

@@ -1,4 +1,5 @@
 import { App } from '@hourwell/mobile/App';
+import { features } from '@hourwell/mobile/src/features';
 import type { DeviceServices } from '@hourwell/mobile/src/services/DeviceServices';
 import { createRoot } from 'react-dom/client';
 import { CorePanel, coreStandIns } from '../stand-ins/core';
@@ -8,6 +9,7 @@ import { payslipStandIns } from '../stand-ins/payslips';
 import { ReceiptPanel, receiptStandIns } from '../stand-ins/receipts';
 import { TripPanel, tripStandIns } from '../stand-ins/trips';
 import { uiStandIns } from '../stand-ins/ui';
+import { languageKey } from './languageKey';
 import { ScreenPanel } from './panel/ScreenPanel';
 
 const services: DeviceServices = {
@@ -20,7 +22,9 @@ const services: DeviceServices = {
   ...tripStandIns(),
 };
 
-createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App services={services} features={[...features, languageKey]} />,
+);
 
 // In a frame, the controls stand beside it. With the window to itself, the app shows them on F2.
 const framed = window.parent !== window;

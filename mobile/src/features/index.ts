@@ -16,6 +16,7 @@ import { colleaguesFeature } from './colleagues';
 import { detailsFeature } from './details';
 import { settingsFeature } from './settings';
 import { crashesFeature } from './crashes';
+import { crashesFeature } from './crashes';
 import type { Feature } from './Feature';
 
 export const features: readonly Feature[] = [
@@ -36,5 +37,6 @@ export const features: readonly Feature[] = [
   colleaguesFeature,
   detailsFeature,
   settingsFeature,
+  crashesFeature,
   crashesFeature,
 ];

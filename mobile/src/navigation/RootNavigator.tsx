@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
+import { CrashBoundary } from '../features/crashes/CrashBoundary';
 import { useFeatures } from '../providers/AppContext';
 import { useTheme } from '../ui';
 import { isTab } from './defineScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(props: Pick<NavigationContainerProps, 'initialStat
   return (
     <NavigationContainer {...props} theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
         screenOptions={{
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',

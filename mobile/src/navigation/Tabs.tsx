@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { useTranslation } from 'react-i18next';
 import { AppHeader } from '../features/home/AppHeader';
 import { usePunchDisc } from '../features/punch/usePunchDisc';
+import { CrashBoundary } from '../features/crashes/CrashBoundary';
 import { useFeatures } from '../providers/AppContext';
 import { type IconName, TabBar } from '../ui';
 import { isTab, type TabName } from './defineScreen';
@@ -36,6 +37,7 @@ export function Tabs() {
     .filter(({ name }) => isTab(name));
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       tabBar={(props) => <FloatingTabs {...props} />}
       screenOptions={{
         header: ({ route, options }) => (

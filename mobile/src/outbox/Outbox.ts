@@ -53,13 +53,14 @@ export class Outbox {
   }
 
   /** Resolves when the item is on disk. An item with the same id is replaced and keeps its place, which repairs it. */
-  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload) {
+  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload, { sendInMs = 0 } = {}) {
     await this.change(async () => {
       const { items } = this.store.getState();
       const position = this.find(id)?.position ?? (items.at(-1)?.position ?? 0) + 1;
       await this.put({ id, kind: kind.name, position, payload, refusal: null });
     });
-    void this.flush(kind);
+    if (sendInMs) setTimeout(() => void this.flush(kind), sendInMs);
+    else void this.flush(kind);
   }
 
   /** The person gives up on an item. */

@@ -1,3 +1,16 @@
-import type { ServerFeature } from '../../server';
+import { getHome, type Home } from '@hourwell/api/home';
+import { type CallContext, route, type ServerFeature } from '../../server';
+import { balanceSummary } from '../balances/balanceSummary';
+import { countOpenTasks } from '../tasks/taskRepository';
+import { timeAtAGlance } from '../time-report/timeAtAGlance';
 
-export const homeFeature: ServerFeature = {};
+async function home(ctx: CallContext): Promise<Home> {
+  const [time, balances, openTasks] = await Promise.all([
+    timeAtAGlance(ctx),
+    balanceSummary(ctx, ctx.caller),
+    countOpenTasks(ctx.db, ctx.caller),
+  ]);
+  return { date: ctx.today, time, balances, openTasks };
+}
+
+export const homeFeature: ServerFeature = { routes: [route(getHome, home)] };

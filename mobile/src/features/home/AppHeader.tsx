@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useFeatures } from '../../providers/AppContext';
 import { useProfile, useToday } from '../../providers/SessionContext';
 import { IconButton, TabHeader } from '../../ui';
+import { useUnreadCount } from '../notifications/useUnreadCount';
 import { homeTexts } from './homeTexts';
 
 /** The top of every tab. Without a title it greets the person. */
@@ -18,6 +19,7 @@ export function AppHeader({ title }: { title?: string }) {
         <IconButton
           variant="card"
           icon="bell"
+          badge={useUnreadCount()}
           label={t('notifications')}
           onPress={() => navigation.navigate('Notifications')}
         />

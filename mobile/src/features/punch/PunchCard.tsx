@@ -1,6 +1,5 @@
 import { dateAt, type Instant } from '@hourwell/domain/calendar';
 import { FORGOTTEN_AFTER_HOURS, forgotToPunchOut, nextPunchType } from '@hourwell/domain/punch';
-import type { PropsWithChildren } from 'react';
 import { formatStopwatch } from '../../i18n/createFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
@@ -26,8 +25,8 @@ function Elapsed({ since }: { since: Instant }) {
   );
 }
 
-/** The state, the running time and the punch button. Its children stand above the button. */
-export function PunchCard({ children }: PropsWithChildren) {
+/** The state, the running time and the punch button. */
+export function PunchCard() {
   const t = useTexts(punchTexts);
   const format = useFormat();
   const today = useToday();
@@ -53,7 +52,6 @@ export function PunchCard({ children }: PropsWithChildren) {
         ) : (
           <Elapsed since={state.at} />
         ))}
-      {children}
       <Button
         label={forgot ? t('sayWhenYouLeft') : t(`action.${next}`)}
         icon={`log-${next}`}

@@ -4,15 +4,7 @@ import { v4 as uuid } from 'uuid';
 import type { Outbox } from '../../outbox/Outbox';
 import type { OutboxItem } from '../../outbox/OutboxKind';
 import { punchOutbox } from './punchOutbox';
-
-export const newPunch = (type: Punch['type'], at: Instant, stated = false): Punch => ({
-  id: uuid(),
-  type,
-  at,
-  stated,
-  lat: null,
-  lng: null,
-});
+import { newPunch } from './recordPunch';
 
 /** Once a later punch is stored, nothing can be put before it, and the time goes on the report by hand. */
 export function repairOf({ payload, refusal }: OutboxItem<Punch>, state: PunchState): PunchRepair {

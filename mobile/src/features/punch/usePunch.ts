@@ -2,10 +2,9 @@ import { forgotToPunchOut, nextPunchType } from '@hourwell/domain/punch';
 import { useRef } from 'react';
 import { useShowError } from '../../data/useShowError';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useSession } from '../../providers/SessionContext';
+import { useProfile, useSession } from '../../providers/SessionContext';
 import { useHaptic } from '../../ui';
-import { punchOutbox } from './punchOutbox';
-import { newPunch } from './repairPunch';
+import { newPunch, recordPunch } from './recordPunch';
 import { usePunchState } from './usePunchState';
 
 /** A second tap this soon is a slip of the thumb, not a punch out. */
@@ -13,7 +12,8 @@ const DOUBLE_TAP_MS = 700;
 
 /** The punch button's action. It resolves to the punch once that is on disk, or to null if none was made. */
 export function usePunch() {
-  const { outbox, services } = useSession();
+  const session = useSession();
+  const settings = useProfile().organisation.punch;
   const navigation = useAppNavigation();
   const { state } = usePunchState();
   const showError = useShowError();
@@ -21,7 +21,7 @@ export function usePunch() {
   const saving = useRef(false);
 
   return async function punchNow() {
-    const now = services.now();
+    const now = session.services.now();
     if (saving.current || (state && Math.abs(now - state.at) < DOUBLE_TAP_MS)) return null;
     if (forgotToPunchOut(state, now)) {
       navigation.navigate('PunchTime', {});
@@ -30,7 +30,7 @@ export function usePunch() {
     const punch = newPunch(nextPunchType(state), now);
     saving.current = true;
     try {
-      await outbox.add(punchOutbox, punch.id, punch);
+      await recordPunch(session, punch, settings.position);
       haptic('success');
       return punch;
     } catch (error) {

@@ -12,6 +12,8 @@ import { firebaseAccounts } from '../../services/firebaseAccounts';
 import { openSignInPage } from './openSignInPage';
 import { privateFiles } from './privateFiles';
 
+export const hideSplash = () => void BootSplash.hide({ fade: true });
+
 export function nativeCoreServices(config: AppConfig): CoreServices {
   const storage = createAsyncStorage('hourwell');
   const app = initializeApp({ apiKey: config.firebaseApiKey, projectId: config.firebaseProjectId });
@@ -35,6 +37,6 @@ export function nativeCoreServices(config: AppConfig): CoreServices {
     },
     now: () => instant(Date.now()),
     languages: () => getLocales().map((locale) => locale.languageCode),
-    hideSplash: () => void BootSplash.hide({ fade: true }),
+    hideSplash,
   };
 }
