@@ -85,7 +85,7 @@ describe('applying for absence', () => {
   it('refuses an overdraft with the date and the amount short, but never sickness', async () => {
     await expect(applyFor(anna, '2026-07-06', '2026-08-11')).rejects.toMatchObject({
       code: 'balances/vacation-short',
-      details: { date: '2026-08-10', count: 2 },
+      details: { date: '2026-08-10', short: 2 },
     });
     expect(await inbox()).toEqual([]);
     expect(await applyFor(anna, '2026-07-06', '2027-02-26', { typeId: 'sick' })).toMatchObject({
