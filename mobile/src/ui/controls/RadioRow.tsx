@@ -1,4 +1,3 @@
-import { Icon } from '../foundation/Icon';
 import { ToggleRow, type ToggleProps } from './ToggleRow';
 
 interface RadioRowProps extends Omit<ToggleProps, 'value' | 'onChange'> {
@@ -7,9 +6,5 @@ interface RadioRowProps extends Omit<ToggleProps, 'value' | 'onChange'> {
 }
 
 export function RadioRow({ selected, onSelect, ...rest }: RadioRowProps) {
-  return (
-    <ToggleRow role="radio" {...rest} value={selected} onChange={() => onSelect()}>
-      {selected && <Icon name="check" color="accent" bold />}
-    </ToggleRow>
-  );
+  return <ToggleRow role="radio" {...rest} value={selected} onChange={() => onSelect()} />;
 }

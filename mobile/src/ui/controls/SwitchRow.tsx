@@ -4,6 +4,8 @@ import { makeStyles } from '../foundation/makeStyles';
 import { useTheme } from '../foundation/useTheme';
 import type { ToggleProps } from './ToggleRow';
 
+const whiteThumb = { thumbColor: 'white', activeThumbColor: 'white' };
+
 /** The platform's switch. Its words toggle it too, but a screen reader meets only the switch. */
 export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush }: ToggleProps) {
   const styles = useStyles();
@@ -29,7 +31,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush 
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.accent }}
           ios_backgroundColor={colors.outline}
-          thumbColor="white"
+          {...whiteThumb}
         />
       </View>
     </View>

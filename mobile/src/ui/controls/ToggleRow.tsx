@@ -1,6 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { RowContent, rowStyles } from '../display/RowContent';
+import { Icon } from '../foundation/Icon';
 import type { IconName } from '../foundation/icons';
+import { makeStyles } from '../foundation/makeStyles';
 import { Tappable } from '../foundation/Tappable';
 import { useHaptic } from '../foundation/useUi';
 
@@ -15,20 +17,10 @@ export interface ToggleProps {
   flush?: boolean;
 }
 
-type ToggleRowProps = PropsWithChildren<ToggleProps & { role: 'switch' | 'checkbox' | 'radio' }>;
-
-/** The whole row is the control; its child only shows the state. */
-export function ToggleRow({
-  role,
-  label,
-  hint,
-  icon,
-  value,
-  onChange,
-  disabled,
-  flush,
-  children,
-}: ToggleRowProps) {
+/** The whole row is the control; its mark only shows the state. */
+export function ToggleRow(props: ToggleProps & { role: 'checkbox' | 'radio' }) {
+  const { role, label, hint, icon, value, onChange, disabled, flush } = props;
+  const styles = useStyles();
   const haptic = useHaptic();
   return (
     <Tappable
@@ -44,7 +36,17 @@ export function ToggleRow({
       }}
       style={[rowStyles.row, flush && rowStyles.flush]}
     >
-      <RowContent title={label} subtitle={hint} icon={icon} trailing={children} />
+      <RowContent title={label} subtitle={hint} icon={icon} />
+      <View style={[styles.mark, styles[role], value && styles.checked]}>
+        {value && <Icon name="check" size={16} color="onAccent" bold />}
+      </View>
     </Tappable>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  mark: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderColor: colors.outline },
+  checkbox: { borderRadius: radius.xs },
+  radio: { borderRadius: radius.pill },
+  checked: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

@@ -1,5 +1,5 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable,  StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useLayout } from '../foundation/useLayout';
 import { OverlayHost } from './OverlayHost';
 import { useOverlays } from './overlayStore';
 import { SheetHeader } from './SheetHeader';
+import { SheetScroll } from './SheetScroll';
 import { useEntrance } from './useEntrance';
 
 export interface SheetProps extends PropsWithChildren {
@@ -68,13 +69,7 @@ function OpenSheet({ title, onClose, footer, scroll = true, children }: SheetPro
               <SheetHeader title={title} offset={entrance.offset} onClose={onClose} />
               <FieldOrder>
                 {scroll ? (
-                  <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                  >
-                    {children}
-                  </ScrollView>
+                  <SheetScroll>{children}</SheetScroll>
                 ) : (
                   <View style={styles.fill}>{children}</View>
                 )}
@@ -106,7 +101,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   },
   tabletPanel: { maxWidth: 560, borderBottomLeftRadius: radius.xxl, borderBottomRightRadius: radius.xxl },
   tall: { height: 680 },
-  content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,
