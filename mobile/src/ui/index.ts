@@ -63,6 +63,7 @@ export { useConfirm, useToast } from './overlays/overlayStore';
 
 export * from './fields/DateField';
 export * from './fields/DatePicker';
+export { useAdvance } from './fields/FieldOrder';
 export * from './fields/Input';
 export * from './fields/matchesSearch';
 export * from './fields/OptionSheet';
