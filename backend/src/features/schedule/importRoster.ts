@@ -58,23 +58,27 @@ function firstChange(before: Shift[], after: Shift[]): CalendarDate | undefined 
 }
 
 /**
- * Makes the rows the person's roster for `range`. A granted open shift stays, unless the file lists a shift at the
+ * Makes the rows the person's roster for `range`. A granted open shift stays, unless the file lists another shift at the
  * same time or says that the day is free.
  */
 export async function importRoster(ctx: ImportContext, person: Person, rows: ShiftRow[], range: DateRange) {
   const around = await readRoster(ctx.db, person.id, withNeighbours(range));
   const before = around.filter(({ date }) => isWithin(date, range));
   const entries = listedEntries(rows);
-  const listed = entries.map(({ shift }) => shift);
+  const grants = before.filter(({ open }) => open);
+  const listed = entries.map(({ shift }) => {
+    const same = grants.find(
+      ({ date, start, end }) => date === shift.date && start === shift.start && end === shift.end,
+    );
+    return same ? { ...shift, id: same.id, open: true } : shift;
+  });
   refuseOverlaps([
     ...entries,
     ...around.flatMap((shift) => (isWithin(shift.date, range) ? [] : { shift, row: null })),
   ]);
 
   const freeDates = rows.flatMap((row) => (row.start ? [] : row.date));
-  const granted = before.filter(
-    (shift) => shift.open && !freeDates.includes(shift.date) && !matchingShift(shift, listed),
-  );
+  const granted = grants.filter((shift) => !freeDates.includes(shift.date) && !matchingShift(shift, listed));
   const after = [...listed, ...granted];
   await replaceRoster(ctx.db, person.id, range, after);
 

@@ -6,7 +6,7 @@ import { column, type Row } from '../../server';
 const mayBeEmpty = <Optional>(of: { optional(): Optional }) => ({ ...of.optional(), required: true });
 
 export const shiftColumns = {
-  employeeNumber: mayBeEmpty(column.person()),
+  employeeNumber: mayBeEmpty(column.person().alias('Person')),
   date: column.date().alias('Datum'),
   start: mayBeEmpty(column.time().alias('Start time', 'From', 'Starttid', 'Från')),
   end: mayBeEmpty(column.time().alias('End time', 'To', 'Slut', 'Sluttid', 'Till')),

@@ -1,4 +1,4 @@
-import { type CalendarDate, dateAt, minutesBetween, timeAtMinute } from '../calendar';
+import { type CalendarDate, minutesBetween, timeAtMinute } from '../calendar';
 import { minutes } from '../minutes';
 import {
   awaySpans,
