@@ -24,6 +24,11 @@ export type Bounds<Value> = Partial<Record<keyof typeof BOUNDS, Value>>;
 
 const BOUNDS = { from: '>=', after: '>', to: '<=', before: '<' } as const;
 
+const matching = (field: string, value: Scalar | Scalar[]): Filter =>
+  Array.isArray(value)
+    ? { field, operator: 'in', value: [...new Set(value)] }
+    : { field, operator: '==', value };
+
 /** Every query that the loaded repositories can make. `firestore.indexes.json` follows from these. */
 export const definedQueries: (QueryShape & { collection: string })[] = [];
 
@@ -41,10 +46,7 @@ export function defineQuery<
     values: { [Name in Equal]: Doc[Name] | readonly Doc[Name][] } & Record<Contains, Scalar>,
     bounds: Bounds<Doc[Order]> = {},
   ): Query<Doc> => {
-    const filters = where.map(
-      (field) =>
-        ({ field, operator: Array.isArray(values[field]) ? 'in' : '==', value: values[field] }) as Filter,
-    );
+    const filters = where.map((field) => matching(field, values[field] as Scalar | Scalar[]));
     if (contains) filters.push({ field: contains, operator: 'array-contains', value: values[contains] });
     for (const [bound, operator] of Object.entries(BOUNDS)) {
       const value = bounds[bound as keyof typeof BOUNDS] as Scalar | undefined;

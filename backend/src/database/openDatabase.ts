@@ -17,8 +17,8 @@ export const organisationPath = (organisationId: string) => `${ORGANISATIONS}/${
 const collectionPath = (organisationId: string, { name }: Collection<unknown>) =>
   `${organisationPath(organisationId)}/${name}`;
 
-/** No id, whatever it holds, can reach outside its collection. */
-const storedId = encodeURIComponent;
+/** No id, whatever it holds, can reach outside its collection or be one that Firestore reserves. */
+const storedId = (id: string) => encodeURIComponent(id).replace(/^(?=[._]|$)/, '%');
 
 /** The same query as several that each keep within Firestore's limit; none if a list of values is empty. */
 function withinLimit(query: StoreQuery): StoreQuery[] {

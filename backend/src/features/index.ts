@@ -9,7 +9,6 @@ import { dimensionsFeature } from './dimensions';
 import { holidaysFeature } from './holidays';
 import { homeFeature } from './home';
 import { notificationsFeature } from './notifications';
-import { payrollFeature } from './payroll';
 import { payslipsFeature } from './payslips';
 import { peopleFeature } from './people';
 import { punchFeature } from './punch';
@@ -43,5 +42,4 @@ export const features: ServerFeature[] = [
   payslipsFeature,
   colleaguesFeature,
   detailsFeature,
-  payrollFeature,
 ];

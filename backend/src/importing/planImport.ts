@@ -15,25 +15,20 @@ import type { ImportSource } from './ImportSource';
 import { readCsv } from './readCsv';
 import { plainWord } from './column';
 
-export interface SettingsFile {
-  name: string;
-  organisation: Organisation;
-  provider: Provider;
+interface Given {
+  settings: { name: string; organisation: Organisation; provider: Provider } | null;
+  tables: ImportSource[];
+  kind?: string;
 }
 
-/** The kind that the name starts with; the longest, if there are several. */
-const importFor = (name: string, imports: FileImport[]) =>
+/** The kind that was given, or else the longest that the file's name starts with. */
+const importFor = (name: string, imports: FileImport[], given = name) =>
   imports
-    .filter(({ kind }) => /\.(csv|tsv|txt)$/i.test(name) && plainWord(name).startsWith(plainWord(kind)))
+    .filter(({ kind }) => !/\.xlsx?$/i.test(name) && plainWord(given).startsWith(plainWord(kind)))
     .sort((a, b) => b.kind.length - a.kind.length)[0];
 
 /** Runs every file through its feature with all writes held back. What is wrong is added to the report. */
-export async function planImport(
-  live: Context,
-  settings: SettingsFile | null,
-  tables: ImportSource[],
-  report: ImportReport,
-) {
+export async function planImport(live: Context, { settings, tables, kind }: Given, report: ImportReport) {
   const pending = new PendingWrites(live.services.documents);
   const db = transactionOver(pending, live.organisation.id);
   const uploads: (() => Promise<void>)[] = [];
@@ -55,12 +50,12 @@ export async function planImport(
   }
 
   const imports = live.features.flatMap((feature) => feature.imports ?? []);
-  for (const { name: file } of tables.filter(({ name }) => !importFor(name, imports))) {
-    const message = `Save it as CSV, under a name that starts with one of: ${imports.map(({ kind }) => kind).join(', ')}`;
+  for (const { name: file } of tables.filter(({ name }) => !importFor(name, imports, kind))) {
+    const message = `Save it as CSV, under a name that starts with one of: ${imports.map((each) => each.kind).join(', ')}`;
     report.errors.push({ file, row: null, column: null, message });
   }
   for (const definition of imports) {
-    for (const source of tables.filter(({ name }) => importFor(name, imports) === definition))
+    for (const source of tables.filter(({ name }) => importFor(name, imports, kind) === definition))
       await definition.apply(
         { ...ctx, readFile: source.readBeside },
         readCsv(source, definition.columns, ctx.people, report),

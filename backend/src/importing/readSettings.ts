@@ -1,5 +1,5 @@
 import { companySchema, organisationSettingsSchema, providerSchema } from '@hourwell/domain/organisation';
-import { isNode, LineCounter, parseDocument } from 'yaml';
+import { isNode, isScalar, LineCounter, parseDocument } from 'yaml';
 import type { ImportNote } from './ImportReport';
 import { type ImportSource, textOf } from './ImportSource';
 
@@ -24,6 +24,18 @@ export function readSettings(
     if (path.length === 0) return null;
     const node = document.getIn(path, true);
     return isNode(node) && node.range ? lineCounter.linePos(node.range[0]).line : lineOf(path.slice(0, -1));
+  }
+
+  // YAML takes an unquoted 0310 for a number. Where a text is expected, it is meant as written.
+  for (const issue of settingsFileSchema.safeParse(document.toJS()).error?.issues ?? []) {
+    const node = document.getIn(issue.path, true);
+    if (
+      issue.code === 'invalid_type' &&
+      issue.expected === 'string' &&
+      isScalar(node) &&
+      typeof node.value === 'number'
+    )
+      node.value = node.source;
   }
 
   const parsed = settingsFileSchema.safeParse(document.toJS(), {

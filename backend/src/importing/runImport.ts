@@ -17,6 +17,8 @@ export interface ImportRequest {
   sources: ImportSource[];
   /** Needed only when no settings file is among the sources. */
   company?: string;
+  /** The kind of every CSV file, when their names do not say. */
+  kind?: string;
   dryRun?: boolean;
 }
 
@@ -24,7 +26,7 @@ const isSettings = ({ name }: ImportSource) => /\.(ya?ml|json)$/i.test(name);
 
 export async function runImport(
   server: Server,
-  { sources, company, dryRun }: ImportRequest,
+  { sources, company, kind, dryRun }: ImportRequest,
 ): Promise<ImportReport> {
   const { documents } = server.services;
   const report: ImportReport = { errors: [], warnings: [], changes: {}, stored: false };
@@ -39,12 +41,8 @@ export async function runImport(
     throw new OperatorError(`${settings.name} is for ${settings.organisation.id}, not ${company}.`);
 
   const ctx = settings ? contextFor(server, settings.organisation) : await openOrganisation(server, company);
-  const plan = await planImport(
-    ctx,
-    settings,
-    sources.filter((source) => !isSettings(source)),
-    report,
-  );
+  const tables = sources.filter((source) => !isSettings(source));
+  const plan = await planImport(ctx, { settings, tables, kind }, report);
   if (report.errors.length > 0) return report;
 
   const changes = await changesOf(documents, plan.pending);

@@ -1,3 +1,15 @@
-import type { AccessCase } from './AccessCase';
+import { exchangeToken, findOrganisation, getProfile } from '@hourwell/api/sign-in';
+import { visitSignInPage } from '../../testing/visitSignInPage';
+import { type AccessCase, accessCase, PRIVATE } from './AccessCase';
 
-export const signInAccess: AccessCase[] = [];
+export const signInAccess: AccessCase[] = [
+  accessCase(findOrganisation, { others: 'shared', prepare: (org) => ({ company: org.id }) }),
+  accessCase(exchangeToken, {
+    others: 'shared',
+    prepare: (org) => visitSignInPage(org.id, org.emailOf('anna')),
+  }),
+  accessCase(getProfile, {
+    others: 'own-data',
+    prepare: (org) => org.import({ people: { anna: { name: PRIVATE } } }).then(() => ({})),
+  }),
+];

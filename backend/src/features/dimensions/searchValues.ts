@@ -6,13 +6,28 @@ import type { Context } from '../../server';
 import { pageActiveValues } from './dimensionRepository';
 import { narrowestPrefix, searchWords, wordsOf } from './searchWords';
 
-/** The index finds one word; the others are checked here, reading on until a page has a match. */
+const WORDS_LOOKED_UP = 3;
+
+type Found = Page<DimensionValue>;
+
+const reachesFurther = (a: Found, b: Found) =>
+  a.next === null || (b.next !== null && (a.items.at(-1)?.code ?? '') > (b.items.at(-1)?.code ?? ''));
+
+/**
+ * The index finds one word at a time. The rarest word's page reaches furthest through the codes, so that
+ * one is checked for the other words, reading on until there is a match.
+ */
 export async function searchValues(
   ctx: Context,
   { kind, search, cursor }: InputOf<typeof searchDimensionValues>,
-): Promise<Page<DimensionValue>> {
+): Promise<Found> {
   const sought = searchWords(search);
-  const page = await pageActiveValues(ctx.db, kind, narrowestPrefix(sought), cursor);
+  const lookedUp = sought.length > 0 ? sought.slice(-WORDS_LOOKED_UP) : [''];
+  const pages = await Promise.all(
+    lookedUp.map((word) => pageActiveValues(ctx.db, kind, narrowestPrefix([word]), cursor)),
+  );
+  const page = pages.reduce((best, other) => (reachesFurther(best, other) ? best : other));
+
   const items = page.items
     .filter((value) => sought.every((start) => wordsOf(value).some((word) => word.startsWith(start))))
     .map(({ code, name }) => ({ kind, code, name }));

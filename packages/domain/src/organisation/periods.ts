@@ -39,3 +39,14 @@ export const periodBefore = (period: DateRange, periods: Periods) =>
   periodAround(addDays(period.from, -1), periods);
 export const periodAfter = (period: DateRange, periods: Periods) =>
   periodAround(addDays(period.to, 1), periods);
+
+/** The whole periods that hold any date of the range, in order. */
+export function periodsIn({ from, to }: DateRange, periods: Periods): DateRange[] {
+  const found: DateRange[] = [];
+  for (let date = from; date <= to;) {
+    const period = periodAround(date, periods);
+    found.push(period);
+    date = addDays(period.to, 1);
+  }
+  return found;
+}

@@ -1,0 +1,65 @@
+import { addDays, type CalendarDate, type DateRange, earlierDate } from '@hourwell/domain/calendar';
+import { periodsIn } from '@hourwell/domain/organisation';
+import type { Person } from '@hourwell/domain/people';
+import { nextToApprove, type ReportProgress } from '@hourwell/domain/time-report';
+import type { Context, Transaction } from '../../server';
+import { payrollLinesOf } from '../balances/payrollLinesOf';
+import { getProgress, getReport } from '../time-report/reportRepository';
+import { collectAbsence } from './collectAbsence';
+import type { UnreportedLine } from './PayrollLines';
+import { getExportedThrough, putExportedThrough } from './payrollRepository';
+import { sumTimeLines, timeLinesOf } from './timeLines';
+
+function statusOf({ from }: DateRange, { submitted, rejected }: ReportProgress): UnreportedLine['status'] {
+  if (submitted.includes(from)) return 'waiting for approval';
+  return rejected.includes(from) ? 'rejected' : 'not submitted';
+}
+
+/** The approved periods up to `limit` that have not gone out, with their absence and balances, and those not yet approved. */
+export async function collectTime(
+  ctx: Context & { db: Transaction },
+  person: Person,
+  limit: CalendarDate,
+  absenceIds: string[],
+) {
+  const {
+    db,
+    organisation: { periods, timeReport },
+  } = ctx;
+  const [progress, before] = await Promise.all([
+    getProgress(db, person.id),
+    getExportedThrough(db, person.id),
+  ]);
+
+  const owed = {
+    from: nextToApprove(person, progress, periods).from,
+    to: earlierDate(limit, person.left ?? limit),
+  };
+  const isExpected = (person.active || person.left !== null) && person.balancesFrom <= owed.to;
+  const unreported = periodsIn(owed, periods)
+    .map((period) => ({ ...period, status: statusOf(period, progress) }))
+    .filter(({ status }) => isExpected || status !== 'not submitted');
+  if (!progress.approvedThrough) return { time: [], absence: [], balances: [], unreported };
+
+  const due = {
+    from: before ? addDays(before, 1) : person.balancesFrom,
+    to: earlierDate(limit, progress.approvedThrough),
+  };
+  const reports = await Promise.all(
+    periodsIn(due, periods).map((period) => getReport(db, person.id, period)),
+  );
+  const through = reports.at(-1)?.periodEnd ?? before;
+  if (through && through !== before) putExportedThrough(db, person.id, through);
+
+  const [balances, away] = await Promise.all([
+    payrollLinesOf(ctx, reports),
+    through ? collectAbsence(ctx, person, absenceIds, { before, through }) : { absence: [], time: [] },
+  ]);
+  const worked = reports.flatMap((report) => timeLinesOf(report, timeReport.timeCodes));
+  return {
+    time: sumTimeLines([...worked, ...away.time]),
+    absence: away.absence,
+    balances: balances.flat(),
+    unreported,
+  };
+}

@@ -1,0 +1,115 @@
+import type { CalendarDate } from '@hourwell/domain/calendar';
+import { periodAround } from '@hourwell/domain/organisation';
+import type { Person } from '@hourwell/domain/people';
+import { type Context, inChunks, type Transaction } from '../../server';
+import { OperatorError } from '../../server/OperatorError';
+import { listApprovedClaims } from '../claims/claimRepository';
+import { listPeople } from '../people/peopleRepository';
+import { listTripsInClaims } from '../trips/tripRepository';
+import { collectClaims } from './collectClaims';
+import { collectTime } from './collectTime';
+import {
+  type Batch,
+  findBatch,
+  hasPart,
+  listAbsencesDue,
+  listBatches,
+  putBatch,
+  putPart,
+} from './payrollRepository';
+
+const PEOPLE_PER_TRANSACTION = 25;
+
+const openBatch = ({ db, organisation, now }: Context, through: CalendarDate) =>
+  db.transaction(async (tx) => {
+    const [last] = await listBatches(tx, 1);
+    if (last && !last.complete) {
+      if (last.through === through) return last;
+      throw new OperatorError(
+        `Batch ${last.number} was interrupted. Finish it first, with --period ${last.through}.`,
+      );
+    }
+    const { dimensionKinds } = organisation;
+    const batch: Batch = {
+      number: (last?.number ?? 0) + 1,
+      through,
+      createdAt: now,
+      complete: false,
+      dimensionKinds,
+    };
+    putBatch(tx, batch);
+    return batch;
+  });
+
+function byUser<Item extends { userId: string }>(items: Item[]) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) groups.set(item.userId, [...(groups.get(item.userId) ?? []), item]);
+  return ({ id }: Person) => groups.get(id) ?? [];
+}
+
+/** What is found by a query across the organisation, made once and outside the transactions. */
+async function loadCandidates({ db }: Context, through: CalendarDate) {
+  const [people, approved, absences] = await Promise.all([
+    listPeople(db),
+    listApprovedClaims(db),
+    listAbsencesDue(db),
+  ]);
+  const claims = approved.filter(({ from }) => from <= through);
+  const withTrips = claims.filter(({ submission }) => submission?.totals.tripCount);
+  return {
+    people,
+    names: new Map(people.map(({ id, name }) => [id, name])),
+    claimsOf: byUser(claims),
+    tripsOf: byUser(
+      await listTripsInClaims(
+        db,
+        withTrips.map(({ id }) => id),
+      ),
+    ),
+    absencesOf: byUser(absences),
+  };
+}
+
+/**
+ * Makes the next batch, of all that is approved and not yet exported up to the end of the period around
+ * `date`. A person's lines and the marks that they went out are stored together, so nothing goes out twice.
+ */
+export async function createBatch(ctx: Context, date: CalendarDate): Promise<Batch> {
+  const batch = await openBatch(ctx, periodAround(date, ctx.organisation.periods).to);
+  const { people, names, claimsOf, tripsOf, absencesOf } = await loadCandidates(ctx, batch.through);
+
+  async function addPerson(tx: Transaction, person: Person) {
+    const [stored, isAdded] = await Promise.all([
+      findBatch(tx, batch.number),
+      hasPart(tx, batch.number, person.id),
+    ]);
+    if (isAdded || stored?.complete) return;
+    const [time, claims] = await Promise.all([
+      collectTime(
+        { ...ctx, db: tx },
+        person,
+        batch.through,
+        absencesOf(person).map(({ absenceId }) => absenceId),
+      ),
+      collectClaims(tx, batch.number, claimsOf(person), tripsOf(person)),
+    ]);
+    const manager = names.get(person.managerId ?? '') ?? '';
+    const lines = {
+      ...time,
+      ...claims,
+      unreported: time.unreported.map((period) => ({ ...period, manager })),
+    };
+    if (Object.values(lines).some(({ length }) => length > 0))
+      putPart(tx, batch.number, person.id, {
+        employeeNumber: person.employeeNumber,
+        name: person.name,
+        ...lines,
+      });
+  }
+
+  for (const some of inChunks(people, PEOPLE_PER_TRANSACTION))
+    await ctx.db.transaction((tx) => Promise.all(some.map((person) => addPerson(tx, person))));
+  const complete = { ...batch, complete: true };
+  await ctx.db.transaction((tx) => putBatch(tx, complete));
+  return complete;
+}

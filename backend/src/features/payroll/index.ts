@@ -1,3 +1,0 @@
-import type { ServerFeature } from '../../server';
-
-export const payrollFeature: ServerFeature = {};
