@@ -1,4 +1,4 @@
-import { hasSpeed } from './drift';
+import { hasSpeed, LONGEST_HOP_M } from './drift';
 import { type Fix, metresBetween } from './Fix';
 import { closeTrack, EMPTY_TRACK, extendTrack, GAP_METRES, GAP_SECONDS, type Track } from './Track';
 
@@ -12,7 +12,8 @@ function isGapAtEdge(edge: number, outermost: Fix, believed: Fix): boolean {
   const glimpsed = metresBetween(outermost, believed) - outermost.accuracy;
   const silence = Math.abs(edge - outermost.t) / 1000;
   return (
-    (seconds > GAP_SECONDS && Math.max(rolled, glimpsed) >= GAP_METRES) || silence > LONGEST_SILENCE_SECONDS
+    (seconds > GAP_SECONDS && (rolled >= GAP_METRES || glimpsed > LONGEST_HOP_M)) ||
+    silence > LONGEST_SILENCE_SECONDS
   );
 }
 

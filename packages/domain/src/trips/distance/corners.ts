@@ -2,7 +2,8 @@ import { type Fix, metresBetween } from './Fix';
 
 /** A straight line may cut this much off the way through any fix that it leaves out. */
 const MOST_CUT_M = 0.4;
-const CUT_PER_ACCURACY = 0.05;
+/** It may cut more at a poor fix, and at a fast one, where a car cannot turn sharply. */
+const CUT_PER_ERROR = 0.05;
 const MOST_PASSED_FIXES = 12;
 
 /** Keeps the fixes at which the road turns. Those between them only add the zigzag of their errors. */
@@ -19,7 +20,7 @@ export function filterCorners({ corner, passed }: CornerFilter, fix: Fix): [Corn
   const straight = metresBetween(corner, fix);
   let [sharpest, mostCut] = [passed.length < MOST_PASSED_FIXES ? -1 : passed.length - 1, 0];
   passed.forEach((between, index) => {
-    const allowed = MOST_CUT_M + CUT_PER_ACCURACY * between.accuracy;
+    const allowed = MOST_CUT_M + CUT_PER_ERROR * (between.accuracy + (between.speed ?? 0));
     const cut = metresBetween(corner, between) + metresBetween(between, fix) - straight - allowed;
     if (cut > mostCut) [sharpest, mostCut] = [index, cut];
   });

@@ -23,6 +23,7 @@ export interface JumpFilter {
 
 export const NO_JUMPS: JumpFilter = { trusted: null, doubted: [], pace: 0 };
 
+const speedBetween = (a: Fix, b: Fix) => metresBetween(a, b) / secondsBetween(a, b);
 const errorBetween = (a: Fix, b: Fix) => a.accuracy + b.accuracy + 10;
 
 /** Whether the car could get from one fix to the other in time. */
@@ -51,19 +52,25 @@ function liesOnTheWay({ trusted, doubted }: JumpFilter, next: Fix): boolean {
   return isDrivable(trusted, first) && detour <= Math.SQRT2 * metresBetween(trusted, next);
 }
 
+function paceOf({ trusted, doubted, pace }: JumpFilter): number {
+  const last = doubted.at(-1);
+  return trusted && last ? speedBetween(trusted, last) : pace;
+}
+
 /** Takes the next fix in time, and gives the fixes that are now believed. */
 export function filterJumps(filter: JumpFilter, fix: Fix): [JumpFilter, readonly Fix[]] {
   const { trusted, doubted } = filter;
   const previous = doubted.at(-1) ?? trusted;
+  const pace = previous ? speedBetween(previous, fix) : 0;
 
   if (previous && follows(previous, fix, filter.pace)) {
-    const pace = metresBetween(previous, fix) / secondsBetween(previous, fix);
     const run = [...doubted, fix];
     const proven =
       !doubted[0] || (run.length >= PROOF_FIXES && secondsBetween(doubted[0], fix) >= PROOF_SECONDS);
     return proven ? [{ trusted: fix, doubted: [], pace }, run] : [{ trusted, doubted: run, pace }, []];
   }
-  if (liesOnTheWay(filter, fix)) return [{ ...filter, trusted: previous, doubted: [fix] }, doubted];
+  if (liesOnTheWay(filter, fix))
+    return [{ trusted: previous, doubted: [fix], pace: paceOf(filter) }, doubted];
   if (trusted && follows(trusted, fix, filter.pace)) return [{ ...filter, trusted: fix, doubted: [] }, [fix]];
   return [{ ...filter, doubted: [fix] }, []];
 }
