@@ -2,6 +2,7 @@ const shipsUncompiled = [
   '@?react-native',
   '@react-navigation',
   '@notifee',
+  '@bugsnag',
   '@noble',
   '@?firebase',
   'standard-navigation',

@@ -30,6 +30,7 @@ let crashes;
 let Bugsnag;
 
 beforeAll(() => {
+  global.RN$Bridgeless = true;
   NativeModules.BugsnagReactNative = nativeHalf;
   NativeModules.BugsnagReactNativeEmitter = { addListener() {}, removeListeners() {} };
   jest.spyOn(TurboModuleRegistry, 'get').mockImplementation((name) => NativeModules[name]);
