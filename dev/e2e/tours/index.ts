@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { createDemoOrganisation } from '../../demo/createDemoOrganisation';
+import { createDemoOrganisation } from '../../testing/createDemoOrganisation';
 import { fromRoot } from '../../stack/Stack';
 import type { TestOrganisation } from '../../testing/TestOrganisation';
 import { test } from '../fixtures';

@@ -16,7 +16,6 @@ import { colleaguesFeature } from './colleagues';
 import { detailsFeature } from './details';
 import { settingsFeature } from './settings';
 import { crashesFeature } from './crashes';
-import { crashesFeature } from './crashes';
 import type { Feature } from './Feature';
 
 export const features: readonly Feature[] = [
@@ -37,6 +36,5 @@ export const features: readonly Feature[] = [
   colleaguesFeature,
   detailsFeature,
   settingsFeature,
-  crashesFeature,
   crashesFeature,
 ];
