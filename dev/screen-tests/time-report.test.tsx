@@ -82,3 +82,29 @@ test('submitting stops when a punch has changed the report since it was reviewed
   await press('Submit');
   expect(await screen.findByText('Time report submitted')).toBeOnTheScreen();
 });
+
+test('submitting sends a queued punch first, and does not go ahead without it', async () => {
+  const server = serverFor('day');
+  const offline = await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Punch in' }));
+  await screen.findByText('1 punch waiting to be sent');
+  offline.unmount();
+
+  const scene = {
+    open: ['TimeReportReview', { date: '2026-03-02' }],
+    services: { storage: offline.services.storage },
+  };
+  const { calls } = await show(server.answers, scene);
+  await press('Submit');
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+  server.answers['punch/sync'] = ({ punches: [punch] }) => ({
+    answers: [{ id: punch.id, refusal: null }],
+    state: punch,
+  });
+  await press('Submit');
+  await screen.findByText('Time report submitted');
+  expect(calls.map(({ path }) => path).filter((path) => /sync|submit/.test(path))).toEqual([
+    'punch/sync',
+    'time-report/submit',
+  ]);
+});

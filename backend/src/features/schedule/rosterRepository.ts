@@ -1,4 +1,5 @@
-import { addDays, type CalendarDate, type DateRange, isWithin, monthAround } from '@hourwell/domain/calendar';
+import { type CalendarDate, type DateRange, isWithin } from '@hourwell/domain/calendar';
+import { periodsIn } from '@hourwell/domain/organisation';
 import type { Shift } from '@hourwell/domain/schedule';
 import { type Database, defineCollection, type Transaction } from '../../server';
 
@@ -8,11 +9,7 @@ const rosters = defineCollection<{ userId: string; month: string; shifts: Shift[
 const monthKey = (date: CalendarDate) => date.slice(0, 7);
 const keyOf = (userId: string, month: string) => `${userId}:${month}`;
 
-function monthsOf({ from, to }: DateRange) {
-  const months = [];
-  for (let date = from; date <= to; date = addDays(monthAround(date).to, 1)) months.push(monthKey(date));
-  return months;
-}
+const monthsOf = (range: DateRange) => periodsIn(range, { every: 'month' }).map(({ from }) => monthKey(from));
 
 async function readMonths(db: Database, userId: string, range: DateRange) {
   const keys = monthsOf(range).map((month) => keyOf(userId, month));

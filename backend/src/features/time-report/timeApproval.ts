@@ -59,7 +59,12 @@ async function reject(
 
 export const timeApproval: ApprovalHandler<ReportView> = {
   kind: 'approve_time',
-  describe: (ctx, { task, employee }) => viewReport(ctx, employee, task.dates),
+  async describe(ctx, { task, employee }) {
+    const view = await viewReport(ctx, employee, task.dates);
+    // Corrections on later reports are decided with those.
+    const elsewhere = view.sheet.elsewhere.filter(({ date }) => date < task.dates.from);
+    return { ...view, sheet: { ...view.sheet, elsewhere } };
+  },
   decide: (ctx, tx, { task, employee, decision }) =>
     (decision.outcome === 'approved' ? approve : reject)(ctx, tx, employee, task.dates, decision),
 };

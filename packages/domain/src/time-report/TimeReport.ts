@@ -16,8 +16,6 @@ export interface TimeReport {
   decidedAt: Instant | null;
   /** The approver's name. */
   decidedBy: string | null;
-  /** The payroll batch that it went out in. */
-  exportBatch: number | null;
   rows: TimeRow[];
   /** Punched time that counts only if the employee takes it. */
   suggestions: TimeRow[];
@@ -55,7 +53,6 @@ export const emptyReport = (userId: string, period: DateRange): TimeReport => ({
   submittedAt: null,
   decidedAt: null,
   decidedBy: null,
-  exportBatch: null,
   rows: [],
   suggestions: [],
   dismissedIds: [],

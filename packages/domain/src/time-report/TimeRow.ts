@@ -1,4 +1,12 @@
-import { type CalendarDate, type ClockTime, dateAt, type Instant, MS_PER_MINUTE } from '../calendar';
+import {
+  type CalendarDate,
+  type ClockTime,
+  dateAt,
+  type Instant,
+  minuteOfDay,
+  MS_PER_MINUTE,
+  timeAtMinute,
+} from '../calendar';
 import { type Minutes, minutes, sumMinutes } from '../minutes';
 import type { Dimensions } from '../organisation/dimensions';
 import { overlapOf, type Span } from '../schedule';
@@ -44,8 +52,14 @@ export const ordinaryRow = (
 });
 
 /** Its times on the wall clock, with the date on which it starts; null for typed hours. */
-export const clockTimesOf = ({ start, end, startsAt }: TimeRow, zone: string) =>
-  start && end && startsAt !== null ? { date: dateAt(startsAt, zone), start, end } : null;
+export function clockTimesOf(row: TimeRow, zone: string) {
+  const { start, end, startsAt } = row;
+  if (!start || !end || startsAt === null) return null;
+  // Within the hour that a clock change repeats, an end before the start is not on the next day.
+  const elapsed = row.minutes + row.breakMinutes;
+  const shortEnd = end <= start && elapsed <= 60 && timeAtMinute(minuteOfDay(start) + elapsed);
+  return { date: dateAt(startsAt, zone), start, end: shortEnd || end };
+}
 
 /** The real time that it takes up, break included, in minutes since 1970. Typed hours take up none. */
 export function realSpan(row: TimeRow): Span {

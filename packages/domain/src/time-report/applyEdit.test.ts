@@ -174,6 +174,12 @@ describe('the review', () => {
     expect(reviewOf(filled)).toMatchObject({ unreported: [], flexMinutes: -480, workedMinutes: 19.5 * 480 });
   });
 
+  it('counts a day with only overtime as unreported, and fills around it', () => {
+    const sheet = entered(emptySheet('day'), MON, { start: '16:00', end: '19:00' }, { timeCode: 'overtime' });
+    expect(dayOf(sheet, MON).unreportedMinutes).toBe(480);
+    expect(figures(edited(sheet, { kind: 'fill', dates: [MON] }), MON)).toEqual([600, -60]);
+  });
+
   it('adds minutes without drift', () => {
     const week = [490, 490, 490, 490, 440].reduce(
       (sheet, minutes, day) => entered(sheet, `2026-09-${14 + day}`, { minutes }),

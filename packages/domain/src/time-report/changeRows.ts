@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate } from '../calendar';
 import { MINUTES_PER_DAY } from '../minutes';
 import type { Refusal } from '../refusal';
+import { isCorrection } from './TimeReport';
 import { timeRefusal } from './timeRefusal';
 import { rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
 import { plannedOn, rowsOn, type Timesheet, withReport, workedOn } from './Timesheet';
@@ -13,8 +14,9 @@ function overlapRefusal(sheet: Timesheet, row: TimeRow): Refusal | null {
   if (row.startsAt === null) return null;
   const around = [addDays(row.date, -1), addDays(row.date, 1)];
   const stored = [row.date, ...around].flatMap((date) => rowsOn(sheet, date));
-  // On its own date a row takes its time out of a standing shift, but it cannot do that to another date's.
-  const other = [...stored, ...around.flatMap((date) => workedOn(sheet, date))].find((held) =>
+  // A row takes its time out of a standing shift of its own date, but not of another date or another report.
+  const fixed = isCorrection(row, sheet.report) ? [row.date, ...around] : around;
+  const other = [...stored, ...fixed.flatMap((date) => workedOn(sheet, date))].find((held) =>
     rowsOverlap(held, row),
   );
   if (!other?.start || !other.end) return null;

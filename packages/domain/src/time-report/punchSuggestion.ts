@@ -24,8 +24,9 @@ export const mayBeSameTime = (row: TimeRow, pairs: readonly TimeRow[]) =>
 
 function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], rowId: string) {
   const displaced = workedOn(sheet, date).filter((row) => mayBeSameTime(row, pairs));
+  const late = isCorrection({ date }, sheet.report);
   // What another report holds cannot be changed, so only the time beyond it is added.
-  if (isCorrection({ date }, sheet.report) && displaced.some((row) => !sheet.report.rows.includes(row))) {
+  if (late && displaced.some((row) => !sheet.report.rows.includes(row))) {
     const beyond = minutes(totalMinutes(pairs) - totalMinutes(displaced));
     const rows = beyond > 0 ? [ordinaryRow({ id: rowId, date, minutes: beyond, source: 'punch' })] : [];
     return dismiss(addRows(sheet, rows), pairs);
@@ -33,7 +34,7 @@ function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], row
   const [only] = displaced.length === 1 ? displaced : [];
   const booked = only?.timeCode === ORDINARY ? { dimensions: only.dimensions, comment: only.comment } : {};
   const rows = pairs.map((pair) => {
-    const times = clockTimesOf(pair, sheet.zone);
+    const times = late ? null : clockTimesOf(pair, sheet.zone);
     const shift = times && matchingShift(times, plannedOn(sheet, date)?.shifts ?? []);
     return { ...pair, ...booked, replacesShiftId: shift?.id ?? null };
   });

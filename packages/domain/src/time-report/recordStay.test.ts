@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { lateSuggestions, nextToSubmit, openPeriodFor } from '.';
+import { lateSuggestions, nextToSubmit, openPeriodFor, stayRow } from '.';
 import { shiftOn } from '../schedule/schedule.fixture';
 import { dayOf, edited, emptySheet, entered, punched } from './timesheet.fixture';
 
@@ -65,6 +65,16 @@ describe('a closed pair of punches', () => {
     const first = punched(emptySheet('day', { roster }), '2026-09-30 23:00', '2026-10-01 03:00');
     const both = punched(first, '2026-10-01 03:30', '2026-10-01 07:00');
     expect(dayOf(both, '2026-09-30')).toMatchObject({ workedMinutes: 450, flexMinutes: 0 });
+  });
+
+  it('is 20 minutes of the night shift when the clocks go back between 02:50 and 02:10', () => {
+    const shifts = [shiftOn('2026-10-24', '22:00', '04:00'), shiftOn('2026-10-25', '14:00', '22:00')];
+    const stay = { id: 'a', from: Date.UTC(2026, 9, 25, 0, 50), to: Date.UTC(2026, 9, 25, 1, 10) };
+    expect(stayRow(stay, shifts, 'Europe/Stockholm')).toMatchObject({
+      date: '2026-10-24',
+      end: '02:10',
+      minutes: 20,
+    });
   });
 
   it('stays a punched row when only its comment changes', () => {
@@ -154,6 +164,12 @@ describe('time that turns up for a period that is handed in', () => {
     const taken = answered(sheet, lateSuggestions(sheet)[0], 'replace');
     expect(taken.report.rows).toMatchObject([{ date: LAST, minutes: 60 }]);
     expect(lateSuggestions(taken)).toEqual([]);
+  });
+
+  it('cannot lie inside a shift that a submitted report already counts', () => {
+    const sheet = emptySheet('discrepancy');
+    expect(() => entered(sheet, LAST, { start: '16:00', end: '19:00' })).toThrow('overlaps-shift');
+    expect(entered(sheet, LAST, { start: '17:00', end: '19:00' }).report.rows).toHaveLength(1);
   });
 
   it('goes to the first report that is still open', () => {

@@ -19,15 +19,14 @@ export interface Stay {
 /** The stay as a row on its work date, with no break. */
 export function stayRow({ id, from, to }: Stay, shifts: readonly Shift[], zone: string): TimeRow {
   const times = { date: dateAt(from, zone), start: timeAt(from, zone), end: timeAt(to, zone) };
-  const date = workDate(times, shifts);
-  return ordinaryRow({
+  const row = ordinaryRow({
     id,
     ...times,
-    date,
     startsAt: from,
     minutes: minutesBetween(from, to),
     source: 'punch',
   });
+  return { ...row, date: workDate(clockTimesOf(row, zone) ?? times, shifts) };
 }
 
 /** A pair that spans the shift's break has it deducted, unless a gap between the shift's pairs shows that it was punched. */

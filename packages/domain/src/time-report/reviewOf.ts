@@ -9,7 +9,7 @@ import type { Timesheet } from './Timesheet';
 export interface ReportReview {
   days: ReportDay[];
   corrections: TimeRow[];
-  /** Corrections included, here and in `lines`. */
+  /** What this report pays for, here and in `lines`: its own corrections, and not those of later reports. */
   workedMinutes: Minutes;
   lines: (GridLine & { minutes: Minutes })[];
   targetMinutes: Minutes;
@@ -24,7 +24,10 @@ export interface ReportReview {
 export function reviewOf(sheet: Timesheet): ReportReview {
   const days = reportDays(sheet);
   const corrections = correctionsOf(sheet);
-  const rows = [...corrections, ...days.flatMap((day) => day.rows)];
+  const rows = [
+    ...corrections,
+    ...days.flatMap((day) => day.rows.filter((row) => !sheet.elsewhere.includes(row))),
+  ];
   const absences = days.flatMap((day) => (day.counted ? day.absences : []));
   const keyed = rows.map((row) => ({ key: lineKey(row), minutes: row.minutes }));
   return {

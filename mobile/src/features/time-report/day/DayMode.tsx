@@ -16,7 +16,7 @@ export function DayMode({
 }) {
   return (
     <Columns>
-      <DayPicker days={report.review.days} selected={day.date} onPick={onPick} />
+      <DayPicker sheet={report.sheet} days={report.review.days} selected={day.date} onPick={onPick} />
       <DayDetail report={report} day={day} />
     </Columns>
   );

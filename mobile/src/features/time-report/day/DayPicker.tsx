@@ -1,6 +1,6 @@
 import { type CalendarDate, dayOfMonth, isoWeekday } from '@hourwell/domain/calendar';
 import { formatMinutes } from '@hourwell/domain/minutes';
-import type { ReportDay } from '@hourwell/domain/time-report';
+import type { ReportDay, Timesheet } from '@hourwell/domain/time-report';
 import { space } from '@hourwell/theme';
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -15,12 +15,13 @@ const STRIP_CELL = 54;
 const TEXT_SCALE = 1.3;
 
 interface DayPickerProps {
+  sheet: Timesheet;
   days: readonly ReportDay[];
   selected: CalendarDate;
   onPick(date: CalendarDate): void;
 }
 
-function DayCell({ day, selected, onPick }: Omit<DayPickerProps, 'days'> & { day: ReportDay }) {
+function DayCell({ sheet, day, selected, onPick }: Omit<DayPickerProps, 'days'> & { day: ReportDay }) {
   const t = useTexts(timeReportTexts);
   const styles = useStyles();
   const format = useFormat();
@@ -28,7 +29,7 @@ function DayCell({ day, selected, onPick }: Omit<DayPickerProps, 'days'> & { day
   const { date } = day;
   const checked = date === selected;
   const total = day.rows.length > 0 ? formatMinutes(day.workedMinutes) : null;
-  const flag = dayFlag(t, day, today);
+  const flag = dayFlag(t, sheet, day, today);
   const ink = checked ? 'onAccent' : 'muted';
   return (
     <Tappable

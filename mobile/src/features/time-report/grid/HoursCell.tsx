@@ -4,8 +4,7 @@ import { useShowError } from '../../../data/useShowError';
 import { useFormat } from '../../../i18n/useFormat';
 import { useSession } from '../../../providers/SessionContext';
 import { useDraft } from '../../../store/useDraft';
-import { Input, makeStyles } from '../../../ui';
-import { useAdvance } from '../../../ui/fields/FieldOrder';
+import { Input, makeStyles, useAdvance } from '../../../ui';
 import { cellKey, type CellPlace, saveTypedCell, type TypedCell } from './typedCells';
 
 interface HoursCellProps extends CellPlace {

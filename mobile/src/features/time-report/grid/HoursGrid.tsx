@@ -101,7 +101,7 @@ export function HoursGrid({ report, lines }: { report: Report; lines: readonly G
             <TotalCell
               total={hoursOf(day.rows)}
               flex={shownFlex(report, day)}
-              flag={dayFlag(t, day, today)}
+              flag={dayFlag(t, sheet, day, today)}
               away={(day.absences[0] ?? day.holiday)?.name[language] ?? null}
             />
           )}

@@ -3,6 +3,8 @@ import { isOpen } from '@hourwell/domain/time-report';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useIsInView } from '../../../data/useIsInView';
+import { useShowError } from '../../../data/useShowError';
+import { commonTexts } from '../../../i18n/commonTexts';
 import { useErrorText } from '../../../i18n/useErrorText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
@@ -12,22 +14,24 @@ import { timeReportTexts } from '../timeReportTexts';
 import type { Report } from '../useReport';
 import { HoursGrid } from './HoursGrid';
 import { NewLineSheet } from './NewLineSheet';
-import { saveTypedCells, typedCellsIn } from './typedCells';
+import { cellKey, saveTypedCells, typedCellsIn } from './typedCells';
 import { useGridLines } from './useGridLines';
 
 function RefusedCell({ periodStart }: { periodStart: CalendarDate }) {
   const t = useTexts(timeReportTexts);
   const format = useFormat();
   const errorText = useErrorText();
-  const cell = useStore(useSession().drafts.store, (all) =>
-    typedCellsIn(all, periodStart).find(({ refusal }) => refusal),
-  );
+  const showError = useShowError();
+  const common = useTexts(commonTexts);
+  const { drafts } = useSession();
+  const cell = useStore(drafts.store, (all) => typedCellsIn(all, periodStart).find(({ refusal }) => refusal));
   if (!cell) return null;
   return (
     <Banner
       tone="danger"
       title={t('grid.refused', { text: cell.text, day: format.date(cell.date) })}
       message={errorText(cell.refusal)}
+      action={{ label: common('discard'), onPress: () => void drafts.remove(cellKey(cell)).catch(showError) }}
     />
   );
 }

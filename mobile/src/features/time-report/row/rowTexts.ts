@@ -47,7 +47,7 @@ export const rowTexts = defineTexts('time-row', {
     inAddition: 'Utöver',
     preview: 'Raden är {{row, minutes}}, och {{day}} blir totalt {{total, minutes}}.',
     correction:
-      'Rapporten för det här datumet är redan inlämnad. Ange bara tiden som saknas; den hamnar på din rapport för {{period}}.',
+      'Rapporten för det här datumet är redan inskickad. Ange bara tiden som saknas; den hamnar på din rapport för {{period}}.',
     draft: 'Det här skrev du förra gången. Det är inte sparat än.',
     startOver: 'Börja om',
     saved: 'Raden är sparad',
