@@ -27,7 +27,7 @@ export interface StoredAdjustment extends Adjustment {
 }
 
 /** Lines are kept as text: Firestore would index every field of them, and decodes text many times faster. */
-type StoredSettlement = Checkpoint & { lines: string };
+type StoredSettlement = Omit<Settlement, 'lines'> & { lines: string };
 
 const accounts = defineCollection<BalanceAccount>('balances');
 const payrollFigures = defineCollection<PayrollFigures>('payrollFigures');

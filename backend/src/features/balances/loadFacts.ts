@@ -1,6 +1,7 @@
 import { type Absence, workDatesReached } from '@hourwell/domain/absence';
 import {
   type Facts,
+  isRosteredLeave,
   lastForecastDate,
   NO_ABSENCE,
   replayFrom,
@@ -48,6 +49,19 @@ async function readRosterAhead(
   return (await Promise.all([...distinct.values()].map((month) => readRoster(db, person.id, month)))).flat();
 }
 
+/** Time that turned up late stands on an open report under its own date, and rostered leave is costed as a whole. */
+const datesReachedBack = (
+  { person, reports, absences }: Pick<Facts, 'person' | 'reports' | 'absences'>,
+  settledThrough: CalendarDate,
+) => [
+  ...reports
+    .filter(({ periodEnd }) => periodEnd > settledThrough)
+    .flatMap(({ rows }) => rows.map(({ date }) => date)),
+  ...absences
+    .filter((absence) => isRosteredLeave(absence, person))
+    .map((absence) => workDatesReached(absence).from),
+];
+
 interface Reach {
   /** An application that is not stored as it stands here, and whose dates must be known too. */
   candidate?: Absence;
@@ -93,13 +107,13 @@ export async function loadFacts(
     loadHolidays(ctx, person, { from, to: lastForecastDate(today) }),
   ]);
 
-  // Time that turned up late stands on an open report, under its own settled date.
-  const lateDates = reports
-    .filter(({ periodEnd }) => last && periodEnd > last.through)
-    .flatMap(({ rows }) => rows.map(({ date }) => date))
-    .filter((date) => date < from && !changedDates.includes(date));
-  if (lateDates.length > 0)
-    return loadFacts(ctx, person, { candidate, changedDates: [...changedDates, ...lateDates] });
+  const earlier = last
+    ? datesReachedBack({ person, reports, absences }, last.through).filter(
+        (date) => date < from && !changedDates.includes(date),
+      )
+    : [];
+  if (earlier.length > 0)
+    return loadFacts(ctx, person, { candidate, changedDates: [...changedDates, ...earlier] });
 
   const rosterAhead = await readRosterAhead(
     ctx,

@@ -22,7 +22,7 @@ export async function prepareSettlement(ctx: Context, tx: Transaction, person: P
 
   return () => {
     for (const settlement of settlements) {
-      const { lines, ...last } = settlement;
+      const { lines, holidays, ...last } = settlement;
       putSettlement(tx, person.id, settlement);
       putAccount(tx, person.id, { last, changedFrom, importsSettled: importedDates.length });
     }

@@ -34,7 +34,13 @@ export interface Position {
   absent: AbsenceTally;
 }
 
-export const yearStartingWith = (saved: Amount): YearSoFar => ({ saved, granted: 0, adjusted: 0, taken: 0, lapsed: 0 });
+export const yearStartingWith = (saved: Amount): YearSoFar => ({
+  saved,
+  granted: 0,
+  adjusted: 0,
+  taken: 0,
+  lapsed: 0,
+});
 
 export const emptyPosition = (): Position => ({
   flex: 0,

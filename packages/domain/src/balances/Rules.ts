@@ -28,10 +28,17 @@ export interface Rules {
   timeCodeOn(date: CalendarDate, id: string): TimeCode | undefined;
 }
 
-export function rulesFor(person: Employment, settings: LedgerSettings, settled: readonly Checkpoint[] = []): Rules {
+export function rulesFor(
+  person: Employment,
+  settings: LedgerSettings,
+  settled: readonly Checkpoint[] = [],
+): Rules {
   const named = (name: string | null) => policyNamed(settings.balances, name, settings.zone);
   const current: FrozenRules = {
-    policies: [...new Set(person.terms.map(({ policy }) => policy))].map((name) => ({ name, policy: named(name) })),
+    policies: [...new Set(person.terms.map(({ policy }) => policy))].map((name) => ({
+      name,
+      policy: named(name),
+    })),
     timeCodes: settings.timeReport.timeCodes,
   };
   const lookUp = <Found>(date: CalendarDate, find: (rules: FrozenRules) => Found | undefined) =>
@@ -39,7 +46,8 @@ export function rulesFor(person: Employment, settings: LedgerSettings, settled: 
   return {
     current,
     policyOn: (date, terms = termsOn(person, date)) =>
-      lookUp(date, ({ policies }) => policies.find(({ name }) => name === terms.policy))?.policy ?? named(terms.policy),
+      lookUp(date, ({ policies }) => policies.find(({ name }) => name === terms.policy))?.policy ??
+      named(terms.policy),
     timeCodeOn: (date, id) => lookUp(date, ({ timeCodes }) => timeCodes.find((code) => code.id === id)),
   };
 }

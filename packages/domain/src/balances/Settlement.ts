@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar';
+import type { Holiday } from '../holidays';
 import type { Employment } from './Facts';
 import type { Line, Totals } from './Line';
 import type { Position } from './Position';
@@ -19,4 +20,6 @@ export interface Checkpoint {
 /** A period's lines, frozen when its time report was approved. */
 export interface Settlement extends Checkpoint {
   lines: Line[];
+  /** The period's holidays as they were, since calendars have no dates either. */
+  holidays: Holiday[];
 }

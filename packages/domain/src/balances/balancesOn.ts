@@ -18,11 +18,19 @@ const sumsOf = (lines: readonly Line[]) => totalsBy((balance) => sumLines(linesO
 /** For a date of that settlement's period: the figures as they were approved. */
 export function settledBalancesOn(date: CalendarDate, { totals, lines }: Settlement): BalancesOnDate {
   const since = sumsOf(lines.filter((line) => line.date > date));
-  return { date, basis: 'approved', totals: totalsBy((balance) => minus(totals[balance], since[balance])), undecided: sumsOf([]) };
+  return {
+    date,
+    basis: 'approved',
+    totals: totalsBy((balance) => minus(totals[balance], since[balance])),
+    undecided: sumsOf([]),
+  };
 }
 
 /** For a date after the last settlement, within the ledger's forecast. */
-export function balancesOn(date: CalendarDate, { asOf, broughtForward, lines, forecast }: Ledger): BalancesOnDate {
+export function balancesOn(
+  date: CalendarDate,
+  { asOf, broughtForward, lines, forecast }: Ledger,
+): BalancesOnDate {
   const counted = [...lines, ...(date > asOf ? forecast : [])].filter((line) => line.date <= date);
   const sums = sumsOf(counted);
   return {

@@ -28,10 +28,18 @@ export function bookLeaving(book: Book) {
   if (vacation.enabled && vacation.earning === 'previous') {
     const year = leaveYearOf(book.date, vacation);
     const earned = earnedIn(year, facts.person, position.absent.notEarning, book);
-    postDays(book, lotOf(book, false, year + 1), earned.days, { reason: { kind: 'earned', ...earned }, state, under: 'granted' });
+    postDays(book, lotOf(book, false, year + 1), earned.days, {
+      reason: { kind: 'earned', ...earned },
+      state,
+      under: 'granted',
+    });
   }
   for (const lot of position.lots)
-    postDays(book, lot, negated(lot.left), { reason: { kind: lot.unpaid ? 'lapse' : 'leaving' }, state, under: 'adjusted' });
+    postDays(book, lot, negated(lot.left), {
+      reason: { kind: lot.unpaid ? 'lapse' : 'leaving' },
+      state,
+      under: 'adjusted',
+    });
   for (const balance of ['flex', 'comp'] as const)
     postTime(book, balance, negated(position[balance]), { kind: 'leaving' }, state);
 }
@@ -40,5 +48,6 @@ export function bookLeaving(book: Book) {
 export function restartOvertime(book: Book) {
   const { date, position, calendarState } = book;
   if (date.endsWith('-01')) position.overtimeThisMonth = 0;
-  if (date.endsWith('-01-01')) postTime(book, 'overtime', negated(position.overtime), { kind: 'restart' }, calendarState);
+  if (date.endsWith('-01-01'))
+    postTime(book, 'overtime', negated(position.overtime), { kind: 'restart' }, calendarState);
 }

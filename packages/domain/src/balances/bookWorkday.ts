@@ -26,7 +26,7 @@ export function bookWorkday(book: Book, day: Workday, withPending: boolean) {
   const dayState = day.approved ? 'settled' : progress === 'ahead' ? 'booked' : 'provisional';
   const covered = sumMinutes(away.map((entry) => entry.minutes));
   // A day wholly away says nothing about work, so it is explained by its absence like a day ahead.
-  const byRows = progress === 'reported' && (day.ordinary > 0 || covered < target || day.approved);
+  const byRows = progress === 'reported' && estimate === null && (day.ordinary > 0 || covered < target);
   const worked = byRows ? day.ordinary : Math.max(0, target - covered);
   const { flex, credits } = creditDay(
     target,
@@ -37,7 +37,13 @@ export function bookWorkday(book: Book, day: Workday, withPending: boolean) {
   if (byRows && flexPolicy.enabled && flex !== 0) {
     const leave = away.find(({ absence }) => absence.type.draws === 'flex');
     const flexLeave = leave ? linkTo(leave.absence) : null;
-    postTime(book, 'flex', flex, { kind: 'workday', worked, credited: sumMinutes(credits), target, flexLeave }, dayState);
+    postTime(
+      book,
+      'flex',
+      flex,
+      { kind: 'workday', worked, credited: sumMinutes(credits), target, flexLeave },
+      dayState,
+    );
   }
   bookCodedTime(book, day, dayState);
 
@@ -48,7 +54,8 @@ export function bookWorkday(book: Book, day: Workday, withPending: boolean) {
     const charge = (time: number) => minutes(-time * numberOf(estimate ?? 1));
     const { draws } = absence.type;
     if (draws === 'comp') postTime(book, 'comp', charge(credits[index] ?? 0), reason, state);
-    if (draws === 'flex' && !byRows && flexPolicy.enabled) postTime(book, 'flex', charge(scheduled), reason, state);
+    if (draws === 'flex' && !byRows && flexPolicy.enabled)
+      postTime(book, 'flex', charge(scheduled), reason, state);
     if (draws === 'vacation' && vacation.enabled) {
       const cost = vacationCost(day, scheduled, termsOn(book.facts.person, day.date), vacation);
       spendDays(book, times(cost, estimate ?? 1), reason, state);

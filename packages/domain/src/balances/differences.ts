@@ -40,7 +40,13 @@ export function unsettledLines(facts: Facts, walked: readonly Line[], state: Lin
   if (!through) return [...walked];
   const isReplayed = (date: CalendarDate) => date <= through && !(facts.start && date <= facts.start.through);
   const frozen = facts.settled.flatMap(({ lines }) => lines).filter((line) => isReplayed(ownDate(line)));
-  const corrections = differences(frozen, walked.filter(({ date }) => isReplayed(date)));
+  const corrections = differences(
+    frozen,
+    walked.filter(({ date }) => isReplayed(date)),
+  );
   const date = addDays(through, 1);
-  return [...corrections.map((line) => ({ ...line, date, state })), ...walked.filter((line) => line.date > through)];
+  return [
+    ...corrections.map((line) => ({ ...line, date, state })),
+    ...walked.filter((line) => line.date > through),
+  ];
 }

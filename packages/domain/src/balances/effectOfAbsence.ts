@@ -16,7 +16,9 @@ const isLeave = ({ reason }: Line) => reason.kind === 'absence' || reason.kind =
 
 /** The first date from `from` on which the balance ends below the floor, and the most that it lacks. */
 function shortfall({ course }: Ledger, balance: Account, floor: Amount, from: CalendarDate) {
-  const lines = linesOf(course.lines, balance).filter(({ reason }) => reason.kind !== 'leaving' && reason.kind !== 'earned');
+  const lines = linesOf(course.lines, balance).filter(
+    ({ reason }) => reason.kind !== 'leaving' && reason.kind !== 'earned',
+  );
   let [running, lowest] = [course.opening[balance], floor];
   let first: CalendarDate | null = null;
   for (const [date, ofDate] of groupByDate(lines)) {
@@ -41,7 +43,9 @@ function vacationParts(book: Ledger, own: readonly Line[]): AbsenceEffect['parts
 function timeLeft({ totals, forecast }: Ledger, balance: Account) {
   const reserved = linesOf(forecast, balance).filter(({ state }) => state !== 'projected');
   const last = reserved[reserved.length - 1]?.date ?? '';
-  const meanwhile = linesOf(forecast, balance).filter(({ state, date }) => state === 'projected' && date < last);
+  const meanwhile = linesOf(forecast, balance).filter(
+    ({ state, date }) => state === 'projected' && date < last,
+  );
   return plus(totals[balance], sumLines([...reserved, ...meanwhile]));
 }
 
@@ -50,36 +54,58 @@ function timeLeft({ totals, forecast }: Ledger, balance: Account) {
  * applications included, stays at or above the floor on every date from its start. The candidate stands in
  * place of a stored application with its id. Null where it draws on no balance.
  */
-export function effectOfAbsence(facts: Facts, candidate: Absence, settings: LedgerSettings, now: Instant): AbsenceEffect | null {
+export function effectOfAbsence(
+  facts: Facts,
+  candidate: Absence,
+  settings: LedgerSettings,
+  now: Instant,
+): AbsenceEffect | null {
   const balance = candidate.type.draws;
   if (balance === 'none') return null;
   const today = dateAt(now, settings.zone);
   const others = facts.absences.filter(({ id }) => id !== candidate.id);
-  const absences = [...others, { ...candidate, status: candidate.status === 'approved' ? 'approved' : 'pending' } as const];
+  const absences = [
+    ...others,
+    { ...candidate, status: candidate.status === 'approved' ? 'approved' : 'pending' } as const,
+  ];
   const until = forecastEnd(absences, today);
   const after = ledger({ ...facts, absences }, settings, now, until);
   const policy = after.rules.policyOn(candidate.from);
   if (balance === 'vacation' && !policy.vacation.enabled) return null;
 
-  const spent = (book: Ledger, account: Account) => negated(sumLines(linesOf(book.course.lines, account).filter(isLeave)));
+  const spent = (book: Ledger, account: Account) =>
+    negated(sumLines(linesOf(book.course.lines, account).filter(isLeave)));
   const spentBecauseOfIt = (account: Account) =>
-    minus(spent(after, account), spent(ledger({ ...facts, absences: others }, settings, now, until), account));
+    minus(
+      spent(after, account),
+      spent(ledger({ ...facts, absences: others }, settings, now, until), account),
+    );
   const days = after.days.flatMap((day) => {
     const covered = day.away.find(({ absence }) => absence.id === candidate.id);
     return covered ? { ...day, covered: covered.minutes } : [];
   });
-  const own = after.course.lines.filter(({ reason }) => reason.kind === 'absence' && reason.id === candidate.id);
+  const own = after.course.lines.filter(
+    ({ reason }) => reason.kind === 'absence' && reason.id === candidate.id,
+  );
   // On a day already reported, flex leave has no line: the shortfall has been charged.
   const cost = balance === 'flex' ? spentBecauseOfIt('flex') : negated(sumLines(own));
 
   const refusal = () => {
-    if (candidate.to > lastForecastDate(today)) return balanceRefusal('too-far-ahead', { years: FORECAST_YEARS });
+    if (candidate.to > lastForecastDate(today))
+      return balanceRefusal('too-far-ahead', { years: FORECAST_YEARS });
     if (balance === 'flex' && !policy.flex.enabled) return balanceRefusal('no-flex');
     if (days.length === 0) return balanceRefusal('no-scheduled-time');
-    const cutsDay = days.some((day) => day.covered < day.target && !after.rules.policyOn(day.date).vacation.partDays);
+    const cutsDay = days.some(
+      (day) => day.covered < day.target && !after.rules.policyOn(day.date).vacation.partDays,
+    );
     if (balance === 'vacation' && cutsDay) return balanceRefusal('whole-days-only');
-    const floor = { vacation: amountOf(policy.vacation.floor), flex: policy.flex.min, comp: policy.comp.floor }[balance];
-    const short = floor !== null && cost !== 0 && shortfall(after, balance, floor, workDatesReached(candidate).from);
+    const floor = {
+      vacation: amountOf(policy.vacation.floor),
+      flex: policy.flex.min,
+      comp: policy.comp.floor,
+    }[balance];
+    const short =
+      floor !== null && cost !== 0 && shortfall(after, balance, floor, workDatesReached(candidate).from);
     return short ? balanceRefusal(`${balance}-short`, short) : null;
   };
 
@@ -87,8 +113,12 @@ export function effectOfAbsence(facts: Facts, candidate: Absence, settings: Ledg
     balance,
     cost,
     workdays: Math.round(days.reduce((count, { estimate }) => count + numberOf(estimate ?? 1), 0)),
-    parts: balance === 'vacation' ? vacationParts(after, own) : [{ leaveYear: null, cost, left: timeLeft(after, balance) }],
-    unpaid: balance === 'vacation' && spent(after, 'unpaid') !== 0 ? atLeastZero(spentBecauseOfIt('unpaid')) : 0,
+    parts:
+      balance === 'vacation'
+        ? vacationParts(after, own)
+        : [{ leaveYear: null, cost, left: timeLeft(after, balance) }],
+    unpaid:
+      balance === 'vacation' && spent(after, 'unpaid') !== 0 ? atLeastZero(spentBecauseOfIt('unpaid')) : 0,
     estimated: days.some(({ estimate }) => estimate !== null),
     refusal: refusal()?.toJSON() ?? null,
   };

@@ -8,6 +8,8 @@ export const lastForecastDate = (today: CalendarDate) => addDays(today, FORECAST
 
 /** Far enough to take in the next grant and all leave that draws on a balance. */
 export function forecastEnd(absences: readonly Absence[], today: CalendarDate) {
-  const ends = absences.filter((absence) => holdsDates(absence) && absence.type.draws !== 'none').map(({ to }) => to);
+  const ends = absences
+    .filter((absence) => holdsDates(absence) && absence.type.draws !== 'none')
+    .map(({ to }) => to);
   return earlierDate(ends.reduce(laterDate, addDays(today, 400)), lastForecastDate(today));
 }

@@ -5,6 +5,7 @@ export * from './balancesOn';
 export * from './BalanceSummary';
 export * from './creditDay';
 export * from './effectOfAbsence';
+export { isRosteredLeave } from './estimatedDays';
 export * from './Facts';
 export * from './forecastEnd';
 export * from './ledger';

@@ -39,11 +39,18 @@ export function ledger(facts: Facts, settings: LedgerSettings, now: Instant, unt
 
   const granted = walk(facts, laterDate(until, asOf), periods, { ...view, withPending: true });
   // A pending application for days gone by can alter what lapsed since, so the past is booked without it too.
-  const waitsForPast = facts.absences.some((absence) => absence.status === 'pending' && workDatesReached(absence).from <= asOf);
+  const waitsForPast = facts.absences.some(
+    (absence) => absence.status === 'pending' && workDatesReached(absence).from <= asOf,
+  );
   const actual = waitsForPast ? walk(facts, asOf, periods, { ...view, withPending: false }) : granted;
   const happened = actual.lines.filter(hasHappened);
   const isAhead = ({ date, state }: Line) => date > asOf || state === 'projected';
-  const waiting = waitsForPast ? differences(happened, granted.lines.filter((line) => !isAhead(line))) : [];
+  const waiting = waitsForPast
+    ? differences(
+        happened,
+        granted.lines.filter((line) => !isAhead(line)),
+      )
+    : [];
 
   const broughtForward = last?.totals ?? totalsBy(() => 0);
   const lines = unsettledLines(facts, happened, 'provisional');
@@ -56,7 +63,11 @@ export function ledger(facts: Facts, settings: LedgerSettings, now: Instant, unt
     lines,
     totals: totalsBy((balance) => plus(broughtForward[balance], sumLines(linesOf(lines, balance)))),
     forecast: [
-      ...waiting.map((line): Line => ({ ...line, state: 'pending', corrects: line.corrects?.was ? line.corrects : null })),
+      ...waiting.map((line): Line => ({
+        ...line,
+        state: 'pending',
+        corrects: line.corrects?.was ? line.corrects : null,
+      })),
       ...granted.lines.filter(isAhead),
     ],
     position: actual.positionOn(asOf),

@@ -28,7 +28,11 @@ function eventOf({ balance, reason }: Line): PayrollLine['event'] | null {
 }
 
 const figure = (balance: Account, amount: Amount) =>
-  ({ balance: balance === 'unpaid' ? 'vacation' : balance, unit: unitOf(balance), amount: numberOf(amount) }) as const;
+  ({
+    balance: balance === 'unpaid' ? 'vacation' : balance,
+    unit: unitOf(balance),
+    amount: numberOf(amount),
+  }) as const;
 
 export function payrollLines({ lines, totals, through }: Settlement): PayrollLine[] {
   const events = lines.flatMap((line): PayrollLine[] => {
@@ -36,7 +40,16 @@ export function payrollLines({ lines, totals, through }: Settlement): PayrollLin
     if (!event) return [];
     const { balance, amount, date, corrects, year, reason } = line;
     const absenceId = reason.kind === 'absence' ? reason.id : null;
-    return [{ ...figure(balance, negated(amount)), event, date, correctionOf: corrects?.date ?? null, vacationYear: year, absenceId }];
+    return [
+      {
+        ...figure(balance, negated(amount)),
+        event,
+        date,
+        correctionOf: corrects?.date ?? null,
+        vacationYear: year,
+        absenceId,
+      },
+    ];
   });
   const closing = BALANCE_KINDS.map((balance): PayrollLine => ({
     ...figure(balance, totals[balance]),

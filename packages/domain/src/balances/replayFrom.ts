@@ -5,7 +5,8 @@ import { type LedgerSettings, rulesFor } from './Rules';
 import type { Checkpoint } from './Settlement';
 import { leaveYearDates, leaveYearOf } from './vacation/leaveYear';
 
-const wording = (terms: Terms) => JSON.stringify(terms, [...Object.keys(terms).sort(), 'start', 'end', 'breakMinutes']);
+const wording = (terms: Terms) =>
+  JSON.stringify(terms, [...Object.keys(terms).sort(), 'start', 'end', 'breakMinutes']);
 
 function missingFrom(others: readonly Terms[], rows: readonly Terms[]) {
   const known = new Set(others.map(wording));
@@ -17,7 +18,10 @@ function employmentChanges(was: Employment, is: Employment): CalendarDate[] {
   // The first terms also hold before their own date.
   if (was.hired !== is.hired || was.balancesFrom !== is.balancesFrom || changedTerms.includes(is.terms[0]))
     return [was.balancesFrom, is.balancesFrom];
-  return [...changedTerms.map(({ from }) => from), ...(was.left === is.left ? [] : [was.left ?? [], is.left ?? []].flat())];
+  return [
+    ...changedTerms.map(({ from }) => from),
+    ...(was.left === is.left ? [] : [was.left ?? [], is.left ?? []].flat()),
+  ];
 }
 
 /**

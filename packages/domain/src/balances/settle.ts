@@ -1,5 +1,6 @@
-import { addDays, type CalendarDate, type Instant, laterDate } from '../calendar';
+import { addDays, type CalendarDate, datesIn, type Instant, laterDate } from '../calendar';
 import { periodAround } from '../organisation';
+import { termsOn } from '../people';
 import { lastCheckpoint, unsettledLines } from './differences';
 import type { Facts } from './Facts';
 import { totalsOf } from './Position';
@@ -21,7 +22,11 @@ function endsOfApprovedRun(facts: Facts, from: CalendarDate, settings: LedgerSet
 export function settle(facts: Facts, settings: LedgerSettings, now: Instant): Settlement[] {
   const { hired, left, balancesFrom, terms } = facts.person;
   const last = lastCheckpoint(facts);
-  const ends = endsOfApprovedRun(facts, last ? laterDate(addDays(last.through, 1), balancesFrom) : balancesFrom, settings);
+  const ends = endsOfApprovedRun(
+    facts,
+    last ? laterDate(addDays(last.through, 1), balancesFrom) : balancesFrom,
+    settings,
+  );
   const asOf = ends[ends.length - 1];
   if (!asOf) return [];
 
@@ -31,7 +36,13 @@ export function settle(facts: Facts, settings: LedgerSettings, now: Instant): Se
     absences: facts.absences.filter(({ status }) => status === 'approved'),
   };
   const rules = rulesFor(facts.person, settings, facts.settled);
-  const walked = walk(decided, asOf, settings.periods, { now, asOf, zone: settings.zone, rules, withPending: false });
+  const walked = walk(decided, asOf, settings.periods, {
+    now,
+    asOf,
+    zone: settings.zone,
+    rules,
+    withPending: false,
+  });
   const lines = unsettledLines(facts, walked.lines, 'settled');
 
   return [
@@ -42,6 +53,9 @@ export function settle(facts: Facts, settings: LedgerSettings, now: Instant): Se
       closing: walked.positionOn(through),
       employment: { hired, left, balancesFrom, terms },
       rules: rules.current,
+      holidays: datesIn(periodAround(through, settings.periods)).flatMap(
+        (date) => facts.holidayOn(date, termsOn(facts.person, date)) ?? [],
+      ),
       lines: lines.filter(({ date }) => date <= through && date > (ends[index - 1] ?? '')),
     })),
   ];

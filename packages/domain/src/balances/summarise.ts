@@ -32,7 +32,9 @@ function vacationSummary(book: Ledger): VacationSummary {
   const policy = rules.policyOn(asOf).vacation;
   const year = leaveYearOf(asOf, policy);
   const thisYear = leaveYearOutlook(book, year);
-  const unpaidAhead = linesOf(forecast, 'unpaid').filter(({ date, reason }) => date <= thisYear.to && reason.kind !== 'lapse');
+  const unpaidAhead = linesOf(forecast, 'unpaid').filter(
+    ({ date, reason }) => date <= thisYear.to && reason.kind !== 'lapse',
+  );
   const earnsAhead = policy.earning === 'previous' && isEmployedOn(person, asOf) && person.left !== asOf;
   return {
     value: totals.vacation,
@@ -40,7 +42,11 @@ function vacationSummary(book: Ledger): VacationSummary {
     nextYear: person.left && person.left <= thisYear.to ? null : leaveYearOutlook(book, year + 1),
     lots: position.lots
       .filter(({ unpaid, left }) => !unpaid && left !== 0)
-      .map((lot) => ({ year: lot.year, left: lot.left, lastDay: lot.ends < asOf && numberOf(lot.left) > 0 ? lot.expires : null })),
+      .map((lot) => ({
+        year: lot.year,
+        left: lot.left,
+        lastDay: lot.ends < asOf && numberOf(lot.left) > 0 ? lot.expires : null,
+      })),
     unpaidToBook: plus(totals.unpaid, sumLines(unpaidAhead)),
     earnedForNextYear: earnsAhead
       ? earnedIn(year, { ...person, left: asOf }, position.absent.notEarning, { date: asOf, rules }).exact
@@ -56,16 +62,24 @@ export function summarise(facts: Facts, settings: LedgerSettings, now: Instant) 
   const { flex, comp, overtime, vacation } = book.rules.policyOn(asOf);
   const forgotToPunchOut = now - (facts.punchedInAt ?? now) >= FORGOTTEN_AFTER_HOURS * MS_PER_HOUR;
   const underway = book.days.find(
-    ({ progress, ordinary }) => ordinary > 0 && (progress === 'underway' || (progress === 'punched-in' && !forgotToPunchOut)),
+    ({ progress, ordinary }) =>
+      ordinary > 0 && (progress === 'underway' || (progress === 'punched-in' && !forgotToPunchOut)),
   );
   const summary: BalanceSummary = {
     asOf,
     from: facts.person.balancesFrom,
     approvedThrough: book.settledThrough,
-    flex: flex.enabled || totals.flex !== 0 ? { ...standing(book, 'flex'), ...reserved(book, 'flex'), max: flex.max, min: flex.min } : null,
+    flex:
+      flex.enabled || totals.flex !== 0
+        ? { ...standing(book, 'flex'), ...reserved(book, 'flex'), max: flex.max, min: flex.min }
+        : null,
     vacation: vacation.enabled || totals.vacation !== 0 ? vacationSummary(book) : null,
     comp: { ...standing(book, 'comp'), ...reserved(book, 'comp'), max: comp.max, min: comp.floor },
-    overtime: { ...standing(book, 'overtime'), thisMonth: numberOf(book.position.overtimeThisMonth), ...overtime },
+    overtime: {
+      ...standing(book, 'overtime'),
+      thisMonth: numberOf(book.position.overtimeThisMonth),
+      ...overtime,
+    },
     underway: underway ? { worked: underway.ordinary, target: underway.target } : null,
     warnings: warningsOf(book, periodAround(asOf, settings.periods).to, forgotToPunchOut),
   };

@@ -1,6 +1,7 @@
 import { holdsDates } from '../absence';
 import { addDays, type CalendarDate, datesIn } from '../calendar';
 import { periodAround, type Periods } from '../organisation';
+import { type Terms, termsOn } from '../people';
 import { groupByDate } from '../schedule';
 import type { Book } from './Book';
 import { bookAdjustment, bookOpenings } from './bookAdjustments';
@@ -25,6 +26,14 @@ export interface Walk {
 // Where two records meet on one date, their ids decide the order, and not the order of entry.
 const byId = (a: { id: string }, b: { id: string }) => Number(a.id > b.id) - Number(a.id < b.id);
 
+/** A settled date keeps its holiday, unless back-dated terms have since given it another calendar. */
+function holidayAsSettled(facts: Facts, date: CalendarDate, terms: Terms) {
+  const settlement = facts.settled.find(({ through }) => date <= through);
+  return settlement && termsOn(settlement.employment, date).holidayCalendar === terms.holidayCalendar
+    ? (settlement.holidays.find((holiday) => holiday.date === date) ?? null)
+    : facts.holidayOn(date, terms);
+}
+
 function bookMorning(book: Book) {
   const { date, facts, policy, position } = book;
   const goesLive = date === facts.person.balancesFrom;
@@ -40,13 +49,15 @@ function bookMorning(book: Book) {
 /** Books one date after another, from the facts' start to `until`. */
 export function walk(given: Facts, until: CalendarDate, periods: Periods, view: Viewpoint): Walk {
   const { asOf, rules, withPending } = view;
-  const facts = {
+  const facts: Facts = {
     ...given,
+    holidayOn: (date, terms) => holidayAsSettled(given, date, terms),
     absences: given.absences.filter(holdsDates).sort(byId),
     adjustments: [...given.adjustments].sort(byId),
   };
   const { person, start } = facts;
-  const from = start && start.through >= person.balancesFrom ? addDays(start.through, 1) : person.balancesFrom;
+  const from =
+    start && start.through >= person.balancesFrom ? addDays(start.through, 1) : person.balancesFrom;
   const opening = start?.closing ?? emptyPosition();
   const days = workdays(facts, { from, to: until }, view);
   const adjustments = groupByDate(facts.adjustments);
@@ -63,7 +74,9 @@ export function walk(given: Facts, until: CalendarDate, periods: Periods, view: 
   };
 
   function capState(date: CalendarDate): LineState {
-    const approved = facts.reports.some(({ periodEnd, status }) => periodEnd === date && status === 'approved');
+    const approved = facts.reports.some(
+      ({ periodEnd, status }) => periodEnd === date && status === 'approved',
+    );
     if (approved && date <= asOf) return 'settled';
     return date < asOf ? 'provisional' : 'projected';
   }
@@ -75,7 +88,8 @@ export function walk(given: Facts, until: CalendarDate, periods: Periods, view: 
       if (adjustment.kind === 'correction' || adjustment.kind === 'payout') bookAdjustment(book, adjustment);
     if (day) bookWorkday(book, day, withPending);
     if (endsPeriod) bookCaps(book, capState(date));
-    for (const adjustment of adjusted) if (adjustment.kind === 'reconciliation') bookAdjustment(book, adjustment);
+    for (const adjustment of adjusted)
+      if (adjustment.kind === 'reconciliation') bookAdjustment(book, adjustment);
     if (date === person.left) bookLeaving(book);
   }
 

@@ -11,7 +11,14 @@ const NEAR_OVERTIME_LIMIT = 0.8;
 
 export type BalanceWarning = { urgent: boolean } & (
   | { kind: 'lapse'; balance: 'vacation'; days: Amount; lastDay: CalendarDate }
-  | { kind: 'over-cap'; balance: 'flex' | 'comp'; excess: number; limit: number; date: CalendarDate; outcome: FlexPolicy['overflow'] }
+  | {
+      kind: 'over-cap';
+      balance: 'flex' | 'comp';
+      excess: number;
+      limit: number;
+      date: CalendarDate;
+      outcome: FlexPolicy['overflow'];
+    }
   | { kind: 'under-floor'; balance: 'flex'; limit: number }
   | { kind: 'overtime'; balance: 'overtime'; span: 'month' | 'year'; used: number; limit: number }
   | { kind: 'unreported'; balance: 'flex'; count: number; first: CalendarDate }
@@ -19,24 +26,41 @@ export type BalanceWarning = { urgent: boolean } & (
 );
 
 function lapses({ forecast, asOf }: Ledger): BalanceWarning[] {
-  const lapsing = linesOf(forecast, 'vacation').filter(({ reason, state }) => reason.kind === 'lapse' && state === 'projected');
+  const lapsing = linesOf(forecast, 'vacation').filter(
+    ({ reason, state }) => reason.kind === 'lapse' && state === 'projected',
+  );
   return [...groupByDate(lapsing)].flatMap(([date, lines]) => {
     const lastDay = addDays(date, -1);
     const notice = daysBetween(asOf, lastDay);
     if (notice > LAPSE_NOTICE_DAYS) return [];
-    return { kind: 'lapse', balance: 'vacation', days: negated(sumLines(lines)), lastDay, urgent: notice <= LAPSE_URGENT_DAYS };
+    return {
+      kind: 'lapse',
+      balance: 'vacation',
+      days: negated(sumLines(lines)),
+      lastDay,
+      urgent: notice <= LAPSE_URGENT_DAYS,
+    };
   });
 }
 
 function limits({ rules, asOf, totals, forecast }: Ledger, date: CalendarDate): BalanceWarning[] {
   const { flex, comp } = rules.policyOn(asOf);
-  const overCap = (balance: 'flex' | 'comp', limit: number | null, outcome: FlexPolicy['overflow']): BalanceWarning[] => {
-    const coming = linesOf(forecast, balance).filter((line) => line.date <= date && line.reason.kind !== 'cap');
+  const overCap = (
+    balance: 'flex' | 'comp',
+    limit: number | null,
+    outcome: FlexPolicy['overflow'],
+  ): BalanceWarning[] => {
+    const coming = linesOf(forecast, balance).filter(
+      (line) => line.date <= date && line.reason.kind !== 'cap',
+    );
     const excess = numberOf(plus(totals[balance], sumLines(coming))) - (limit ?? Infinity);
     if (limit === null || excess <= 0) return [];
     return [{ kind: 'over-cap', balance, excess, limit, date, outcome, urgent: outcome === 'forfeit' }];
   };
-  const warnings = [...overCap('flex', flex.enabled ? flex.max : null, flex.overflow), ...overCap('comp', comp.max, 'payroll')];
+  const warnings = [
+    ...overCap('flex', flex.enabled ? flex.max : null, flex.overflow),
+    ...overCap('comp', comp.max, 'payroll'),
+  ];
   if (flex.enabled && flex.min !== null && numberOf(totals.flex) < flex.min)
     warnings.push({ kind: 'under-floor', balance: 'flex', limit: flex.min, urgent: false });
   return warnings;
@@ -48,20 +72,39 @@ function overtime({ rules, asOf, totals, position }: Ledger): BalanceWarning[] {
     limit !== null && used > 0 && used >= limit * NEAR_OVERTIME_LIMIT
       ? [{ kind: 'overtime', balance: 'overtime', span, used, limit, urgent: used > limit }]
       : [];
-  return [...near('month', numberOf(position.overtimeThisMonth), monthLimit), ...near('year', numberOf(totals.overtime), yearLimit)];
+  return [
+    ...near('month', numberOf(position.overtimeThisMonth), monthLimit),
+    ...near('year', numberOf(totals.overtime), yearLimit),
+  ];
 }
 
 function gaps({ days }: Ledger, forgotToPunchOut: boolean): BalanceWarning[] {
   const warnings: BalanceWarning[] = [];
   const [first, ...more] = days.filter(({ progress }) => progress === 'unreported');
   const open = forgotToPunchOut && days.find(({ progress }) => progress === 'punched-in');
-  if (first) warnings.push({ kind: 'unreported', balance: 'flex', count: more.length + 1, first: first.date, urgent: false });
+  if (first)
+    warnings.push({
+      kind: 'unreported',
+      balance: 'flex',
+      count: more.length + 1,
+      first: first.date,
+      urgent: false,
+    });
   if (open) warnings.push({ kind: 'open-punch', balance: 'flex', date: open.date, urgent: false });
   return warnings;
 }
 
 /** What the employee can still do something about, the urgent first. */
-export function warningsOf(ledger: Ledger, periodEnd: CalendarDate, forgotToPunchOut: boolean): BalanceWarning[] {
-  const all = [...lapses(ledger), ...limits(ledger, periodEnd), ...overtime(ledger), ...gaps(ledger, forgotToPunchOut)];
+export function warningsOf(
+  ledger: Ledger,
+  periodEnd: CalendarDate,
+  forgotToPunchOut: boolean,
+): BalanceWarning[] {
+  const all = [
+    ...lapses(ledger),
+    ...limits(ledger, periodEnd),
+    ...overtime(ledger),
+    ...gaps(ledger, forgotToPunchOut),
+  ];
   return [...all.filter(({ urgent }) => urgent), ...all.filter(({ urgent }) => !urgent)];
 }

@@ -1,4 +1,4 @@
-import { type Absence, coveredMinutes, coversDate, workDatesReached } from '../absence';
+import { type Absence, coveredMinutes, workDatesReached } from '../absence';
 import {
   addDays,
   type CalendarDate,
@@ -9,19 +9,12 @@ import {
   isWithin,
   sharedDates,
 } from '../calendar';
-import { MINUTES_PER_DAY, sumMinutes } from '../minutes';
+import { sumMinutes } from '../minutes';
 import { termsOn } from '../people';
-import {
-  awaySpan,
-  clockSpan,
-  groupByDate,
-  instantFrom,
-  overlapOf,
-  planDays,
-  type PlannedDay,
-} from '../schedule';
+import { clockSpan, groupByDate, instantFrom, planDays, type PlannedDay } from '../schedule';
 import { isEditable, ORDINARY, periodOf, type TimeCode, type TimeRow, workedRows } from '../time-report';
-import { type Amount, amountOf, ratio } from './Amount';
+import type { Amount } from './Amount';
+import { averageDay, datesToEstimate } from './estimatedDays';
 import type { Facts } from './Facts';
 import type { Rules } from './Rules';
 
@@ -39,7 +32,7 @@ export interface Workday {
   /** Only a reported day moves flex by its rows. The others are taken to go as scheduled. */
   progress: 'reported' | 'unreported' | 'punched-in' | 'underway' | 'ahead';
   approved: boolean;
-  /** Beyond the published roster the day is an average one, and this is the chance that it is worked. */
+  /** Where the roster has no say the day is an average one, and this is the chance that it is worked. */
   estimate: Amount | null;
 }
 
@@ -75,36 +68,13 @@ function byCode(rows: readonly TimeRow[], date: CalendarDate, rules: Rules) {
   return worked;
 }
 
-function averageDay(date: CalendarDate, absences: readonly Absence[], { person }: Facts): Workday {
-  const { minutesPerWeek, daysPerWeek } = termsOn(person, date);
-  const target = daysPerWeek > 0 ? Math.round(minutesPerWeek / daysPerWeek) : 0;
-  const away = absences.flatMap((absence) => {
-    const span = coversDate(absence, date) && awaySpan(date, absence);
-    const minutes = span ? Math.min(target, overlapOf(span, { from: 0, to: MINUTES_PER_DAY })) : 0;
-    return minutes > 0 ? { absence, minutes } : [];
-  });
-  // Nobody asks for a few hours off on a day when they expect not to work.
-  const estimate = away.some(({ minutes }) => minutes < target) ? 1 : ratio(amountOf(daysPerWeek), 7);
-  return {
-    date,
-    target,
-    uncut: target,
-    ordinary: 0,
-    coded: [],
-    away,
-    progress: 'ahead',
-    approved: false,
-    estimate,
-  };
-}
-
 /** The dates of `range` that can move a balance: all that have come, and those ahead on which leave draws one. */
 export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<CalendarDate, Workday> {
   const { now, asOf, zone, rules, withPending } = view;
   const { person, punchedInAt } = facts;
   const rowsByDate = groupByDate(facts.reports.flatMap(({ rows }) => rows));
   const reaches = facts.absences.map((absence) => ({ absence, dates: workDatesReached(absence) }));
-  const rosterEnd = facts.roster.reduce((last, { date, open }) => (date > last && !open ? date : last), asOf);
+  const isEstimated = datesToEstimate(facts, asOf);
   const yesterday = addDays(dateAt(now, zone), -1);
 
   const past = planDays({ from: range.from, to: earlierDate(range.to, asOf) }, facts);
@@ -122,8 +92,20 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
   function workday(planned: PlannedDay): Workday {
     const { date, mode, shifts, targetMinutes: target, uncutMinutes: uncut } = planned;
     const absences = reaches.filter(({ dates }) => isWithin(date, dates)).map(({ absence }) => absence);
-    if (date > rosterEnd && shifts.length === 0 && !termsOn(person, date).pattern)
-      return averageDay(date, absences, facts);
+    const report = facts.reports.find((candidate) => isWithin(date, periodOf(candidate)));
+    const approved = date <= asOf && report?.status === 'approved';
+    if (shifts.length === 0 && !rowsByDate.has(date) && isEstimated(date)) {
+      const average = averageDay(date, absences, termsOn(person, date));
+      return {
+        date,
+        ...average,
+        uncut: average.target,
+        ordinary: 0,
+        coded: [],
+        progress: date > asOf ? 'ahead' : 'reported',
+        approved,
+      };
+    }
 
     const away = absences
       .map((absence) => ({
@@ -136,7 +118,6 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
     const granted = absences.filter(({ status }) => withPending || status === 'approved');
     const worked = date > asOf ? [] : workedRows(planned, rows, granted, zone);
     const { ordinary, hasOrdinary, coded } = byCode(worked, date, rules);
-    const report = facts.reports.find((candidate) => isWithin(date, periodOf(candidate)));
 
     function progress(): Workday['progress'] {
       if (date > asOf) return 'ahead';
@@ -146,7 +127,7 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
       if (date >= yesterday && now < endOf(planned, zone)) return 'underway';
       return hasOrdinary || mode === 'discrepancy' ? 'reported' : 'unreported';
     }
-    const approved = date <= asOf && report?.status === 'approved';
+
     return { date, target, uncut, ordinary, coded, away, progress: progress(), approved, estimate: null };
   }
 

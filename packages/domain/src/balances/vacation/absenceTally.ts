@@ -10,7 +10,11 @@ export interface AbsenceTally {
 
 export const NO_ABSENCE: AbsenceTally = { daysByType: {}, notEarning: 0 };
 
-export function withDaysAway(tally: AbsenceTally, { id, earnsVacationDays }: AbsenceType, days: number): AbsenceTally {
+export function withDaysAway(
+  tally: AbsenceTally,
+  { id, earnsVacationDays }: AbsenceType,
+  days: number,
+): AbsenceTally {
   if (earnsVacationDays === 'all') return tally;
   const before = tally.daysByType[id] ?? 0;
   const stillEarning = earnsVacationDays === 'none' ? 0 : Math.max(0, earnsVacationDays - before);

@@ -40,7 +40,9 @@ function monthsIn({ from, to }: DateRange): Amount {
 function germanTwelfths({ hired }: Employment, employed: DateRange, year: DateRange) {
   if (addMonths(hired, 6) <= employed.to && addMonths(year.from, 6) <= employed.to) return 12;
   const monthsBefore = (yearOf(employed.from) - yearOf(hired)) * 12 + monthOf(employed.from) - monthOf(hired);
-  const monthEnds = Array.from({ length: 14 }, (_, month) => addDays(addMonths(hired, monthsBefore + month), -1));
+  const monthEnds = Array.from({ length: 14 }, (_, month) =>
+    addDays(addMonths(hired, monthsBefore + month), -1),
+  );
   return monthEnds.filter((end) => isWithin(end, employed)).length;
 }
 
@@ -62,7 +64,10 @@ interface EarningYear {
 }
 
 /** The days that an earning year gives. Employment is taken to go on unless `left` is set. */
-export function entitlement(person: Employment, { dates, notEarning, policy, policyOf }: EarningYear): Entitlement {
+export function entitlement(
+  person: Employment,
+  { dates, notEarning, policy, policyOf }: EarningYear,
+): Entitlement {
   const byMonths = policy.proRata === 'germanTwelfths';
   const [of, unit] = byMonths ? [12, 'months' as const] : [dayCount(dates), 'days' as const];
   const employed = sharedDates(dates, { from: person.hired, to: person.left ?? dates.to });
@@ -80,6 +85,9 @@ export function entitlement(person: Employment, { dates, notEarning, policy, pol
   const annual = ratio(sumAmounts(weighted), measure(employed));
   const served = byMonths ? germanTwelfths(person, employed, dates) : dayCount(employed);
   const absent = Math.min(notEarning, dayCount(employed));
-  const exact = times(times(annual, ratio(served, of)), ratio(dayCount(employed) - absent, dayCount(employed)));
+  const exact = times(
+    times(annual, ratio(served, of)),
+    ratio(dayCount(employed) - absent, dayCount(employed)),
+  );
   return { annual, served, of, unit, absent, exact, days: rounded(exact, policy) };
 }

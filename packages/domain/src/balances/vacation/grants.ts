@@ -29,7 +29,8 @@ function thisYearsGrant(book: Book) {
   const { facts, position, date } = book;
   const { vacation } = book.policy;
   const year = leaveYearOf(date, vacation);
-  if (vacation.earning === 'previous') return earnedIn(year - 1, facts.person, position.absent.notEarning, book);
+  if (vacation.earning === 'previous')
+    return earnedIn(year - 1, facts.person, position.absent.notEarning, book);
   const ahead = vacation.deductAbsence ? datesIn({ from: date, to: leaveYearDates(year, vacation).to }) : [];
   const before = date === facts.person.balancesFrom ? facts.absentBefore : NO_ABSENCE;
   const absent = ahead.reduce((tally, day) => tallyDate(tally, day, facts.absences), before);
@@ -59,7 +60,11 @@ export function grantDays(book: Book) {
   const daysOff = amountOf(Math.min(vacation.unpaidTopUp, hiredLate ? LATE_HIRE_DAYS : Infinity));
   const unpaid = atLeastZero(minus(minus(daysOff, grant.days), daysLeft(position.lots, true)));
   if (unpaid !== 0)
-    postDays(book, lotOf(book, true), unpaid, { reason: { kind: 'top-up', to: daysOff }, state, under: 'granted' });
+    postDays(book, lotOf(book, true), unpaid, {
+      reason: { kind: 'top-up', to: daysOff },
+      state,
+      under: 'granted',
+    });
 }
 
 /**
@@ -77,7 +82,9 @@ export function regrantOpening(book: Book, opening: Adjustment) {
     terms: [first, ...later.filter(({ from }) => from <= date)],
   };
   const isUpToDate = vacation.earning === 'previous' || opening.granted === grant.days;
-  const known = isUpToDate ? grant : earnedIn(leaveYearOf(date, vacation), asKnown, facts.absentBefore.notEarning, book);
+  const known = isUpToDate
+    ? grant
+    : earnedIn(leaveYearOf(date, vacation), asKnown, facts.absentBefore.notEarning, book);
 
   const takenBefore = atLeastZero(minus(opening.granted ?? known.days, opening.amount));
   position.yearSoFar.granted = plus(position.yearSoFar.granted, takenBefore);

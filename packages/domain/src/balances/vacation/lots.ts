@@ -28,11 +28,24 @@ export function lotOf(
   return lot;
 }
 
-export function postDays({ position, lines, date }: Book, lot: Lot, amount: Amount, { reason, state, under }: Posting) {
+export function postDays(
+  { position, lines, date }: Book,
+  lot: Lot,
+  amount: Amount,
+  { reason, state, under }: Posting,
+) {
   if (amount === 0) return;
   lot.left = plus(lot.left, amount);
   if (!lot.unpaid) position.yearSoFar[under] = plus(position.yearSoFar[under], amount);
-  lines.push({ balance: lot.unpaid ? 'unpaid' : 'vacation', date, amount, reason, state, year: lot.year, corrects: null });
+  lines.push({
+    balance: lot.unpaid ? 'unpaid' : 'vacation',
+    date,
+    amount,
+    reason,
+    state,
+    year: lot.year,
+    corrects: null,
+  });
 }
 
 function inSpendOrder({ position, policy, date }: Book) {
@@ -76,7 +89,10 @@ export function spendDays(book: Book, cost: Amount, reason: Reason, state: LineS
   const unpaidLot = lotOf(book, true);
   // Any remainder buys one last day, whether or not there are unpaid days for the rest of it.
   if (paid !== 0)
-    postDays(book, unpaidLot, atLeastZero(minus(rest, unpaidLot.left)), { ...posting, reason: { kind: 'unpaid-rest' } });
+    postDays(book, unpaidLot, atLeastZero(minus(rest, unpaidLot.left)), {
+      ...posting,
+      reason: { kind: 'unpaid-rest' },
+    });
   const unpaid = lesser(rest, atLeastZero(unpaidLot.left));
   takeDays(book, minus(cost, unpaid), posting);
   postDays(book, unpaidLot, negated(unpaid), posting);
@@ -98,7 +114,11 @@ export function lapseDays(book: Book) {
   if (due.length === 0) return;
   for (const lot of due) {
     const lapsed = atLeastZero(minus(lot.left, daysKept(lot, book)));
-    postDays(book, lot, negated(lapsed), { reason: { kind: 'lapse' }, state: book.calendarState, under: 'lapsed' });
+    postDays(book, lot, negated(lapsed), {
+      reason: { kind: 'lapse' },
+      state: book.calendarState,
+      under: 'lapsed',
+    });
   }
   position.lots = position.lots.filter(({ left, ends }) => left !== 0 || ends >= date);
 }

@@ -27,7 +27,10 @@ function lowestAfterLeave(start: Amount, later: readonly Line[], year: number) {
 }
 
 /** For the current leave year or a later one. Days that will lapse during it count, since they can be booked first. */
-export function leaveYearOutlook({ asOf, rules, forecast, position, totals }: Ledger, year: number): LeaveYearOutlook {
+export function leaveYearOutlook(
+  { asOf, rules, forecast, position, totals }: Ledger,
+  year: number,
+): LeaveYearOutlook {
   const { vacation } = rules.policyOn(asOf);
   const dates = leaveYearDates(year, vacation);
   const isCurrent = year === leaveYearOf(asOf, vacation);
@@ -38,7 +41,9 @@ export function leaveYearOutlook({ asOf, rules, forecast, position, totals }: Le
   const projected = (...kinds: string[]) =>
     sumLines(within.filter(({ state, reason }) => state === 'projected' && kinds.includes(reason.kind)));
 
-  const soFar = isCurrent ? position.yearSoFar : yearStartingWith(plus(totals.vacation, sumLines(ahead.filter(isBefore))));
+  const soFar = isCurrent
+    ? position.yearSoFar
+    : yearStartingWith(plus(totals.vacation, sumLines(ahead.filter(isBefore))));
   const parts = {
     ...soFar,
     granted: plus(soFar.granted, projected('grant', 'regrant')),
@@ -47,7 +52,11 @@ export function leaveYearOutlook({ asOf, rules, forecast, position, totals }: Le
     pending: sumLines(within.filter(({ state }) => state === 'pending')),
   };
   const unbooked = sumAmounts(Object.values(parts));
-  const spare = lowestAfterLeave(unbooked, ahead.filter(({ date }) => date > dates.to), year);
+  const spare = lowestAfterLeave(
+    unbooked,
+    ahead.filter(({ date }) => date > dates.to),
+    year,
+  );
   const leftToBook = lesser(unbooked, atLeastZero(spare));
   return { year, ...dates, parts: { ...parts, heldForLater: minus(leftToBook, unbooked) }, leftToBook };
 }

@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { shiftOn } from '../../schedule/schedule.fixture';
 import { assertAffordable } from '../AbsenceEffect';
 import { employee, sumOf, weekOf } from '../employee.fixture';
 
@@ -188,6 +189,23 @@ it('estimates leave beyond the published roster from the days worked per week', 
     cost: 10,
     workdays: 6,
     estimated: true,
+  });
+});
+
+describe('approved leave of rostered staff', () => {
+  function taken(...shiftDates) {
+    const anna = swede({ pattern: null }).away('vacation', '2026-06-29', '2026-07-14');
+    anna.roster = ['2026-06-26', ...shiftDates, '2026-07-20'].map((date) => shiftOn(date, '08:00', '16:00'));
+    return sumOf(anna.on('2026-07-21').lines, 'absence');
+  }
+
+  it('costs its shifts, and nothing for the days off between them', () => {
+    expect(taken('2026-06-29', '2026-06-30', '2026-07-08', '2026-07-09')).toBe(-4);
+  });
+
+  it('does not become free when the roster leaves the person out', () => {
+    expect(taken()).toBe('-80/7');
+    expect(taken('2026-06-29', '2026-06-30')).toBe(-12);
   });
 });
 
