@@ -16,6 +16,7 @@ const claims = defineCollection<StoredClaim>('claims');
 const newest = defineQuery(claims, { where: ['userId'], orderBy: 'createdAt', descending: true });
 const newestOpen = defineQuery(claims, { where: ['userId', 'open'], orderBy: 'createdAt', descending: true });
 const byMonth = defineQuery(claims, { where: ['userId'], contains: 'expenseMonths' });
+const all = defineQuery(claims);
 const byStatus = defineQuery(claims, { where: ['status'] });
 const byExport = defineQuery(claims, { where: ['payrollExportId'] });
 
@@ -52,6 +53,8 @@ export async function listClaimsInMonths(db: Database, userId: string | string[]
   const found = await Promise.all(months.map((month) => db.list(byMonth({ userId, expenseMonths: month }))));
   return [...new Map(found.flat().map((stored) => [stored.id, claimOf(stored)])).values()];
 }
+
+export const hasAnyClaim = async (db: Database) => (await db.first(all({}))) !== null;
 
 export const listApprovedClaims = async (db: Database) =>
   (await db.list(byStatus({ status: 'approved' }))).map(claimOf);

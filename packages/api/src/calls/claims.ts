@@ -106,11 +106,10 @@ export const getExpenseHints = defineRead(
   }),
 ).returns<{ category: string | null; duplicate: ClaimedExpense | null }>();
 
-/** The caller's finished trips that are on no claim. */
-export const listClaimableTrips = defineRead(
-  'claims/claimable-trips',
-  z.strictObject({ cursor: cursorSchema }),
-).returns<Page<PricedTrip>>();
+/** The caller's finished trips within the claim's dates that are on no claim. */
+export const listClaimableTrips = defineRead('claims/claimable-trips', claimId).returns<{
+  trips: PricedTrip[];
+}>();
 
 export const addClaimTrips = defineWrite(
   'claims/add-trips',

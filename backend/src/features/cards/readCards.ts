@@ -1,0 +1,58 @@
+import type { CardTransactionView, FlaggedTransaction } from '@hourwell/api/cards';
+import { bookingWindow, type CardTransaction, resembles } from '@hourwell/domain/cards';
+import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell/domain/claims';
+import { uniq } from 'es-toolkit';
+import type { CallContext, Context } from '../../server';
+import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
+import { monthsIn } from '../claims/monthsOf';
+import { ratesFor } from '../claims/rateRepository';
+import { ownTransaction } from './cardMatching';
+import { pageUnmatched } from './cardRepository';
+
+const MOST_CANDIDATES = 30;
+
+/** Worked out on each reading, so the flag is right whether the transaction or the claim came first. */
+export async function flagLookalikes(
+  { db, organisation }: Context,
+  transactions: CardTransaction[],
+): Promise<FlaggedTransaction[]> {
+  const userIds = uniq(transactions.map(({ userId }) => userId));
+  const windows = uniq(transactions.map(({ date }) => date)).map((date) =>
+    bookingWindow({ from: date, to: date }),
+  );
+  const claims = await listClaimsInMonths(db, userIds, monthsIn(windows));
+  const claimsOf = (userId: string) => claims.filter((claim) => claim.userId === userId);
+  const expenses = new Map(
+    userIds.map((userId) => [userId, claimedExpenses(claimsOf(userId), {}, organisation)]),
+  );
+  return transactions.map((transaction) => ({
+    ...transaction,
+    lookalike: reimbursedLookalike(transaction, expenses.get(transaction.userId) ?? []),
+  }));
+}
+
+export async function readUnmatched(ctx: CallContext, { cursor }: { cursor: string | null }) {
+  const { items, next } = await pageUnmatched(ctx.db, ctx.caller.id, cursor);
+  return { items: await flagLookalikes(ctx, items), next };
+}
+
+export async function readTransaction(
+  ctx: CallContext,
+  { id }: { id: string },
+): Promise<CardTransactionView> {
+  const [transaction, openClaims] = await Promise.all([
+    ownTransaction(ctx.db, ctx.caller.id, id),
+    listNewestOpenClaims(ctx.db, ctx.caller.id),
+  ]);
+  const [[flagged], rates] = await Promise.all([
+    flagLookalikes(ctx, [transaction]),
+    ratesFor(ctx, openClaims),
+  ]);
+  const unmatched = transaction.matchedExpenseId ? [] : claimedExpenses(openClaims, rates, ctx.organisation);
+  return {
+    transaction: { ...transaction, lookalike: flagged?.lookalike ?? null },
+    candidates: matchCandidates(transaction, unmatched)
+      .slice(0, MOST_CANDIDATES)
+      .map((expense) => ({ ...expense, likely: resembles(transaction, expense) })),
+  };
+}

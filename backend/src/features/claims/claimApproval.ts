@@ -1,0 +1,42 @@
+import type { ClaimStatement } from '@hourwell/api/claims';
+import { decidedClaim, reviewClaim } from '@hourwell/domain/claims';
+import { taskRefusal } from '@hourwell/domain/tasks';
+import { unlockTrip } from '@hourwell/domain/trips';
+import type { Database } from '../../server';
+import type { ApprovalHandler } from '../tasks/ApprovalHandler';
+import { listTripsInClaims, putTrip } from '../trips/tripRepository';
+import { gatherFacts } from './claimFacts';
+import { findClaim, putClaim } from './claimRepository';
+
+async function awaitingDecision(db: Database, id: string) {
+  const claim = await findClaim(db, id);
+  if (claim?.status !== 'submitted') throw taskRefusal('already-handled');
+  return claim;
+}
+
+export const claimApproval: ApprovalHandler<ClaimStatement> = {
+  kind: 'approve_claim',
+
+  async describe(ctx, { task: { refId } }) {
+    const [claim, trips] = await Promise.all([
+      awaitingDecision(ctx.db, refId),
+      listTripsInClaims(ctx.db, [refId]),
+    ]);
+    const facts = await gatherFacts(ctx, claim, trips);
+    return {
+      claim,
+      totals: facts.totals,
+      trips: facts.trips,
+      warnings: reviewClaim(facts, ctx.organisation),
+    };
+  },
+
+  async decide(_ctx, tx, { task: { refId }, decision }) {
+    const [claim, tripsToUnlock] = await Promise.all([
+      awaitingDecision(tx, refId),
+      decision.outcome === 'rejected' ? listTripsInClaims(tx, [refId]) : [],
+    ]);
+    putClaim(tx, decidedClaim(claim, decision));
+    for (const trip of tripsToUnlock) putTrip(tx, unlockTrip(trip));
+  },
+};

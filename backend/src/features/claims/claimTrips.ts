@@ -1,0 +1,35 @@
+import type { InputOf } from '@hourwell/api';
+import type { addClaimTrips, removeClaimTrip } from '@hourwell/api/claims';
+import { claimRefusal, MAX_CLAIM_TRIPS } from '@hourwell/domain/claims';
+import { commonRefusal } from '@hourwell/domain/refusal';
+import { linkTrip, unlinkTrip } from '@hourwell/domain/trips';
+import type { CallContext } from '../../server';
+import { findTrip, findTrips, listTripsInClaims, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
+import { changeClaim, ownClaim } from './claimAccess';
+import { pricedInOrder } from './claimFacts';
+
+export async function readClaimableTrips(ctx: CallContext, { id }: { id: string }) {
+  const claim = await ownClaim(ctx, id);
+  return { trips: pricedInOrder(ctx, await listUnclaimedTrips(ctx.db, claim.userId, claim)) };
+}
+
+export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof addClaimTrips>) {
+  await changeClaim(ctx, id, async ({ db }, claim) => {
+    const [added, linked] = await Promise.all([findTrips(db, tripIds), listTripsInClaims(db, [id])]);
+    if (added.length < tripIds.length) throw commonRefusal('not-found');
+    if (new Set([...added, ...linked].map((trip) => trip.id)).size > MAX_CLAIM_TRIPS)
+      throw claimRefusal('too-many-trips', { limit: MAX_CLAIM_TRIPS });
+    for (const trip of added) putTrip(db, linkTrip(trip, claim));
+    return claim;
+  });
+  return { id };
+}
+
+export async function takeOffTrip(ctx: CallContext, { id, tripId }: InputOf<typeof removeClaimTrip>) {
+  await changeClaim(ctx, id, async ({ db }, claim) => {
+    const trip = await findTrip(db, tripId);
+    if (trip?.claimId === id) putTrip(db, unlinkTrip(trip));
+    return claim;
+  });
+  return { id };
+}

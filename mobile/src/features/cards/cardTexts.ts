@@ -1,0 +1,56 @@
+import { defineTexts } from '../../i18n/defineTexts';
+
+export const cardTexts = defineTexts('cards', {
+  en: {
+    title: 'Company card',
+    transaction: 'Card transaction',
+    intro: 'Match each transaction to an expense, or create an expense from it.',
+    none: 'Nothing to reconcile',
+    noneMessage: 'Purchases with the company card appear here when the statement comes in.',
+    showClaims: 'Show my claims',
+    refund: 'Refund',
+    lookalike: 'May be claimed already',
+    lookalikeMessage:
+      'It resembles {{name}} in “{{claim}}”, which you claimed as paid with your own money. If the card paid it, tell payroll.',
+    openClaim: 'Open the claim',
+    likely: 'Likely match',
+    others: 'Other expenses',
+    noCandidates: 'Your open claims have no expense that it can be matched to.',
+    match: 'Match to this expense',
+    matched: 'Transaction matched',
+    create: 'Create an expense from it',
+    takeOff: 'Take it off this claim',
+    takenOff: 'Taken off the claim',
+    refusals: {
+      'transaction-matched': 'This transaction is already matched to an expense.',
+      'expense-matched': 'That expense already has a card transaction. Choose another.',
+      'refund-mismatch': 'A refund can only be matched to a refund, and a purchase to a purchase.',
+    },
+  },
+  sv: {
+    title: 'Företagskort',
+    transaction: 'Korttransaktion',
+    intro: 'Matcha varje transaktion med ett utlägg, eller skapa ett utlägg av den.',
+    none: 'Inget att stämma av',
+    noneMessage: 'Köp med företagskortet visas här när kontoutdraget kommer in.',
+    showClaims: 'Visa mina reseräkningar',
+    refund: 'Återbetalning',
+    lookalike: 'Kan redan vara ersatt',
+    lookalikeMessage:
+      'Den liknar {{name}} i ”{{claim}}”, som du angav som betalt med egna pengar. Meddela lönekontoret om det var kortet som betalade.',
+    openClaim: 'Öppna reseräkningen',
+    likely: 'Trolig matchning',
+    others: 'Andra utlägg',
+    noCandidates: 'Dina öppna reseräkningar har inget utlägg att matcha den med.',
+    match: 'Matcha med utlägget',
+    matched: 'Transaktionen är matchad',
+    create: 'Skapa ett utlägg av den',
+    takeOff: 'Ta bort den från reseräkningen',
+    takenOff: 'Borttagen från reseräkningen',
+    refusals: {
+      'transaction-matched': 'Transaktionen är redan matchad med ett utlägg.',
+      'expense-matched': 'Utlägget har redan en korttransaktion. Välj ett annat.',
+      'refund-mismatch': 'En återbetalning kan bara matchas med en återbetalning, och ett köp med ett köp.',
+    },
+  },
+});

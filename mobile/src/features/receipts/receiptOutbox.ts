@@ -1,0 +1,39 @@
+import { getReceipt, uploadReceipt } from '@hourwell/api/receipts';
+import { defineRefusals } from '@hourwell/domain/refusal';
+import { queryKeyOf } from '../../data/queryKeyOf';
+import type { OutboxKind } from '../../outbox/OutboxKind';
+import type { Session } from '../../store/Session';
+import { type KeptPhoto, listKeptPhotos, photoPath, removePhoto } from './keptPhotos';
+
+export const photoRefusal = defineRefusals('receipts', ['photo-lost', 'photo-failed']);
+
+async function readPhoto(session: Session, photo: KeptPhoto) {
+  try {
+    return await session.services.files.read(photoPath(session, photo));
+  } catch (error) {
+    const exists = (await listKeptPhotos(session)).some(({ id }) => id === photo.id);
+    throw exists ? error : photoRefusal('photo-lost');
+  }
+}
+
+export const receiptOutbox: OutboxKind<KeptPhoto> = {
+  name: 'receipt',
+  ordered: false,
+  async send(photo, session, onProgress) {
+    const { id, takenAt } = photo;
+    const image = await readPhoto(session, photo);
+    const receipt = await session.client.call(uploadReceipt, { id, takenAt, image }, { onProgress });
+    session.queryClient.setQueryData(queryKeyOf(getReceipt, { id }), receipt);
+  },
+  release: (photo, session) => removePhoto(session, photo),
+};
+
+export const sendPhoto = ({ outbox }: Session, photo: KeptPhoto) =>
+  outbox.add(receiptOutbox, photo.id, photo);
+
+/** A photo is kept before the person has approved it. If the app was closed right then, it is sent now. */
+export async function sendLeftPhotos(session: Session) {
+  const queued = new Set(session.outbox.itemsOf(receiptOutbox).map(({ id }) => id));
+  for (const photo of await listKeptPhotos(session))
+    if (!queued.has(photo.id)) await sendPhoto(session, photo);
+}

@@ -1,0 +1,28 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../providers/AppContext';
+
+/** Asks for the camera at once, and looks again on coming back from the system's settings. */
+export function useCameraPermission() {
+  const { camera } = useServices();
+  const [permission, setPermission] = useState(() => camera.permission());
+  const [inForeground, setInForeground] = useState(true);
+
+  const ask = useCallback(async () => {
+    const granted = await camera.requestPermission().catch(() => false);
+    setPermission(granted ? 'granted' : 'denied');
+  }, [camera]);
+
+  useEffect(() => {
+    if (camera.permission() === 'unasked') void ask();
+    const subscription = AppState.addEventListener('change', (state) => {
+      setInForeground(state !== 'background');
+      if (state === 'active' && camera.permission() !== 'unasked') setPermission(camera.permission());
+    });
+    return () => subscription.remove();
+  }, [camera, ask]);
+
+  // Android lets an app ask a second time.
+  const allow = () => (camera.permission() === 'denied' ? camera.openSettings() : void ask());
+  return { permission, inForeground, allow };
+}
