@@ -1,23 +1,25 @@
 import { defineWrite } from '@hourwell/api';
-import { type Collection, route, type ServerFeature } from '@hourwell/backend/server/index';
+import type { ServerFeature } from '@hourwell/backend/server/index';
+import { commonRefusal } from '@hourwell/domain/refusal';
 import { z } from 'zod';
 
-/** The benchmark's yardstick: the token check and one transaction, which reads and writes one small document. */
+/** The benchmark's yardstick: the token check, and one transaction that reads and writes one small document. */
 export const emptyCall = defineWrite('bench/empty', z.strictObject({})).returns<null>();
-
-const tallies: Collection<{ calls: number }> = {
-  name: 'benchTallies',
-  fromStored: (stored) => ({ calls: Number(stored.calls) }),
-  toStored: (tally) => tally,
-};
 
 export const emptyCallFeature: ServerFeature = {
   routes: [
-    route(emptyCall, ({ db, caller }) =>
-      db.transaction(async (tx) => {
-        tx.put(tallies, caller.id, { calls: ((await tx.get(tallies, caller.id))?.calls ?? 0) + 1 });
-        return null;
-      }),
-    ),
+    {
+      call: emptyCall,
+      maxBytes: 100,
+      async answer({ idToken }, { services }) {
+        const uid = idToken && (await services.accounts.uidOf(idToken));
+        if (!uid) throw commonRefusal('signed-out');
+        const path = `tallies/${uid}`;
+        await services.documents.transaction(async (reader) => {
+          const [tally] = await reader.getAll([path]);
+          return [{ path, fields: { calls: Number(tally?.calls ?? 0) + 1 } }];
+        });
+      },
+    },
   ],
 };

@@ -3,6 +3,7 @@ import { routesOf } from '@hourwell/backend/server/answerCall';
 import { beforeAll, expect, test } from 'vitest';
 import { createOrganisation } from '../testing/createOrganisation';
 import { sendRaw } from '../testing/sendRaw';
+import { stopCommitting } from '../testing/stopCommitting';
 import { accessCases } from './access';
 import { PRIVATE } from './access/AccessCase';
 
@@ -20,6 +21,7 @@ const SERVER_ONLY = {
 let otherOrganisation;
 beforeAll(async () => {
   otherOrganisation = await createOrganisation({ now: NOW });
+  stopCommitting(otherOrganisation);
 });
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -35,7 +37,7 @@ const withServerOnlyFields = (input) => [
 ];
 
 const belongsTo = (person, { path, fields }) =>
-  new RegExp(`/${person}(_[^/]*)?$`).test(path) || [fields?.userId, fields?.employeeId].includes(person);
+  new RegExp(`/${person}([_%][^/]*)?$`).test(path) || [fields?.userId, fields?.employeeId].includes(person);
 
 test('every route is in the table', () => {
   const pathsOf = (rows) => [...new Set(rows.map(({ call }) => call.path))].sort();

@@ -6,6 +6,7 @@ import { currentStack } from '../stack/Stack';
 import { createOrganisation } from '../testing/createOrganisation';
 import { idTokenOf } from '../testing/httpClient';
 import { sendRaw } from '../testing/sendRaw';
+import { stopCommitting } from '../testing/stopCommitting';
 import { accessCases } from './access';
 
 const BAD_IDS = [
@@ -54,18 +55,11 @@ test.each(accessCases.map((row) => [row.call.path, row]))(
   '%s takes bad input or names its refusal, and then writes nothing',
   async (_, { call, as: owner = 'anna', prepare }) => {
     const org = await createOrganisation({ now: '2027-03-10 10:00' });
-    const { documents } = org.server.services;
     const given = await prepare(org);
     const withDefaults = call.input.parse(given);
     const input = call.input.safeParse(withDefaults).success ? withDefaults : given;
 
-    // Nothing is committed, so that every try meets what `prepare` made.
-    org.server.services.documents = {
-      getAll: (paths) => documents.getAll(paths),
-      query: (query) => documents.query(query),
-      count: (query) => documents.count(query),
-      transaction: (work) => work(documents),
-    };
+    stopCommitting(org);
 
     const faults = [];
     for (const { place, tries } of spoilt(input)) {
