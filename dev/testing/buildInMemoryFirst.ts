@@ -11,7 +11,7 @@ import { MemoryDocuments } from '../stand-ins/server/MemoryDocuments';
  * emulator, which may still be starting. From then on the services that `build` got use the emulator.
  */
 export async function buildInMemoryFirst<Built>(
-  build: (services: ServerServices, providersUrl: string) => Promise<Built>,
+  build: (services: ServerServices, providersUrl: string, memory: MemoryDocuments) => Promise<Built>,
 ) {
   const stack = currentStack();
   const [real, memory] = [emulatorServices(stack), new MemoryDocuments()];
@@ -22,7 +22,7 @@ export async function buildInMemoryFirst<Built>(
     count: (query) => store.count(query),
     transaction: (work) => store.transaction(work),
   };
-  const built = await build({ ...real, documents }, stack.providersUrl);
+  const built = await build({ ...real, documents }, stack.providersUrl, memory);
 
   while (!(await fetch(stack.firestoreUrl).catch(() => null))) await pause(300);
   for (const writes of inChunks(memory.everything(), 200))

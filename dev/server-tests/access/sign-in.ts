@@ -6,7 +6,7 @@ export const signInAccess: AccessCase[] = [
   accessCase(findOrganisation, { others: 'shared', prepare: (org) => ({ company: org.id }) }),
   accessCase(exchangeToken, {
     others: 'shared',
-    prepare: (org) => visitSignInPage(org.id, org.emailOf('anna')),
+    prepare: (org) => visitSignInPage(org.id, org.emailOf('bo')),
   }),
   accessCase(getProfile, {
     others: 'own-data',
