@@ -20,7 +20,8 @@ const onPlatform = (platform, testMatch) => ({
   testMatch,
   transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: require.resolve('./mobile/babel.config.js') }] },
   transformIgnorePatterns: [`node_modules/(?!${shipsUncompiled.join('|')})`],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/mobile/jest.setup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/mobile/jest.setup.js'],
 });
 
 module.exports = {
