@@ -79,3 +79,25 @@ test('the next person on the phone neither sees nor sends the last one’s punch
     'Bearer anna',
   ]);
 });
+
+test.each([
+  [true, { lat: 59.3, lng: 18.1 }],
+  [false, { lat: null, lng: null }],
+])(
+  'with positions turned on: %s, a punch shows before the position comes and carries %j',
+  async (wanted, carried) => {
+    let found;
+    const position = jest.fn(() => new Promise((resolve) => (found = resolve)));
+    const location = { position, access: async () => ({ permission: 'while-in-use' }) };
+    const { calls } = await renderApp({
+      settings: { punch: { position: wanted } },
+      services: { location },
+      answers: { 'punch/sync': accept },
+    });
+    await press('Punch in');
+    expect(await screen.findByText('In')).toBeVisible();
+    await act(async () => found?.({ lat: 59.3, lng: 18.1 }));
+    await waitFor(() => expect(sent(calls)).toMatchObject([carried]));
+    expect(position).toHaveBeenCalledTimes(Number(wanted));
+  },
+);

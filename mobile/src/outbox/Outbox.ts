@@ -33,7 +33,7 @@ const isVerdict = (error: unknown): error is Refusal =>
 export class Outbox {
   readonly store: StoreApi<OutboxState>;
   private readonly options: OutboxOptions;
-  private readonly runs = new Map<string, Promise<void>>();
+  private readonly runs = new Map<string, { begun: boolean; done: Promise<void> }>();
   private lastChange: Promise<unknown> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryMs = FIRST_RETRY_MS;
@@ -72,13 +72,7 @@ export class Outbox {
   /** Sends what waits, and says whether the server has answered all of it. */
   async flush(only?: OutboxKind): Promise<boolean> {
     const kinds = only ? [only] : this.options.kinds;
-    await Promise.all(
-      kinds.map((kind) => {
-        const run = (this.runs.get(kind.name) ?? Promise.resolve()).then(() => this.drain(kind));
-        this.runs.set(kind.name, run);
-        return run;
-      }),
-    );
+    await Promise.all(kinds.map((kind) => this.nextRun(kind)));
     return kinds.every((kind) => this.itemsOf(kind).every((item) => item.refusal));
   }
 
@@ -91,6 +85,21 @@ export class Outbox {
     this.running = false;
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;
+  }
+
+  /** A run through the queue that begins after this moment. All who ask before it begins share it. */
+  private nextRun(kind: OutboxKind) {
+    const last = this.runs.get(kind.name);
+    if (last && !last.begun) return last.done;
+    const run = {
+      begun: false,
+      done: Promise.resolve(last?.done).then((): Promise<void> => {
+        run.begun = true;
+        return this.drain(kind);
+      }),
+    };
+    this.runs.set(kind.name, run);
+    return run.done;
   }
 
   private async drain(kind: OutboxKind) {
