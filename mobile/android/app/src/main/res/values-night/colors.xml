@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#2bbdb4</color>
+</resources>
