@@ -13,7 +13,7 @@ const GOOD_LINE = 19;
 const MOST_TILT = (6 * Math.PI) / 180;
 
 /** The detector marks only the core of a line; this says how far to grow it back. */
-const UNCLIP = 1.35;
+const UNCLIP = 1.5;
 const LIKELY_PIXEL = 0.3;
 const LIKELY_LINE = 0.5;
 
@@ -43,7 +43,9 @@ function lineAround(core: readonly Point[]): Frame {
   const slanted = frameAround(core, directionOf(core));
   // A word of two or three letters has no direction of its own.
   const frame = grown(slanted.width > 4 * slanted.height ? slanted : frameAround(core, 0), 0.5);
-  return grown(frame, (UNCLIP * frame.width * frame.height) / (2 * (frame.width + frame.height)));
+  const line = grown(frame, (UNCLIP * frame.width * frame.height) / (2 * (frame.width + frame.height)));
+  // A clipped first or last character is misread, while paper beside it does no harm.
+  return { ...line, width: line.width + 0.25 * line.height };
 }
 
 /** Finds the lines within `view` at about `scale`, and gives them in the image's own coordinates. */

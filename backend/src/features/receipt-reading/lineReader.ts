@@ -9,7 +9,7 @@ import type { Network } from './startNetwork';
 const HEIGHT = 48;
 const STEP = 8;
 /** With strokes closer than this it drops characters, and with more room it only takes longer. */
-const STROKE_PITCH = 12.5;
+const STROKE_PITCH = 11.5;
 /** Print that is this much fainter than the rest shows through from the back of the paper. */
 const FAINTEST = 0.25;
 const DOUBTFUL = 0.8;
@@ -37,7 +37,7 @@ export function lineReader({ recognisers, alphabet }: Models) {
       const steps = Math.max(2, Math.round((stretch * HEIGHT * frame.width) / frame.height / STEP));
       return decode(await recognise([stretched(cutOut(image, crop, steps * STEP, HEIGHT))]));
     };
-    const stretch = Math.min(1.7, Math.max(0.65, STROKE_PITCH / (print.strokePitch * HEIGHT)));
+    const stretch = Math.min(1.7, Math.max(0.8, STROKE_PITCH / (print.strokePitch * HEIGHT)));
     const first = await read(frame, stretch);
     if (!hasDoubtfulFigure(first)) return first;
     const second = await read({ ...frame, height: 0.85 * frame.height }, 1.35 * stretch);

@@ -5,7 +5,11 @@ import type { GreyImage } from './GreyImage';
 import { isUpsideDown } from './isUpsideDown';
 import { lineReader } from './lineReader';
 import { loadModels } from './loadModels';
+import { withNordicLetters } from './withNordicLetters';
 import { withoutShadows } from './withoutShadows';
+
+/** Spelling matters only in the merchant's name, which is among this many lines from the top. */
+const NAME_LINES = 8;
 
 /** Finds the print in a photo, whichever way up it is. */
 export type TextReader = (photo: GreyImage) => Promise<Phrase[]>;
@@ -23,13 +27,19 @@ export async function loadTextReader(): Promise<TextReader> {
       image,
       found.lines.map((line) => ({ ...line, angle: line.angle + flip })),
     );
-    return lines.map(({ frame, letters }) => ({
-      ...frame,
-      ...turn(frame, -tilt),
-      angle: frame.angle - tilt,
-      text: letters.map(({ character }) => character).join(''),
-      confidences: letters.map(({ confidence }) => confidence),
-    }));
+    return lines
+      .map((line) => ({ line, place: turn(line.frame, -tilt) }))
+      .sort((a, b) => a.place.y - b.place.y)
+      .map(({ line, place }, index) => {
+        const letters = index < NAME_LINES ? withNordicLetters(image, line) : line.letters;
+        return {
+          ...line.frame,
+          ...place,
+          angle: line.frame.angle - tilt,
+          text: letters.map(({ character }) => character).join(''),
+          confidences: letters.map(({ confidence }) => confidence),
+        };
+      });
   };
 
   // One photo keeps every thread busy, so photos take turns.

@@ -1,6 +1,6 @@
 import { type Amount, amountsIn, type AmountStyle, percentagesIn } from './figures';
 import type { Meaning } from './languages';
-import type { Row } from './Row';
+import { partOf, type Row } from './Row';
 import type { Vocabulary, Wording } from './Vocabulary';
 
 /** What the amount on a row is. A row without a known label is an item. */
@@ -18,6 +18,8 @@ export interface Entry {
   amount: Amount | null;
   percentages: number[];
 }
+
+const LARGEST_ROUNDING = 99;
 
 /** Of several meanings on one row the first here counts, so that a `Total discount` is a discount. */
 const PRECEDENCE = [
@@ -66,13 +68,28 @@ function entryOf(row: Row, vocabulary: Vocabulary, style: AmountStyle): Entry {
   const figures = amountsIn(row, style);
   const amounts = figures.filter(({ bare }) => !bare);
   const endsInFigure = /\d\W*$/.test(row.text);
+  const amount = amounts.at(-1) ?? (endsInFigure ? figures.at(-1) : null) ?? null;
+  const role = roleOf(wording);
+  const isRoundedTotal =
+    role === 'rounding' && !style.whole && amount && !amount.bare && amount.size > LARGEST_ROUNDING;
   return {
-    role: roleOf(wording),
+    role: isRoundedTotal ? 'total' : role,
     wording,
     amounts,
-    amount: amounts.at(-1) ?? (endsInFigure ? figures.at(-1) : null) ?? null,
+    amount,
     percentages: percentagesIn(row),
   };
+}
+
+/** A row can hold two labels with a figure each: `Cash 50,00  Change 4,10`. */
+function entriesOfRow(row: Row, vocabulary: Vocabulary, style: AmountStyle): Entry[] {
+  for (const { index } of row.folded.matchAll(/(?<=\d\s)(?=[a-z]{3})/g)) {
+    const halves = [partOf(row, 0, index), partOf(row, index)].map((half) =>
+      entryOf(half, vocabulary, style),
+    );
+    if (halves.every(({ role, amount }) => role !== 'item' && amount)) return halves;
+  }
+  return [entryOf(row, vocabulary, style)];
 }
 
 const isLoneLabel = (entry: Entry) =>
@@ -81,10 +98,10 @@ const isLoneLabel = (entry: Entry) =>
 const isLoneAmount = ({ amounts, wording }: Entry) =>
   amounts.length === 1 && wording.knownLetters + wording.unknownLetters <= 2;
 
-/** One entry for each row. An amount that stands alone under a label takes that label. */
+/** An amount that stands alone under a label takes that label. */
 export function entriesIn(rows: readonly Row[], vocabulary: Vocabulary, style: AmountStyle): Entry[] {
   return rows
-    .map((row) => entryOf(row, vocabulary, style))
+    .flatMap((row) => entriesOfRow(row, vocabulary, style))
     .map((entry, index, entries) => {
       const above = entries[index - 1];
       return above && isLoneLabel(above) && isLoneAmount(entry)

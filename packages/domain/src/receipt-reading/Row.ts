@@ -26,6 +26,13 @@ export const meanOf = (confidences: readonly number[]) =>
 export const confidenceOf = (row: Row, match: RegExpExecArray) =>
   Math.min(...row.confidences.slice(match.index, match.index + match[0].length));
 
+export const partOf = (row: Row, start: number, end?: number): Row => ({
+  ...row,
+  text: row.text.slice(start, end),
+  folded: row.folded.slice(start, end),
+  confidences: row.confidences.slice(start, end),
+});
+
 /** Moves each phrase to the height at which its line crosses the middle of the receipt. */
 function levelled(phrases: readonly Phrase[]): Phrase[] {
   const long = phrases.filter(({ width, height }) => width > 4 * height);

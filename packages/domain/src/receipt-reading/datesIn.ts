@@ -31,6 +31,13 @@ const NAME_THEN_DAY = new RegExp(
 const LOOSE_YEAR_LAST = /(\d\d)[ .,/-]{0,2}(\d\d)[ .,/-]{0,2}(20\d\d)/g;
 const LOOSE_YEAR_FIRST = /(?<!\d)(20\d\d)[ .,/-]?(\d\d)[ .,/-]?(\d\d)/g;
 const SIX_DIGITS = /(?<![\w.,/-])(\d\d)(\d\d)(\d\d)(?=\s+\d\d:\d\d)/g;
+const THREE_PAIRS = /(?<![\d:]|\b\d\d )(\d\d)[^\w\t:]{1,2}(\d\d)[^\w\t:]{1,2}(\d\d)(?![\d:])/g;
+
+export const TIME = /([01]?\d|2[0-3]) ?: ?[0-5]\d/;
+
+/** A zero with a slash is often read as 6 or 8. These are the places in a date where neither can stand. */
+const SLASHED_ZERO =
+  /(?<!\d)[68](?=\d([./])\d\d\1(2[068])?\d\d)|(?<=\d\d[./])[68](?=\d[./]2[068]\d\d)|(?<=\d[./-]\d\d[./-]2)[68](?=\d\d(?!\d|:))/g;
 
 function existing(...candidates: [year: string, month: string | number, day: string][]): CalendarDate[] {
   const twoDigits = (part: string | number) => String(part).padStart(2, '0');
@@ -57,7 +64,7 @@ function monthNamed(word: string, languages: readonly Language[]): number {
 }
 
 export function datesIn(row: Row, order: DateOrder, languages: readonly Language[]): PrintedDate[] {
-  let text = withDigitsRepaired(row.folded);
+  let text = withDigitsRepaired(row.folded).replace(SLASHED_ZERO, '0');
   const dates: PrintedDate[] = [];
 
   /** What one pattern has taken for a date is hidden from the patterns after it. */
@@ -78,5 +85,6 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
   take(LOOSE_YEAR_LAST, (a, b, year) => inOrder(a, b, year, order, '.'), true);
   take(LOOSE_YEAR_FIRST, (year, month, day) => existing([year, month, day]), true);
   take(SIX_DIGITS, (a, b, c) => inOrder(a, b, c, order, '-'), true);
+  if (TIME.test(text)) take(THREE_PAIRS, (a, b, c) => inOrder(a, b, c, order, ' '), true);
   return dates;
 }

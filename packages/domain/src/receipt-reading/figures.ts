@@ -32,15 +32,19 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
 
 const DATES_AND_TIMES = /\d{1,4}([./-])\d{1,2}\1\d{2,4}|\d{1,2}:\d\d(:\d\d)?/g;
 const PERCENTAGE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
+/** As in `-180,00` and `-kr 180,00`, but not the end of a dashed line. */
+const MINUS_BEFORE = /(?<!-)-$|(?<![a-z-])-([a-z]{2,3} ?|[$£€])$/;
+const MINUS_AFTER = /^-(?![-\d])/;
 const UNIT = /^ ?(kg|ml|cl|ltr|litre|liter|km|kwh|uhr|am|pm)\b/;
 
-/** Groups of thousands have one separator throughout, and never the decimal mark. */
-const WHOLE_PART = String.raw`[1-9]\d{0,2}(?:(?<separator>[ .,'])\d{3})(?:\k<separator>\d{3})?|\d{1,9}`;
+/** Groups of thousands have one separator throughout. Where prices have three decimals, it is never the stop. */
+const wholePart = (decimals: number) =>
+  String.raw`[1-9]\d{0,2}(?:(?<separator>[ ,'${decimals === 3 ? '' : '.'}])\d{3})(?:\k<separator>\d{3})?|\d{1,9}|(?<=[\t-])(?=[.,]\d\d)`;
 
 /** Puts digits in place of the letters that they were mistaken for, where only a digit can stand. */
 export const withDigitsRepaired = (folded: string) =>
   folded.replace(
-    /(?<=\d[.,]\d)[ocdu](?![a-z])|(?<=\d[.,])[oilsb](?=[\do](?![a-z]))|(?<=\d[.,]o)o|(?<=\d)[oil](?=[\d.,/-]\d)|(?<![a-z]{3}|\bn)o(?=[.,]\d\d(?!\d))/g,
+    /(?<=[\do][.,]\d)[ocdu](?![a-z])|(?<=\d[.,])[oilsb](?=[\do](?![a-z]))|(?<=\d[.,]o)o|(?<=\d)[oil](?=[\d.,/-]\d)|(?<![a-z]{3}|\bn)o(?=[.,]\d\d(?!\d))/g,
     (letter) => DIGIT_LOOKALIKES[letter] ?? letter,
   );
 
@@ -53,7 +57,7 @@ export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Am
   const text = withDigitsRepaired(row.folded).replace(PERCENTAGE, blank).replace(DATES_AND_TIMES, blank);
   const fraction = String.raw` ?[.,] ?(?<fraction>\d{${decimals || 2}})`;
   const pattern = new RegExp(
-    String.raw`(?<!\d[.,]?)(?<units>${WHOLE_PART})(?:${fraction}|(?<dash>[:,.]-))?(?![.,]?\d)`,
+    String.raw`(?<!\d[.,]?)(?<units>${wholePart(decimals)})(?:${fraction}|(?<dash>[:,.]-))?(?![.,]?\d)`,
     'g',
   );
 
@@ -62,14 +66,12 @@ export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Am
     const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
     if (UNIT.test(after)) return [];
     const minorOf = (digits: string) =>
-      Number(digits.replace(/\D/g, '') + (fraction ?? '').padEnd(decimals, '0').slice(0, decimals));
+      Number('0' + digits.replace(/\D/g, '') + (fraction ?? '').padEnd(decimals, '0').slice(0, decimals));
     const neighbours = [/([a-z]+|[^\s\w])\.?\s*$/.exec(before)?.[1], /^\s*([a-z]+|\S)/.exec(after)?.[1]];
     const isMoney = fraction ?? dash ?? signs.find((sign) => neighbours.includes(sign));
     return {
       size: minorOf(units),
-      negative:
-        (/(^|[^-])-([a-z]{2,3} ?|[$£€])?$/.test(before) && !/[a-z]-[a-z]+ ?$/.test(before)) ||
-        /^-(?![-\d])/.test(after),
+      negative: MINUS_BEFORE.test(before) || MINUS_AFTER.test(after),
       confidence: confidenceOf(row, match),
       lastGroup: minorOf(units.split(' ').at(-1) ?? ''),
       bare: !isMoney && !whole,

@@ -1,12 +1,11 @@
 import { type CalendarDate, daysBetween } from '../calendar';
-import { datesIn } from './datesIn';
+import { datesIn, TIME } from './datesIn';
 import { bestFirst, type Finding, sumOf } from './Finding';
 import type { Origin } from './findOrigin';
 import type { Row } from './Row';
 import type { Vocabulary } from './Vocabulary';
 
-const POINTS = { full: 3, short: 2, loose: 0.3, label: 2, time: 2 };
-const TIME = /([01]?\d|2[0-3]) ?: ?[0-5]\d/;
+const POINTS = { full: 3, short: 2, loose: 0.3, label: 2, time: 2, usualAge: 1 };
 
 /** In days. It may already be tomorrow where the receipt was printed. */
 const AGE = { least: -1, recent: 14, usual: 366, most: 20 * 366 };
@@ -56,7 +55,11 @@ export function findDate(
       const points = own.map((sighting) => sighting.points);
       // Repeats count for little, or the first night on a hotel bill would outvote the bill's own date.
       const score = Math.max(...points) + Math.min(1.5, (sumOf(points) - Math.max(...points)) / 2);
-      return { value, score, sure: own.some(({ sure }) => sure) };
+      return {
+        value,
+        score: score + POINTS.usualAge * Number(ageOf(value) <= AGE.usual),
+        sure: own.some(({ sure }) => sure),
+      };
     }),
   );
   if (!best) return null;

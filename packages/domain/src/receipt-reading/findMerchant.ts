@@ -1,4 +1,4 @@
-import { countries } from './countries';
+import { countries, type Country } from './countries';
 import { bestFirst, type Finding, medianOf, sumOf } from './Finding';
 import { companyFormPattern, type Origin } from './findOrigin';
 import { entriesOf, fold, lettersOf } from './fold';
@@ -9,6 +9,10 @@ import type { Vocabulary } from './Vocabulary';
 
 const HEAD_ROWS = 10;
 const LONGEST_NAME = 80;
+/** The confidence of clear print. */
+const CLEAR = 0.93;
+const LEAST_SCORE = 0.5;
+const WEB_SITE = /www ?\. ?([a-z\d-]{2,40}) ?\./i;
 /** Known words that a name may well contain. */
 const NAME_WORDS: Meaning[] = ['trade', 'common', 'including', 'excluding'];
 
@@ -22,6 +26,15 @@ const POINTS = {
   namingCompany: 5,
 };
 
+/** How much a row looks like a scrap of a logo, a code or a note by hand. */
+const doubtOf = ({ text, confidence }: Name) =>
+  sumOf([
+    12 * Math.max(0, CLEAR - confidence),
+    1.5 * Number(lettersOf(text).length < 3),
+    0.7 * Number(/\d\d/.test(text)),
+    2 * Number(/^[a-z]+( [a-z]+)+$/.test(text)),
+  ]);
+
 /** Whether a row is a title or a label with its value, rather than a name. */
 function isLabel({ text }: Name, vocabulary: Vocabulary, isLarge: boolean): boolean {
   const { meanings, knownLetters, unknownLetters } = vocabulary(fold(text));
@@ -31,6 +44,22 @@ function isLabel({ text }: Name, vocabulary: Vocabulary, isLarge: boolean): bool
   return meanings.includes('heading')
     ? knownLetters >= 0.6 * unknownLetters
     : !isLarge && unknownLetters <= 3;
+}
+
+/** A company's town or number often follows its form: `Linden GmbH, Hamburg`. */
+function withoutSeat(name: string, companyForm: RegExp): string {
+  const form = companyForm.exec(fold(name));
+  if (!form?.index) return name;
+  const end = form.index + form[0].length;
+  return name.slice(0, end) + name.slice(end).replace(/[,(].*/, '');
+}
+
+function spelledFor(country: Country | null, name: string): string {
+  const own = country?.languages.map(({ markedLetters }) => markedLetters).join('') ?? '';
+  return name.replace(/[åäöøü]/gi, (letter) => {
+    if (own.includes(letter.toLowerCase())) return letter;
+    return letter === letter.toLowerCase() ? fold(letter) : fold(letter).toUpperCase();
+  });
 }
 
 /** The name over the door, or the company where that is the custom or the only name. */
@@ -45,11 +74,21 @@ export function findMerchant(
   const places = country ? entriesOf(country.places).map(lettersOf) : [];
   const usualHeight = medianOf(rows.map(({ height }) => height));
   const isCompany = (text: string) => companyForm.test(fold(text));
-  const isAddress = (row: Row) => languages.some(({ street }) => street.test(row.folded));
+  const isAddress = (row: Row) => languages.some(({ street }) => street?.test(row.folded));
   const firstAddress = rows.findIndex(isAddress);
 
+  // Under the receipt's title stands the customer's name, if any.
+  const title = rows.findIndex(
+    ({ folded }, index) =>
+      firstAddress >= 0 &&
+      index > firstAddress &&
+      !/\d/.test(folded) &&
+      vocabulary(folded).meanings.includes('heading'),
+  );
+  const headEnd = title > 0 ? Math.min(title, HEAD_ROWS) : HEAD_ROWS;
+
   const names = rows.map((row, index) => {
-    const name = index < HEAD_ROWS || isCompany(row.text) ? nameIn(row, languages) : null;
+    const name = index < headEnd || isCompany(row.text) ? nameIn(row, languages) : null;
     if (!name || places.includes(lettersOf(name.text))) return null;
     return isLabel(name, vocabulary, index === 0 && !/\d/.test(row.text)) && !isCompany(name.text)
       ? null
@@ -82,17 +121,14 @@ export function findMerchant(
       rows.some(
         (row, at) => (at < index || at > last) && !isAddress(row) && lettersOf(row.text).includes(stem),
       );
-    const doubt =
-      12 * Math.max(0, 0.93 - name.confidence) +
-      (letters.length < 3 ? 1.5 : 0) +
-      (/\d\d/.test(text) ? 0.7 : 0);
+    const doubt = doubtOf({ ...name, text });
     const score = sumOf([
       POINTS.first / (1 + rank),
       POINTS.size * Math.min(1, Math.max(-0.5, name.height / usualHeight - 1)),
       POINTS.trade * Number(vocabulary(fold(text)).meanings.includes('trade')),
       POINTS.repeated * Number(isRepeated),
       POINTS.aboveAddress * Number(firstAddress >= last && firstAddress <= last + 2),
-      (country?.namedByCompany && index < HEAD_ROWS ? POINTS.namingCompany : POINTS.company) *
+      (country?.namedByCompany && index < headEnd ? POINTS.namingCompany : POINTS.company) *
         Number(isCompany(text)),
       -doubt,
     ]);
@@ -102,9 +138,12 @@ export function findMerchant(
   });
 
   const [best, rival] = bestFirst(candidates);
-  if (!best || best.score < 0.5) return null;
+  if (!best || best.score < LEAST_SCORE) {
+    const site = rows.map(({ text }) => WEB_SITE.exec(text)?.[1]).find(Boolean);
+    return site ? { value: site.charAt(0).toUpperCase() + site.slice(1), sure: false } : null;
+  }
   return {
-    value: best.text.slice(0, LONGEST_NAME).trim(),
-    sure: best.score >= 3 && best.score - (rival?.score ?? 0) >= 1 && best.confidence >= 0.93,
+    value: spelledFor(country, withoutSeat(best.text, companyForm)).slice(0, LONGEST_NAME).trim(),
+    sure: best.score >= 3 && best.score - (rival?.score ?? 0) >= 1 && best.confidence >= CLEAR,
   };
 }

@@ -53,7 +53,9 @@ const CODES = new Map(CURRENCIES.map((code) => [code, besideFigure(code)]));
 export function companyFormPattern(lists: readonly string[]): RegExp {
   const forms = lists.flatMap(entriesOf).sort((a, b) => b.length - a.length);
   // A long form is also found where it has run into the name.
-  const patterns = forms.map((form) => (form.length > 5 ? '' : '\\b') + form.replace(/[. ]+/g, '[., ]{0,2}'));
+  const patterns = forms.map(
+    (form) => (form.length > 5 ? '' : '\\b') + form.replace(/[. ]+/g, '[., ]{0,2}').replaceAll('s', '[s5]'),
+  );
   return new RegExp(`(?:${patterns.join('|')})(?![a-z])\\.?`);
 }
 
@@ -73,14 +75,16 @@ function scorerOf(rows: readonly Row[], homeCurrency: string): (country: Country
         .length,
     ]),
   );
+  // Noise is now and then read as a short sign once, but seldom twice.
+  const sightings = (sign: string) =>
+    (text.match(besideFigure(sign))?.length ?? 0) * (sign.length > 3 ? 2 : 1);
   const found = (pattern: RegExp) => Number(text.search(pattern) >= 0);
 
   return (country) =>
     sumOf([
       POINTS.code * found(besideFigure(country.currency)),
-      // Noise is now and then read as one sign, but seldom as two.
-      (POINTS.sign / 2) *
-        Math.min(2, sumOf(country.signs.map((sign) => text.match(besideFigure(sign))?.length ?? 0))),
+
+      (POINTS.sign / 2) * Math.min(2, sumOf(country.signs.map(sightings))),
       POINTS.mark * sumOf(country.marks.map(found)),
       POINTS.place * Math.min(1, countPrinted(country.places).length),
       POINTS.contact * found(new RegExp(`\\+ ?${country.phone}[ (-]{0,2}\\d[\\d ()-]{6}`)),

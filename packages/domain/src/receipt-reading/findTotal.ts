@@ -6,7 +6,6 @@ import {
   itemSums,
   paidAmounts,
   type Priced,
-  roundedPayments,
   sizesOf,
   type Step,
   stepsBetweenSums,
@@ -71,7 +70,7 @@ export function findTotal(
   );
   const priced = figures.filter(({ amount }) => !amount.bare);
   const [paid, gross, items] = [paidAmounts(priced), grossAmounts(priced, table), itemSums(priced)];
-  const steps = [...stepsBetweenSums(priced), ...roundedPayments(priced)];
+  const steps = stepsBetweenSums(priced);
   const vats = sizesOf(priced, 'vat');
   const printed = figures.filter(({ role, amount }) =>
     amount.bare ? ['due', 'total', 'cash'].includes(role) : LABEL_POINTS[role],
@@ -107,7 +106,12 @@ export function findTotal(
   const witnesses = witnessesOf(best.size);
   const labelled = witnesses.filter(({ role }) => role === 'due' || role === 'total');
   const rival = others.find(({ size }) => !best.earlierSums.includes(size))?.score ?? 0;
-  const isBorneOut = best.score >= SURE.score && best.score - rival >= SURE.lead && witnesses.length > 0;
+  const lastTotal = sizesOf(priced, 'due').at(-1) ?? sizesOf(priced, 'total').at(-1) ?? 0;
+  const isOutbid = [lastTotal, ...sizesOf(priced, 'card')].some(
+    (size) => size > best.size && !best.earlierSums.includes(size),
+  );
+  const isBorneOut =
+    best.score >= SURE.score && best.score - rival >= SURE.lead && witnesses.length > 0 && !isOutbid;
   const isUndisputed =
     rival < 2 && labelled.some(({ amount }) => !amount.bare && amount.confidence >= SURE.confidence);
 

@@ -5,6 +5,14 @@ import { isVatOf, sumOnce, type VatLine } from './findVatLines';
 /** The share of a price that the highest rate anywhere, 27%, makes up. */
 const LARGEST_SHARE = 0.215;
 
+/** Each VAT amount tells from its rate what was sold, to within some ten minor units. */
+function ratesAddUpTo(entries: readonly Entry[], total: number): boolean {
+  const sales = entries.flatMap(({ role, amount, percentages: [rate] }) =>
+    role === 'vat' && amount && rate ? [(amount.size * (100 + rate)) / rate] : [],
+  );
+  return Math.abs(sumOnce(sales) - total) <= 12 * sales.length;
+}
+
 /**
  * The VAT over all rates, in minor units. `totals` are what was paid and what that grew from, since
  * a tip and cash rounding carry no VAT.
@@ -31,8 +39,8 @@ export function findVat(
   ];
   const fitsRate = (vat: number) =>
     totals.some((total) => rates.some((rate) => isVatOf(vat, total - vat, rate)));
-  const checked = (vat: number, score: number, addsUp = nets.some((net) => isTotal(net + vat))) => {
-    const sure = addsUp || fitsRate(vat);
+  const checked = (vat: number, score: number, addsUp = false) => {
+    const sure = addsUp || nets.some((net) => isTotal(net + vat)) || fitsRate(vat);
     return { value: vat, sure, score: score + (sure ? 10 : 0) };
   };
 
@@ -41,7 +49,15 @@ export function findVat(
   const [best] = bestFirst(
     [
       ...(table.length > 0 ? [checked(tableVat, 4, tableAddsUp)] : []),
-      ...(labelled.length > 0 ? [checked(sumOnce(labelled), 3)] : []),
+      ...(labelled.length > 0
+        ? [
+            checked(
+              sumOnce(labelled),
+              3,
+              totals.some((total) => ratesAddUpTo(outsideTable, total)),
+            ),
+          ]
+        : []),
       ...labelled.map((vat) => checked(vat, 2)),
       ...table.map(({ vat, gross }) => checked(vat, 1, isTotal(gross))),
       ...totals

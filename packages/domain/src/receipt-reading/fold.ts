@@ -1,4 +1,4 @@
-const PLAIN_LETTERS: Record<string, string> = { ø: 'o', æ: 'a', ß: 's', ł: 'l' };
+const PLAIN_LETTERS: Record<string, string> = { ø: 'o', æ: 'a', ß: 's', ł: 'l', ð: 'o' };
 
 /** Lower case without accents, which recognition often misses. Every character keeps its place. */
 export const fold = (text: string) =>
@@ -10,4 +10,4 @@ export const fold = (text: string) =>
 export const lettersOf = (text: string) => fold(text).replace(/[^a-z]/g, '');
 
 /** The entries of a list that is separated by commas, folded. */
-export const entriesOf = (list: string) => fold(list).split(', ');
+export const entriesOf = (list?: string) => (list ? fold(list).split(', ') : []);

@@ -14,6 +14,12 @@ const WEB_ADDRESS = /www|https?:|[a-z\d]@[a-z]/;
 const NUMBER_ONWARDS = /[(#]? ?(\b(co|reg|org|tel|tlf|no|nr)\b[ .:-]*)*(\b[a-z]{1,3})?\d[\d -]{3,}\d.*|#\d.*/;
 const POSTCODE_FIRST = /^([a-z]{1,2}-)?\d{3} ?\d{1,2}\b/;
 
+/** Inside a word, a 0 or a 1 is a misread letter. */
+const withLettersRepaired = (name: string) =>
+  name
+    .replace(/(?<=\p{L})[01](?=\p{Ll})/gu, (digit) => (digit === '0' ? 'o' : 'l'))
+    .replace(/(?<=\p{Lu})1(?=\p{Lu})|(?<!\d)0(?=\p{Lu}{2})/gu, (digit) => (digit === '0' ? 'O' : 'I'));
+
 /** Cuts greetings, numbers and the street away. Null when no name is left. */
 export function nameIn(row: Row, languages: readonly Language[]): Name | null {
   const clearest = Math.max(...row.phrases.map(({ confidences }) => meanOf(confidences)));
@@ -27,7 +33,7 @@ export function nameIn(row: Row, languages: readonly Language[]): Name | null {
 
   const greetings = languages.flatMap(({ words }) => entriesOf(words.welcome));
   const greeting = new RegExp(`^\\W*(${greetings.join('|').replaceAll(' ', ' ?')})\\b`).exec(folded);
-  const ends = [NUMBER_ONWARDS, ...languages.map(({ street }) => street)].map((pattern) =>
+  const ends = [NUMBER_ONWARDS, ...languages.flatMap(({ street }) => street ?? [])].map((pattern) =>
     folded.search(pattern),
   );
   const text = printed
@@ -35,7 +41,7 @@ export function nameIn(row: Row, languages: readonly Language[]): Name | null {
     .replace(/^[^\p{L}\d&(]+|[^\p{L}\d.)&+]+$/gu, '');
   if (!/\p{L}.*[\p{L}\d]/u.test(text)) return null;
   return {
-    text,
+    text: withLettersRepaired(text),
     confidence: meanOf(phrases.flatMap(({ confidences }) => confidences)),
     height: Math.max(...phrases.map(({ height }) => height)),
   };

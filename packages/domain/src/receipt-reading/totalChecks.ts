@@ -1,5 +1,6 @@
 import type { Entry, Role } from './Entry';
 import type { Amount } from './figures';
+import { sumOf } from './Finding';
 import { sumOnce, type VatLine } from './findVatLines';
 
 export type Priced = Entry & { amount: Amount };
@@ -25,8 +26,13 @@ const LONGEST_STEP = 7;
 export const sizesOf = (entries: readonly Priced[], ...roles: Role[]) =>
   entries.filter(({ role }) => roles.includes(role)).map(({ amount }) => amount.size);
 
-/** What was handed over, less the change. */
+const signed = ({ size, negative }: Amount) => (negative ? -size : size);
+
+/** What was handed over, less the change; or what several payments come to. */
 export function paidAmounts(entries: readonly Priced[]): number[] {
+  const inParts = [...new Set(sizesOf(entries, ...PAYMENTS))];
+  if (inParts.length > 1 && sizesOf(entries, 'due', 'total').includes(sumOf(inParts)))
+    return [sumOf(inParts)];
   return entries.flatMap(({ role, amount }, index) => {
     if (role !== 'change') return [];
     const payments = sizesOf(entries.slice(Math.max(0, index - 4), index), ...PAYMENTS);
@@ -44,19 +50,20 @@ export function grossAmounts(entries: readonly Priced[], table: readonly VatLine
 
 /** The sums of the last items before the first total: where the list begins is not known. */
 export function itemSums(entries: readonly Priced[]): number[] {
-  const end = entries.findIndex(({ role }, index) => index > 0 && [...SUMS, ...PAYMENTS].includes(role));
-  const items = entries
+  const list = entries.slice(entries.findIndex(({ role }) => role === 'item'));
+  const end = list.findIndex(({ role }) => SUMS.includes(role) || PAYMENTS.includes(role));
+  const items = list
     .slice(0, Math.max(0, end))
     .filter(({ role }) => role !== 'otherFigure' && role !== 'vat');
   let sum = 0;
   return items
     .reverse()
-    .map(({ role, amount }) => (sum += amount.negative || role === 'discount' ? -amount.size : amount.size))
+    .map(({ role, amount }) => (sum += role === 'discount' ? -amount.size : signed(amount)))
     .slice(items.length > 1 ? 1 : 0);
 }
 
 /** Finds each sum that follows from an earlier one by the rows between them. */
-export function stepsBetweenSums(entries: readonly Priced[]): Step[] {
+function stepsByAdjustment(entries: readonly Priced[]): Step[] {
   return entries.flatMap(({ role, amount: { size: from } }, index) => {
     if (!SUMS.includes(role) && role !== 'card') return [];
     const steps: Step[] = [];
@@ -75,8 +82,35 @@ export function stepsBetweenSums(entries: readonly Priced[]): Step[] {
   });
 }
 
+/** Finds each total that is made of two or three earlier ones, such as food and drink, or one for each VAT rate. */
+function stepsFromParts(entries: readonly Priced[]): Step[] {
+  const sums = entries.filter(({ role }) => ['due', 'total', 'subtotal'].includes(role));
+  return sums.flatMap(({ amount: { size: to } }, index) => {
+    const parts = [...new Set(sums.slice(0, index).map(({ amount }) => signed(amount)))].slice(-LONGEST_STEP);
+    return parts
+      .flatMap((a, first) =>
+        parts
+          .slice(first + 1)
+          .flatMap((b, second, rest) => [[a, b], ...rest.slice(second + 1).map((c) => [a, b, c])]),
+      )
+      .filter((group) => sumOf(group) === to && !group.includes(to))
+      .flatMap((group) => group.map((part) => ({ from: Math.abs(part), to })));
+  });
+}
+
+/** A sum that becomes another by adding the VAT or the tip is the earlier one, wherever the rows stand. */
+function stepsInAnyOrder(entries: readonly Priced[]): Step[] {
+  const additions = [sizesOf(entries, 'vat'), sizesOf(entries, 'tip')]
+    .map(sumOnce)
+    .filter((size) => size > 0);
+  const larger = sizesOf(entries, 'due', 'total', 'card');
+  return sizesOf(entries, ...SUMS)
+    .flatMap((from) => additions.map((addition) => ({ from, to: from + addition })))
+    .filter(({ to }) => larger.includes(to));
+}
+
 /** Some tills print no total after the rounding, so that it shows only in the change. */
-export function roundedPayments(entries: readonly Priced[]): Step[] {
+function roundedPayments(entries: readonly Priced[]): Step[] {
   const roundings = sizesOf(entries, 'rounding').filter((size) => size > 0);
   return sizesOf(entries, ...SUMS).flatMap((from) =>
     paidAmounts(entries)
@@ -84,3 +118,16 @@ export function roundedPayments(entries: readonly Priced[]): Step[] {
       .map((to) => ({ from, to })),
   );
 }
+
+/** A total that is an earlier one to the nearest five cents, whether or not the rounding could be read. */
+function roundedTotals(entries: readonly Priced[]): Step[] {
+  const sums = sizesOf(entries, 'due', 'total', 'subtotal');
+  return sums
+    .map((from) => ({ from, to: 5 * Math.round(from / 5) }))
+    .filter(({ from, to }, index) => from !== to && sums[index + 1] === to);
+}
+
+export const stepsBetweenSums = (entries: readonly Priced[]) =>
+  [stepsByAdjustment, stepsFromParts, stepsInAnyOrder, roundedPayments, roundedTotals].flatMap((find) =>
+    find(entries),
+  );

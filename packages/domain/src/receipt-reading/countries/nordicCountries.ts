@@ -1,4 +1,4 @@
-import { danish, finnish, norwegian, swedish } from '../languages';
+import { danish, finnish, icelandic, norwegian, swedish } from '../languages';
 import type { Country } from './Country';
 
 export const nordicCountries: Country[] = [
@@ -57,12 +57,12 @@ export const nordicCountries: Country[] = [
     code: 'IS',
     currency: 'ISK',
     signs: ['kr'],
-    languages: [],
+    languages: [icelandic],
     vatRates: [24, 11],
     phone: 354,
     domain: 'is',
     companyForms: 'ehf, hf',
     places: 'reykjavík, keflavík, akureyri, kópavogur',
-    marks: [/\bvsk\b/, /samtals/, /\bkt\W{0,3}\d{6}-?\d{4}/],
+    marks: [/\bvsk\b/, /\bkt\W{0,3}\d{6}-?\d{4}/],
   },
 ];

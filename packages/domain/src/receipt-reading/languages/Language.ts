@@ -1,6 +1,6 @@
 /** The words that tills print in one language. Each entry is a list separated by commas. */
 export interface Language {
-  words: {
+  words: Partial<{
     /** What is left to pay once everything is counted in. It outranks a plain total. */
     due: string;
     total: string;
@@ -37,11 +37,13 @@ export interface Language {
     trade: string;
     /** Words that only help to tell the language. */
     common: string;
-  };
+  }>;
   /** From January on; forms of one month are separated by spaces. Their beginnings count too. */
-  months: string;
+  months?: string;
+  /** Which of å, ä, ö, ø and ü it has. On other receipts those come from specks on the paper. */
+  markedLetters?: string;
   /** Finds where a street address begins, in folded text. */
-  street: RegExp;
+  street?: RegExp;
 }
 
 export type Meaning = keyof Language['words'];

@@ -29,5 +29,6 @@ export const danish: Language = {
     common: 'og, besøget, gensyn, betjent, blev, varer, godkendt, antal',
   },
   months: 'januar, februar, marts, april, maj, juni, juli, august, september, oktober, november, december',
+  markedLetters: 'åø',
   street: /\b[a-z]*(gade|vej|plads|torv|alle|boulevard|strade) ?\d/,
 };

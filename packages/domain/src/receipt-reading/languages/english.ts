@@ -2,8 +2,8 @@ import type { Language } from './Language';
 
 export const english: Language = {
   words: {
-    due: 'grand total, total due, amount due, balance due, to pay, total payable, amount payable, amt payable, net total, nett total, final total, rounded total, total rounded, amt rounded, total after rounding, total after adj, after rounding',
-    total: 'total, ttl, tot, nett, gross',
+    due: 'grand total, total due, amount due, balance due, to pay, payable, total payable, amount payable, amt payable, net total, nett total, final total, rounded total, total rounded, amt rounded, total after rounding, total after adj, after rounding',
+    total: 'total, ttl, tot, nett, gross, net amount, net amt',
     subtotal: 'subtotal, sub ttl',
     net: 'net, taxable, tax base',
     vat: 'vat, tax, gst, hst, pst, sst, sales tax',

@@ -29,5 +29,6 @@ export const finnish: Language = {
   },
   months:
     'tammikuuta, helmikuuta, maaliskuuta, huhtikuuta, toukokuuta, kesäkuuta, heinäkuuta, elokuuta, syyskuuta, lokakuuta, marraskuuta, joulukuuta',
+  markedLetters: 'äö',
   street: /\b[a-z]*(katu|tie|kuja|tori|vayla|aukio|esplanadi) ?\d/,
 };

@@ -23,7 +23,7 @@ export const french: Language = {
     date: 'date',
     otherDate: 'valable, validité, expire, échéance, arrivée, jusqu au',
     heading:
-      'ticket, facture, note, addition, duplicata, caisse, table, tél, siret, siren, naf, horaires, ouvert, merci, bienvenue',
+      'ticket, vente, facture, note, addition, duplicata, caisse, table, tél, siret, siren, naf, horaires, ouvert, merci, bienvenue',
     welcome: 'bienvenue chez, bienvenue au, bienvenue à',
     trade: 'brasserie, boulangerie, pharmacie, hôtel, relais, tabac',
     common: 'votre, visite, bientôt, vous, conserver, couverts',

@@ -30,6 +30,7 @@ export const german: Language = {
   },
   months:
     'januar jänner, februar, märz mrz, april, mai, juni, juli, august, september, oktober, november, dezember',
+  markedLetters: 'äöü',
   street:
     /\b([a-z]+[ -]){0,2}(stra(ss|s|b)e|str|platz|allee|weg)\b[. ]*\d|\b[a-z]+(stra(ss|s|b)e|str|platz|allee|weg|gasse|damm|ring|ufer)[. ]*\d/,
 };

@@ -12,3 +12,4 @@ export * from './norwegian';
 export * from './polish';
 export * from './spanish';
 export * from './swedish';
+export * from './briefLanguages';

@@ -29,6 +29,7 @@ export const norwegian: Language = {
     common: 'og, besøket, handelen, igjen, varer, godkjent, antall',
   },
   months: 'januar, februar, mars, april, mai, juni, juli, august, september, oktober, november, desember',
+  markedLetters: 'åø',
   street:
     /\b([a-z]+ ){0,2}(gate|vei|plass) \d|\b[a-z]+(gata|gaten?|veien|vegen|vei|plass|torget|brygge) ?\d|\bpostboks/,
 };

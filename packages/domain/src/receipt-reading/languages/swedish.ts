@@ -30,5 +30,7 @@ export const swedish: Language = {
     common: 'och, för, spara, besöket, kvittot, varor, kundens, godkänt, kontaktlös, antal',
   },
   months: 'januari, februari, mars, april, maj, juni, juli, augusti, september, oktober, november, december',
-  street: /\b[a-z]*(gatan|vagen|gata|vag|torget|torg|grand|plan|leden|platsen|backen|allen?) ?\d|\bbox \d/,
+  markedLetters: 'åäö',
+  street:
+    /\b([a-z]+ ){1,2}(gata|vag|torg|plats) \d|\b((gamla|nya|stora|lilla|norra|sodra|ostra|vastra) )?[a-z]*(gatan|vagen|gata|vag|torget|torg|grand|plan|leden|platsen|backen|allen?) ?\d|\bbox \d/,
 };

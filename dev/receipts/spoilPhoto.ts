@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+
+/** The hard-edged shadow of a hand, across the lower right half. */
+export async function inShadow(photo: Buffer) {
+  const { width, height } = await sharp(photo).metadata();
+  const shadow = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <filter id="soft"><feGaussianBlur stdDeviation="10"/></filter>
+    <path d="M${width + 50} ${0.15 * height}V${height + 50}H-50V${0.9 * height}z" opacity="0.6" filter="url(#soft)"/>
+  </svg>`;
+  return sharp(photo)
+    .composite([{ input: Buffer.from(shadow) }])
+    .jpeg()
+    .toBuffer();
+}
+
+/** Turned clockwise on a table, and scaled down to what the app uploads. */
+export async function turned(photo: Buffer, degrees: number) {
+  const onTable = await sharp(photo)
+    .rotate(degrees, { background: '#8a7560' })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return sharp(onTable).resize(1600, 1600, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
+}

@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { calendarDateSchema } from '../calendar';
+import { moneySchema } from '../money';
+import { NO_RECEIPT_FIELDS } from '../receipts';
+import { extractFields } from './extractFields';
+import * as languages from './languages';
+import { typeset } from './typeset';
+
+const today = '2026-06-01';
+const read = (...rows) => extractFields(typeset(rows.join('\n')), { today, homeCurrency: 'SEK' });
+
+const SWEDEN = 'Org.nr 556000-0000';
+const BRITAIN = 'VAT No GB999000000';
+const AMERICA = 'Austin, TX 78701';
+
+describe('the date', () => {
+  test.each([
+    [SWEDEN, '2026-03-04'],
+    [SWEDEN, '26-03-04'],
+    [SWEDEN, '260304 12:41'],
+    [SWEDEN, 'Datum 20260304'],
+    [SWEDEN, '04/03/26'],
+    [SWEDEN, '141  2 99  04 03 26 10:32'],
+    [BRITAIN, '12:41  04~03-26'],
+    [SWEDEN, '4 mars 2026'],
+    [SWEDEN, '2026-03-0412:41'],
+    [BRITAIN, '04/03/2026'],
+    [BRITAIN, '04/03/202612:41'],
+    [BRITAIN, '04/03/2612:41'],
+    [BRITAIN, '84/83/2826'],
+    [BRITAIN, '4th March 2026'],
+    [BRITAIN, '04-MAR-26'],
+    [BRITAIN, "04Mar'26 12:41"],
+    [BRITAIN, 'Date 0403/2026'],
+    [AMERICA, '03/04/2026'],
+    [AMERICA, '3/4/26'],
+    [AMERICA, 'Mar 4, 2026'],
+  ])('under "%s" written %s is 4 March', (country, printed) => {
+    expect(read(country, printed).fields.date).toBe('2026-03-04');
+  });
+
+  test.each([
+    'Expires 05/26',
+    'Valid until 31/05/2026',
+    'Card exp date 2026-05-31',
+    'Return by 01/04/2026',
+    'Arrival 02/03/2026 15:10',
+    'Offer ends 24/12/2026',
+  ])('is not taken from "%s"', (other) => {
+    expect(read(BRITAIN, other, '04/03/26', 'Total  9.00').fields.date).toBe('2026-03-04');
+  });
+
+  test('is left empty when only the card’s expiry is printed', () => {
+    expect(read('Total  9.00', 'Exp 01/05/26').fields.date).toBeNull();
+  });
+
+  test('is swapped, and unsure, when the customary reading lies in the future', () => {
+    const { fields, unsure } = read(BRITAIN, 'Date 05/11/2026');
+    expect(fields.date).toBe('2026-05-11');
+    expect(unsure).toContain('date');
+  });
+
+  test('is unsure when day and month can be swapped and the country is unknown', () => {
+    expect(read('Date 04/03/2026').unsure).toContain('date');
+    expect(read('Date 24/03/2026').unsure).not.toContain('date');
+  });
+
+  test('is unsure when it is more than a year ago', () => {
+    expect(read(SWEDEN, '2020-03-04').unsure).toContain('date');
+  });
+});
+
+describe('the merchant', () => {
+  test.each([
+    ['under a title', ['*** KVITTO ***', 'Kopia', 'Bistro Linden']],
+    ['after a greeting', ['Välkommen till Bistro Linden!']],
+    ['above its company', ['Bistro Linden', 'Matglädje i Solna AB']],
+    ['beside its number', ['Bistro Linden (556000-0000)']],
+    ['beside its street', ['Bistro Linden Storgatan 14']],
+    ['under an order number', ['Your order number is', '264', 'Bistro Linden']],
+  ])('is found %s', (_, head) => {
+    expect(read(...head, SWEDEN, 'Totalt  90,00').fields.merchant).toBe('Bistro Linden');
+  });
+
+  test.each(['Netto', '7-Eleven', 'H&M', 'OKQ8', 'Bar Central'])('may be called %s', (name) => {
+    expect(read(name, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
+  });
+
+  test('may run over two rows', () => {
+    expect(read('Lindqvist Färg &', 'Tapet', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(
+      'Lindqvist Färg & Tapet',
+    );
+  });
+
+  test('is the company at the foot when the logo cannot be read', () => {
+    expect(read('Storgatan 14', SWEDEN, 'Totalt  90,00', 'Matglädje AB').fields.merchant).toBe(
+      'Matglädje AB',
+    );
+  });
+
+  test('is the web site when no name is printed', () => {
+    expect(read('Gamla Landsvägen 6', SWEDEN, 'Totalt  90,00', 'www.linden.se').fields.merchant).toBe(
+      'Linden',
+    );
+  });
+
+  test('is not the customer under the title', () => {
+    const rows = [
+      'Kedai Melati',
+      '5 Jalan Besar, Selangor',
+      'TAX INVOICE',
+      'Nordvik Sdn Bhd',
+      'Total  RM 9.00',
+    ];
+    expect(read(...rows).fields.merchant).toBe('Kedai Melati');
+  });
+
+  test('loses marks that its language does not have', () => {
+    expect(read('The Cøpper Kettle', BRITAIN, 'Total  9.00').fields.merchant).toBe('The Copper Kettle');
+  });
+});
+
+test.each([[[]], [['Meeting room', 'Please close the door']]])('%j is no receipt', (rows) => {
+  expect(read(...rows)).toEqual({ fields: NO_RECEIPT_FIELDS, unsure: [] });
+});
+
+test('any amount in any customary notation is read back exactly', () => {
+  const notation = fc.constantFrom(['', ','], ['', '.'], [' ', ','], ['.', ','], [',', '.'], ["'", '.']);
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 999_999_999 }),
+      fc.nat(7),
+      notation,
+      (digits, shift, [group, mark]) => {
+        const minor = Math.ceil(digits / 10 ** shift);
+        const [units, cents] = (minor / 100).toFixed(2).split('.');
+        const printed = units.replace(/\B(?=(\d{3})+$)/g, group) + mark + cents;
+        expect(read(`Totalt  ${printed}`).fields.total.minor).toBe(minor);
+      },
+    ),
+    { seed: 5, numRuns: 200 },
+  );
+});
+
+test('any text gives fields that can be stored, or none', () => {
+  const words = Object.values(languages).flatMap((language) =>
+    Object.values(language.words).join(', ').split(', '),
+  );
+  const token = fc.oneof(
+    fc.constantFrom(...words),
+    fc.constantFrom('Total', 'Moms', 'Cash', 'Change', 'JPY', 'KWD', 'constructor'),
+    fc.stringMatching(/^-?\d{1,14}[.,]\d\d$/),
+    fc.stringMatching(/^[\d .,:/%-]{1,16}$/),
+    fc.string({ unit: 'binary' }),
+  );
+  const row = fc.array(token, { maxLength: 4 }).map((tokens) => tokens.join('  '));
+  fc.assert(
+    fc.property(fc.array(row, { maxLength: 25, size: 'max' }), (rows) => {
+      const { fields, unsure } = read(...rows);
+      for (const amount of [fields.total, fields.vat].filter(Boolean)) {
+        expect(moneySchema.parse(amount).currency).toBe(fields.currency);
+      }
+      if (fields.date) expect(calendarDateSchema.parse(fields.date) <= '2026-06-02').toBe(true);
+      expect(unsure.filter((field) => fields[field] === null)).toEqual([]);
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
