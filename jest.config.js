@@ -26,5 +26,6 @@ const onPlatform = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
   projects: [onPlatform('ios', ['**/*.test.[jt]s?(x)']), onPlatform('android', ['**/mobile/index.test.js'])],
 };

@@ -49,6 +49,9 @@ jest.mock('react-native-skeleton-placeholder', () => mockLibrary());
 jest.mock('react-native-vision-camera', () => mockLibrary());
 jest.mock('axios', () => ({ post: jest.fn() }));
 
+const register = jest.spyOn(AppRegistry, 'registerComponent');
+require('./index');
+
 test('the production entry mounts, and signs in through the system browser and the configured server', async () => {
   const { post } = require('axios');
   const page = {
@@ -64,9 +67,7 @@ test('the production entry mounts, and signs in through the system browser and t
     data: { refusal: { code: 'sign-in/not-employed', details: {} } },
   });
   authorize.mockResolvedValue({ authorizationCode: 'code', codeVerifier: 'verifier' });
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
 
-  require('./index');
   const [name, getRoot] = register.mock.lastCall;
   render(createElement(getRoot()));
   fireEvent.changeText(await screen.findByLabelText('Company identifier'), 'Nordvik');

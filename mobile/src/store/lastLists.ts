@@ -9,7 +9,6 @@ import {
 import type { Shelf } from './Shelf';
 
 const FRESH_MS = 30_000;
-const KEPT_MS = 14 * 24 * 3600_000;
 const MOST_LISTS_KEPT = 40;
 const SAVE_DELAY_MS = 500;
 
@@ -24,7 +23,7 @@ export async function openLastLists(shelf: Shelf) {
       queries: {
         networkMode: 'always',
         staleTime: FRESH_MS,
-        gcTime: KEPT_MS,
+        gcTime: Infinity,
         retry: (failures, error) => failures < 1 && error instanceof CallFailure && error.reason === 'server',
       },
       mutations: { networkMode: 'always', gcTime: 0 },
