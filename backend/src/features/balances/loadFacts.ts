@@ -15,7 +15,7 @@ import {
   monthAround,
   sharedDates,
 } from '@hourwell/domain/calendar';
-import { periodAround } from '@hourwell/domain/organisation';
+import { periodAround, periodsIn } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
 import type { Context } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
@@ -30,7 +30,6 @@ import {
   getPayrollFigures,
   listAdjustmentsFrom,
 } from './balanceRepository';
-import { periodsIn } from './periodsIn';
 
 /** The shifts ahead that leave will be charged by. For rostered staff, also enough to see where the roster ends. */
 async function readRosterAhead(

@@ -2,10 +2,10 @@ import type { InputOf } from '@hourwell/api';
 import type { getStatement, StatementPage } from '@hourwell/api/balances';
 import { type BalanceKind, type Line, summarise } from '@hourwell/domain/balances';
 import { addDays, addMonths, type CalendarDate, laterDate } from '@hourwell/domain/calendar';
+import { periodsIn } from '@hourwell/domain/organisation';
 import type { CallContext } from '../../server';
 import { findSettlements } from './balanceRepository';
 import { loadFacts } from './loadFacts';
-import { periodsIn } from './periodsIn';
 
 /** Flex has a line for most days; the others need longer to make sense. */
 const MONTHS_PER_PAGE: Record<BalanceKind, number> = { flex: 3, comp: 6, vacation: 12, overtime: 12 };
