@@ -3,13 +3,17 @@ import { addDays, type DateRange, instantOf } from '@hourwell/domain/calendar';
 import type { CallContext, Transaction } from '../../server';
 import { noteBalanceChange } from '../balances/noteBalanceChange';
 import { recheckPresence } from '../colleagues/presenceRepository';
+import { noteAbsenceForPayroll } from '../payroll/payrollRepository';
 import { openTask } from '../tasks/taskWrites';
 import { putAbsence } from './absenceRepository';
 
 /** Stores it, and tells the features that are worked out from it. */
 export async function saveAbsence(tx: Transaction, absence: Absence) {
   putAbsence(tx, absence);
-  if (absence.status === 'approved' || absence.status === 'cancelled') recheckPresence(tx, absence.userId);
+  if (absence.status === 'approved' || absence.status === 'cancelled') {
+    recheckPresence(tx, absence.userId);
+    noteAbsenceForPayroll(tx, absence);
+  }
   await noteBalanceChange(tx, absence.userId, workDatesReached(absence).from);
   return absence;
 }
