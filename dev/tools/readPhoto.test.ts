@@ -3,7 +3,7 @@ import { money } from '@hourwell/domain/money';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawReceipt } from '../receipts/drawReceipt';
-import { inShadow } from '../receipts/spoilPhoto';
+import { inShadow } from '../receipts/inShadow';
 
 const lunch = {
   merchant: 'Bryggan Mölndal',

@@ -39,8 +39,9 @@ function markedForm(plain: string, body: Blot, marks: readonly Blot[], capitalHe
   );
   if (mark && (second || mark.width > 1.8 * mark.height)) return WITH_DOTS[plain];
   if (mark) return mark.width > 0.25 * body.width ? WITH_RING[plain] : undefined;
-  // The ring of a capital often touches it.
-  if (plain === 'A' && body.height > 1.15 * capitalHeight) return WITH_RING[plain];
+  // A ring often touches its letter, which then stands too tall.
+  if (plain in WITH_RING && body.height > (plain === 'A' ? 1.15 : 0.98) * capitalHeight)
+    return WITH_RING[plain];
   const inkShare = body.points.length / (body.width * body.height);
   const isCrossed = body.points.some(({ x, y }) => Math.abs(x - body.x) < 1 && Math.abs(y - body.y) < 1);
   return isCrossed && inkShare < 0.72 ? WITH_STROKE[plain] : undefined;

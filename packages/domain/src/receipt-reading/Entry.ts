@@ -73,7 +73,7 @@ function entryOf(row: Row, vocabulary: Vocabulary, style: AmountStyle): Entry {
   const isRoundedTotal =
     role === 'rounding' && !style.whole && amount && !amount.bare && amount.size > LARGEST_ROUNDING;
   return {
-    role: isRoundedTotal ? 'total' : role,
+    role: isRoundedTotal ? 'amount' : role,
     wording,
     amounts,
     amount,
@@ -87,7 +87,8 @@ function entriesOfRow(row: Row, vocabulary: Vocabulary, style: AmountStyle): Ent
     const halves = [partOf(row, 0, index), partOf(row, index)].map((half) =>
       entryOf(half, vocabulary, style),
     );
-    if (halves.every(({ role, amount }) => role !== 'item' && amount)) return halves;
+    const suggestsTip = halves.some(({ role, percentages }) => role === 'tip' && percentages.length > 0);
+    if (!suggestsTip && halves.every(({ role, amount }) => role !== 'item' && amount)) return halves;
   }
   return [entryOf(row, vocabulary, style)];
 }

@@ -11,7 +11,7 @@ const HEAD_ROWS = 10;
 const LONGEST_NAME = 80;
 /** The confidence of clear print. */
 const CLEAR = 0.93;
-const LEAST_SCORE = 0.5;
+
 const WEB_SITE = /www ?\. ?([a-z\d-]{2,40}) ?\./i;
 /** Known words that a name may well contain. */
 const NAME_WORDS: Meaning[] = ['trade', 'common', 'including', 'excluding'];
@@ -22,6 +22,8 @@ const POINTS = {
   trade: 1,
   repeated: 1.5,
   aboveAddress: 1,
+  belowAddress: -1.5,
+  webSite: 2,
   company: 0.5,
   namingCompany: 5,
 };
@@ -130,6 +132,7 @@ export function findMerchant(
       POINTS.aboveAddress * Number(firstAddress >= last && firstAddress <= last + 2),
       (country?.namedByCompany && index < headEnd ? POINTS.namingCompany : POINTS.company) *
         Number(isCompany(text)),
+      POINTS.belowAddress * Number(firstAddress >= 0 && index > firstAddress && !isCompany(text)),
       -doubt,
     ]);
     // Scribbles and scraps of a logo do not push the real name down.
@@ -138,10 +141,10 @@ export function findMerchant(
   });
 
   const [best, rival] = bestFirst(candidates);
-  if (!best || best.score < LEAST_SCORE) {
-    const site = rows.map(({ text }) => WEB_SITE.exec(text)?.[1]).find(Boolean);
-    return site ? { value: site.charAt(0).toUpperCase() + site.slice(1), sure: false } : null;
-  }
+  const site = rows.map(({ text }) => WEB_SITE.exec(text)?.[1]).find(Boolean);
+  if (site && (!best || best.score < POINTS.webSite))
+    return { value: site.charAt(0).toUpperCase() + site.slice(1), sure: false };
+  if (!best || best.score < 0) return null;
   return {
     value: spelledFor(country, withoutSeat(best.text, companyForm)).slice(0, LONGEST_NAME).trim(),
     sure: best.score >= 3 && best.score - (rival?.score ?? 0) >= 1 && best.confidence >= CLEAR,

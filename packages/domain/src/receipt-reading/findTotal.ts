@@ -17,6 +17,12 @@ export interface Total extends Finding<number> {
   earlierSums: number[];
 }
 
+interface Candidate {
+  size: number;
+  earlierSums: number[];
+  score: number;
+}
+
 /** How strongly a label says that its amount is what was paid. */
 const LABEL_POINTS: Partial<Record<Role, number>> = {
   due: 5,
@@ -57,6 +63,28 @@ function sumsBehind(size: number, steps: readonly Step[]): number[] {
   const found = new Set([size]);
   for (const sum of found) for (const { from, to } of steps) if (to === sum) found.add(from);
   return [...found].slice(1);
+}
+
+const isTotal = ({ role }: Entry) => role === 'due' || role === 'total';
+
+const isRefundTitle = ({ amount, wording: { meanings, unknownLetters } }: Entry) =>
+  !amount && unknownLetters === 0 && meanings.length > 0 && meanings.every((meaning) => meaning === 'refund');
+
+/** Several things agree on it, or it is clearly printed and nothing else comes close. */
+function isBorneOut({ score }: Candidate, rival: number, witnesses: readonly Priced[]): boolean {
+  const isClear = ({ amount }: Priced) => !amount.bare && amount.confidence >= SURE.confidence;
+  if (witnesses.length === 0 || score - rival < SURE.lead) return false;
+  return score >= SURE.score || witnesses.filter(isTotal).some(isClear);
+}
+
+/** The receipt calls only other amounts its total, or more was charged than this. */
+function isContradicted({ size, earlierSums }: Candidate, entries: readonly Priced[]): boolean {
+  const totals = [...sizesOf(entries, 'total'), ...sizesOf(entries, 'due')];
+  const charged = [...totals.slice(-1), ...sizesOf(entries, 'card')];
+  return (
+    (totals.length > 0 && !totals.includes(size)) ||
+    charged.some((other) => other > size && !earlierSums.includes(other))
+  );
 }
 
 /** What was paid, in minor units: the amount that the most labels and the most arithmetic agree on. */
@@ -104,28 +132,13 @@ export function findTotal(
   if (!best) return null;
 
   const witnesses = witnessesOf(best.size);
-  const labelled = witnesses.filter(({ role }) => role === 'due' || role === 'total');
   const rival = others.find(({ size }) => !best.earlierSums.includes(size))?.score ?? 0;
-  const lastTotal = sizesOf(priced, 'due').at(-1) ?? sizesOf(priced, 'total').at(-1) ?? 0;
-  const isOutbid = [lastTotal, ...sizesOf(priced, 'card')].some(
-    (size) => size > best.size && !best.earlierSums.includes(size),
-  );
-  const isBorneOut =
-    best.score >= SURE.score && best.score - rival >= SURE.lead && witnesses.length > 0 && !isOutbid;
-  const isUndisputed =
-    rival < 2 && labelled.some(({ amount }) => !amount.bare && amount.confidence >= SURE.confidence);
-
-  const hasMinus = labelled.length > 0 && labelled.every(({ amount }) => amount.negative);
-  const hasRefundTitle = entries.some(
-    ({ wording, amount }) =>
-      !amount &&
-      wording.unknownLetters === 0 &&
-      wording.meanings.length > 0 &&
-      wording.meanings.every((meaning) => meaning === 'refund'),
-  );
+  const hasMinus =
+    witnesses.some(isTotal) && witnesses.filter(isTotal).every(({ amount }) => amount.negative);
+  const hasRefundTitle = entries.some(isRefundTitle);
   return {
     value: best.size,
-    sure: (isBorneOut || isUndisputed) && hasMinus === hasRefundTitle,
+    sure: isBorneOut(best, rival, witnesses) && !isContradicted(best, priced) && hasMinus === hasRefundTitle,
     refund: hasMinus || hasRefundTitle,
     earlierSums: best.earlierSums,
   };

@@ -12,12 +12,3 @@ export async function inShadow(photo: Buffer) {
     .jpeg()
     .toBuffer();
 }
-
-/** Turned clockwise on a table, and scaled down to what the app uploads. */
-export async function turned(photo: Buffer, degrees: number) {
-  const onTable = await sharp(photo)
-    .rotate(degrees, { background: '#8a7560' })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  return sharp(onTable).resize(1600, 1600, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
-}
