@@ -1,2 +1,2 @@
-/** Why the stack could not start, in one line that says what to do. */
+/** Why the stack could not start or go on, in one line that says what to do. */
 export class StartError extends Error {}

@@ -17,7 +17,7 @@ runWithTeardown(async (onStop) => {
   const running = runningStack();
   if (running) throw new StartError(`Hourwell already runs from this checkout, at ${running.appUrl}.`);
 
-  const stack = await planStack(onStop, { onUsualPort: true });
+  const stack = await planStack(onStop);
   console.log('Starting the emulators, the sign-in page and the app…');
   const [demoExitCode] = await Promise.all([
     withDemo && runProgram(['tsx', 'dev/demo/load.ts'], onStop),

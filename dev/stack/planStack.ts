@@ -8,8 +8,6 @@ import type { OnStop } from './runWithTeardown';
 import { environmentOf, fromRoot, HOST, PROJECT_ID, type Stack } from './Stack';
 import { StartError } from './StartError';
 
-const USUAL_APP_PORT = 5173;
-
 const PREREQUISITES = {
   java: 'Java is missing. The Firestore emulator needs it: install a JDK, version 17 or later.',
   firebase: 'The Firebase CLI is missing. Install it with `npm install --global firebase-tools@14`.',
@@ -21,18 +19,14 @@ export const freePort = async () =>
   (lastPort = await getPort({ host: HOST, port: portNumbers(lastPort + 1, lastPort + 200) }));
 
 async function appPort() {
-  const wanted = Number(process.env.PORT ?? 0);
-  const port = await getPort({
-    host: HOST,
-    port: wanted || portNumbers(USUAL_APP_PORT, USUAL_APP_PORT + 50),
-  });
-  if (wanted && port !== wanted)
-    throw new StartError(`Port ${wanted} is busy. Set PORT to another, or unset it to get a free one.`);
-  return port;
+  const wanted = Number(process.env.PORT);
+  if (!wanted) return freePort();
+  if ((await getPort({ host: HOST, port: wanted })) === wanted) return wanted;
+  throw new StartError(`Port ${wanted} is busy. Set PORT to another, or unset it to get a free one.`);
 }
 
 /** Checks the prerequisites, chooses ports and a scratch folder, and points this process at them. */
-export async function planStack(onStop: OnStop, { onUsualPort = false } = {}): Promise<Stack> {
+export async function planStack(onStop: OnStop): Promise<Stack> {
   for (const [program, advice] of Object.entries(PREREQUISITES))
     if (!which.sync(program, { nothrow: true })) throw new StartError(advice);
 
@@ -46,7 +40,7 @@ export async function planStack(onStop: OnStop, { onUsualPort = false } = {}): P
   const stack: Stack = {
     pid: process.pid,
     folder,
-    appUrl: await address(onUsualPort ? appPort() : freePort()),
+    appUrl: await address(appPort()),
     serverUrl: `${await address()}/${PROJECT_ID}/${REGION}`,
     authUrl: await address(),
     firestoreUrl: await address(),

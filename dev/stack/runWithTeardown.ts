@@ -2,7 +2,7 @@ import { StartError } from './StartError';
 
 export type OnStop = (step: () => unknown) => void;
 
-/** Runs `main`, and undoes what it started, last first, however it ends: Ctrl-C and faults included. */
+/** Runs `main`, and undoes what it started, last first, however it ends: Ctrl-C and uncaught errors included. */
 export function runWithTeardown(main: (onStop: OnStop) => Promise<number>) {
   const steps: (() => unknown)[] = [];
   let stopping = false;

@@ -21,14 +21,10 @@ const vite = (onStop: OnStop, ...rest: string[]) =>
   );
 
 async function serve({ appUrl }: Stack, onStop: OnStop, ...command: string[]) {
-  let ended = false;
-  void vite(onStop, ...command, '--host', HOST, '--port', String(portOf(appUrl)), '--strictPort').then(
-    () => (ended = true),
-  );
-  while (!(await fetch(`${appUrl}/signed-in.html`).catch(() => null))) {
-    if (ended) throw new StartError(`The app could not be served at ${appUrl}; see above.`);
-    await pause(200);
-  }
+  void vite(onStop, ...command, '--host', HOST, '--port', String(portOf(appUrl)), '--strictPort').then(() => {
+    throw new StartError(`The app could not be served at ${appUrl}; see above.`);
+  });
+  while (!(await fetch(`${appUrl}/signed-in.html`).catch(() => null))) await pause(200);
 }
 
 /** The app in the browser, following changes to its source. */

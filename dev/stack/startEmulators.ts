@@ -85,16 +85,18 @@ export async function startEmulators(stack: Stack, onStop: OnStop, { watch = fal
 
   const log = createWriteStream(fromRoot(LOG));
   let lastError = '';
-  const ready = new Promise<true>((resolve) => {
+  const ready = new Promise<void>((resolve) => {
     for (const input of [cli.stdout, cli.stderr])
       createInterface({ input }).on('line', (line) => {
         log.write(`${line}\n`);
-        if (line.includes('All emulators ready')) resolve(true);
+        if (line.includes('All emulators ready')) resolve();
         if (line.includes('Error:')) lastError = ` (${line.trim()})`;
         if (line.includes('"severity":"ERROR"')) console.error(line.replaceAll('\\n', '\n'));
       });
   });
-  if ((await Promise.race([ready, exited])) !== true)
-    throw new StartError(`The emulators did not start${lastError}; see ${LOG}.`);
+  void exited.then(() => {
+    throw new StartError(`The emulators stopped${lastError}; see ${LOG}.`);
+  });
+  await ready;
   await warmFunctions(stack);
 }

@@ -12,6 +12,19 @@ export interface Collection<Doc> {
 /** Every collection that the loaded repositories have defined. */
 export const definedCollections: Collection<unknown>[] = [];
 
+const isScalar = (value: unknown) => typeof value !== 'object' || value === null;
+const isFlat = (value: unknown) => isScalar(value) || (Array.isArray(value) && value.every(isScalar));
+
+const withNested = (fields: object, convert: (nested: { json: string }) => unknown): Fields =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [name, isFlat(value) ? value : convert(value)]),
+  );
+
+// No query looks inside a nested value, and Firestore moves one text far faster than a deep map.
+const pack = (doc: object) =>
+  withNested(JSON.parse(JSON.stringify(doc)), (nested) => ({ json: JSON.stringify(nested) }));
+const unpack = (stored: Fields) => withNested(stored, ({ json }) => JSON.parse(json));
+
 /** A document's format version starts at 1, and each upgrade added to the list raises it by one. */
 export function defineCollection<Doc extends object>(
   name: string,
@@ -25,9 +38,11 @@ export function defineCollection<Doc extends object>(
         throw new Error(
           `A document in ${name} has format ${formatVersion}; this release reads up to ${current}`,
         );
-      return upgrades.slice(formatVersion - 1).reduce((older, upgrade) => upgrade(older), fields) as Doc;
+      return upgrades
+        .slice(formatVersion - 1)
+        .reduce((older, upgrade) => upgrade(older), unpack(fields)) as Doc;
     },
-    toStored: (doc) => JSON.parse(JSON.stringify({ ...doc, formatVersion: current })),
+    toStored: (doc) => ({ ...pack(doc), formatVersion: current }),
   };
   definedCollections.push(collection);
   return collection;

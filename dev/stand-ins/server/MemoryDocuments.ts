@@ -14,11 +14,6 @@ const copyOf = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value))
 const split = (path: string) =>
   [path.slice(0, path.lastIndexOf('/')), path.slice(path.lastIndexOf('/') + 1)] as const;
 
-const nestsLists = (value: unknown): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  ((Array.isArray(value) && value.some(Array.isArray)) || Object.values(value).some(nestsLists));
-
 /** Firestore without the emulator: for screen tests, and for making months of history in seconds. */
 export class MemoryDocuments implements DocumentStore {
   private readonly collections = new Map<string, Map<string, Fields>>();
@@ -56,11 +51,8 @@ export class MemoryDocuments implements DocumentStore {
   }
 
   private commit(writes: Write[]) {
-    const refused = writes.find(
-      ({ fields }) => nestsLists(fields) || JSON.stringify(fields).length > MAX_DOCUMENT_BYTES,
-    );
-    if (refused)
-      throw new Error(`Firestore would refuse ${refused.path}: it is too large or has a list in a list`);
+    const refused = writes.find(({ fields }) => JSON.stringify(fields).length > MAX_DOCUMENT_BYTES);
+    if (refused) throw new Error(`Firestore would refuse ${refused.path}: it is too large`);
     for (const { path, fields } of writes) {
       const [collection, id] = split(path);
       const documents = this.collections.get(collection) ?? new Map<string, Fields>();

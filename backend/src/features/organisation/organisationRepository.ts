@@ -4,7 +4,7 @@ import type { Database, Transaction } from '../../database/Database';
 import { organisationPath, ORGANISATIONS } from '../../database/openDatabase';
 import type { DocumentStore } from '../../services/DocumentStore';
 
-/** Every call reads the settings, and one text is far quicker to fetch than a deep map. */
+/** Every call reads the settings. As one text, they need parsing only when it has changed. */
 const settings = defineCollection<{ organisationId: string; json: string }>('settings');
 const providers = defineCollection<Provider>('providers');
 const CURRENT = 'current';

@@ -24,8 +24,7 @@ export interface BatchPart extends PayrollLines {
 const batches = defineCollection<Batch>('payrollBatches');
 const newestBatches = defineQuery(batches, { orderBy: 'number', descending: true });
 
-/** Hundreds of small lines are far quicker to store as one text than as maps. */
-const parts = defineCollection<{ batch: number; json: string }>('payrollParts');
+const parts = defineCollection<BatchPart & { batch: number }>('payrollParts');
 const partsOfBatch = defineQuery(parts, { where: ['batch'] });
 
 const exportedTime = defineCollection<{ through: CalendarDate }>('payrollTime');
@@ -44,9 +43,8 @@ export const putBatch = (tx: Transaction, batch: Batch) => tx.put(batches, Strin
 export const hasPart = async (db: Database, batch: number, userId: string) =>
   (await db.get(parts, `${batch}_${userId}`)) !== null;
 export const putPart = (tx: Transaction, batch: number, userId: string, part: BatchPart) =>
-  tx.put(parts, `${batch}_${userId}`, { batch, json: JSON.stringify(part) });
-export const listParts = async (db: Database, batch: number) =>
-  (await db.list(partsOfBatch({ batch }))).map(({ json }) => JSON.parse(json) as BatchPart);
+  tx.put(parts, `${batch}_${userId}`, { ...part, batch });
+export const listParts = (db: Database, batch: number) => db.list(partsOfBatch({ batch }));
 
 export const getExportedThrough = async (db: Database, userId: string) =>
   (await db.get(exportedTime, userId))?.through ?? null;
