@@ -12,6 +12,7 @@ import { recordingOf, simulateDrive } from '../testing/simulateDrive';
 import type { DemoFeature, DemoStory } from './DemoFeature';
 
 const OFFICE = 'Office, Uppsala';
+const DAYS_OFF = ['01-01', '01-06', '05-01', '06-06', '12-24', '12-25', '12-26', '12-31'];
 const ZONE = 'Europe/Stockholm';
 
 const errands = [
@@ -34,8 +35,8 @@ function logErrands(
   { org, at, start, today }: DemoStory,
   { person, weekdays, odometer, ...car }: (typeof drivers)[number],
 ) {
-  const days = datesIn({ from: start, to: today }).filter((date) =>
-    weekdays.some((day) => day === isoWeekday(date)),
+  const days = datesIn({ from: start, to: today }).filter(
+    (date) => weekdays.some((day) => day === isoWeekday(date)) && !DAYS_OFF.includes(date.slice(5)),
   );
   days.forEach((date, turn) => {
     const seed = turn % errands.length;
@@ -55,13 +56,11 @@ function logErrands(
       const fixes = driveOn(date, `09:${10 + ((turn * 7) % 40)}`, km, seed);
       if (turn % 7 !== 5) return org.as(person).call(saveTrip, { id, recording: recordingOf(fixes), entry });
       const correction = { distanceKm: Math.ceil(km), correctionReason: 'No signal in the tunnel' };
-      return org
-        .as(person)
-        .call(saveTrip, {
-          id,
-          recording: recordingOf(driveFaults.Tunnel(fixes)),
-          entry: { ...entry, ...correction },
-        });
+      return org.as(person).call(saveTrip, {
+        id,
+        recording: recordingOf(driveFaults.Tunnel(fixes)),
+        entry: { ...entry, ...correction },
+      });
     });
   });
 }
@@ -79,12 +78,10 @@ export const tripsDemo: DemoFeature = {
     for (const driver of drivers) logErrands(story, driver);
     const yesterday = addDays(story.today, -1);
     story.at(yesterday, '15:30', () =>
-      story.org
-        .as('anna')
-        .call(saveTrip, {
-          id: 'anna-unfinished',
-          recording: recordingOf(driveOn(yesterday, '15:05', 8.3, 9)),
-        }),
+      story.org.as('anna').call(saveTrip, {
+        id: 'anna-unfinished',
+        recording: recordingOf(driveOn(yesterday, '15:05', 8.3, 9)),
+      }),
     );
   },
 };

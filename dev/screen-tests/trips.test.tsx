@@ -205,7 +205,7 @@ test('a return trip swaps the places and starts at the last odometer reading', a
   await press('Return trip');
   expect(screen.getByLabelText('Odometer at start')).toHaveDisplayValue('48252');
   await press('Save trip');
-  expect(await button('Plant → Office')).toHaveTextContent(/42\.0.km105\.00/);
+  expect(await button('Plant → Office')).toHaveTextContent(/42\.00.km105\.00/);
 });
 
 test('a trip that the server refuses stays in the log with the reason', async () => {

@@ -50,8 +50,8 @@ export interface RouteViewProps {
   end: Position;
   /** What to show: a centre, and the degrees across. */
   area: Position & { latSpan: number; lngSpan: number };
-  /** A growing route stays in view, and cannot be dragged. */
-  live: boolean;
+  /** The view follows `area`, and cannot be dragged. */
+  fixed: boolean;
 }
 
 export interface TripServices {

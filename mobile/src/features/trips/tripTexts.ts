@@ -32,7 +32,7 @@ export const tripTexts = defineTexts('trips', {
     },
     marks: {
       manual: 'Entered by hand',
-      corrected: 'Measured {{km}}',
+      corrected: 'Corrected from {{km}}',
       faked: 'Faked locations',
       gaps: 'Signal gap',
     },
@@ -79,10 +79,10 @@ export const tripTexts = defineTexts('trips', {
     },
     detail: {
       route: 'Map of the route',
-      onlyYou: 'Only you can see the route. It is deleted after {{count}} days.',
+      onlyYou: 'Only you see the route. It is kept for {{count}} days.',
       noRoute: 'No route was recorded.',
       routeDeleted: 'The route was deleted after {{count}} days. The distance stays.',
-      routeOffline: 'The route could not be loaded. Pull down to try again.',
+      routeOffline: 'The route could not be loaded. It shows once you are online.',
       returnTrip: 'Return trip',
       repeat: 'Repeat',
       edit: 'Edit trip',
@@ -149,7 +149,7 @@ export const tripTexts = defineTexts('trips', {
     },
     marks: {
       manual: 'Angiven för hand',
-      corrected: 'Uppmätt {{km}}',
+      corrected: 'Ändrad från {{km}}',
       faked: 'Falska positioner',
       gaps: 'Signalavbrott',
     },
@@ -196,10 +196,10 @@ export const tripTexts = defineTexts('trips', {
     },
     detail: {
       route: 'Karta över rutten',
-      onlyYou: 'Bara du ser rutten. Den raderas efter {{count}} dagar.',
+      onlyYou: 'Bara du ser rutten. Den sparas i {{count}} dagar.',
       noRoute: 'Ingen rutt registrerades.',
       routeDeleted: 'Rutten raderades efter {{count}} dagar. Sträckan finns kvar.',
-      routeOffline: 'Rutten gick inte att hämta. Dra nedåt för att försöka igen.',
+      routeOffline: 'Rutten gick inte att hämta. Den visas när du är ansluten.',
       returnTrip: 'Returresa',
       repeat: 'Upprepa',
       edit: 'Ändra resan',

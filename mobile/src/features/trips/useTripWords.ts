@@ -8,7 +8,7 @@ export function useTripWords() {
   const t = useTexts(tripTexts);
   const format = useFormat();
   return {
-    km: (km: number) => `${format.number(km, 2, 1)}\u00a0km`,
+    km: (km: number) => `${format.number(km, 2, 2)}\u00a0km`,
     allowance: (allowance: Allowance | null) => (allowance ? format.money(allowance.amount) : t('noRate')),
     rate: (allowance: Allowance | null) =>
       allowance &&

@@ -6,15 +6,15 @@ import { useTheme } from '../../ui';
 
 const coordinateOf = ({ lat, lng }: Position) => ({ latitude: lat, longitude: lng });
 
-export function RouteMap({ stretches, start, end, area, live }: RouteViewProps) {
+export function RouteMap({ stretches, start, end, area, fixed }: RouteViewProps) {
   const { tones } = useTheme();
   const region = { ...coordinateOf(area), latitudeDelta: area.latSpan, longitudeDelta: area.lngSpan };
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      {...(live ? { region } : { initialRegion: region })}
-      scrollEnabled={!live}
-      zoomEnabled={!live}
+      {...(fixed ? { region } : { initialRegion: region })}
+      scrollEnabled={!fixed}
+      zoomEnabled={!fixed}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -29,7 +29,7 @@ export function RouteMap({ stretches, start, end, area, live }: RouteViewProps) 
         />
       ))}
       <Marker coordinate={coordinateOf(start)} pinColor={tones.success.solid} />
-      <Marker coordinate={coordinateOf(end)} pinColor={tones[live ? 'accent' : 'danger'].solid} />
+      <Marker coordinate={coordinateOf(end)} pinColor={tones.danger.solid} />
     </MapView>
   );
 }

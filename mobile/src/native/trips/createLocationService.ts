@@ -58,29 +58,30 @@ async function position() {
 export function createLocationService(): LocationService {
   let woken: Promise<unknown> | undefined;
   // A reset would take the trip's id off the fixes of a drive that is under way. `start` sets everything anew.
-  const wake = async () =>
-    void (await (woken ??= BackgroundGeolocation.ready({ ...trackingConfig(), reset: false })));
+  const wake = () => (woken = BackgroundGeolocation.ready({ ...trackingConfig(), reset: false }));
+  const awake = () => woken ?? wake();
 
   return {
-    wake,
+    // Android can destroy the app's screen and keep this code running. The library must then be made ready again.
+    wake: async () => void (await wake()),
     openSettings,
-    access: () => wake().then(readAccess),
-    ask: (question) => wake().then(() => askFor(question)),
-    storedFixes: () => wake().then(storedFixes),
-    position: () => wake().then(position),
+    access: () => awake().then(readAccess),
+    ask: (question) => awake().then(() => askFor(question)),
+    storedFixes: () => awake().then(storedFixes),
+    position: () => awake().then(position),
     async start(tracking) {
-      await wake();
+      await awake();
       const { enabled, isMoving } = await BackgroundGeolocation.setConfig(trackingConfig(tracking));
       if (!enabled) await BackgroundGeolocation.start();
       // It starts as stationary, and would sleep through the first 200 metres.
       if (!enabled || !isMoving) await BackgroundGeolocation.changePace(true);
     },
     async stop() {
-      await wake();
+      await awake();
       await BackgroundGeolocation.stop();
     },
     async clearStoredFixes() {
-      await wake();
+      await awake();
       await BackgroundGeolocation.destroyLocations();
     },
     onFix(listener) {

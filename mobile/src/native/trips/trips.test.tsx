@@ -60,10 +60,12 @@ function phone(os, statuses = {}, provider = {}) {
   return nativeTripServices({ googleMapsApiKey: '' });
 }
 
-test('the library is made ready once, keeping the settings of a drive under way', async () => {
+test('the library is made ready once for each launch, keeping the settings of a drive under way', async () => {
   const { location } = phone('ios');
   await Promise.all([location.wake(), location.access(), location.stop()]);
   expect(BackgroundGeolocation.ready.mock.calls).toEqual([[expect.objectContaining({ reset: false })]]);
+  await location.wake();
+  expect(BackgroundGeolocation.ready).toHaveBeenCalledTimes(2);
 });
 
 test('tracking starts in motion, outlasts the app, never sleeps and uploads nothing', async () => {

@@ -5,22 +5,23 @@ import { Banner, Button, Columns, SideBySide, Stack } from '../../../ui';
 import { DeleteTripButton } from '../DeleteTripButton';
 import type { TripFormParams } from '../form/useTripForm';
 import { GapBanner } from '../GapBanner';
+import { TripRoute } from '../route/TripRoute';
 import { logStatusOf } from '../TripPills';
 import { tripTexts } from '../tripTexts';
 import { RefusedBanner } from './RefusedBanner';
 import { TripFacts } from './TripFacts';
-import { TripRoute } from './TripRoute';
 import { useTripDetail } from './useTripDetail';
 
 export function TripDetailScreen({ navigation, route: { params } }: ScreenProps<'TripDetail'>) {
   const t = useTexts(tripTexts);
-  const { query, unsent, isOwn, route } = useTripDetail(params.tripId);
+  const { query, unsent, isOwn } = useTripDetail(params.tripId);
+  const hasRoute = isOwn && !!query.data?.trip.measured;
   const openForm = (subject: TripFormParams) => () => navigation.navigate('TripForm', subject);
 
   return (
     <ReadScreen
       query={query}
-      width={route ? 'wide' : 'narrow'}
+      width={hasRoute ? 'wide' : 'narrow'}
       footer={({ trip, canChange }) =>
         canChange && <Button icon="pencil" label={t('detail.edit')} onPress={openForm({ trip })} />
       }
@@ -31,7 +32,7 @@ export function TripDetailScreen({ navigation, route: { params } }: ScreenProps<
           <>
             {unsent?.refusal && <RefusedBanner tripId={trip.id} refusal={unsent.refusal} />}
             <Columns>
-              {route && <TripRoute {...route} />}
+              {hasRoute && <TripRoute tripId={trip.id} />}
               <Stack gap="md">
                 {trip.correctionReason === null && (
                   <GapBanner

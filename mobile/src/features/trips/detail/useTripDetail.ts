@@ -1,6 +1,5 @@
-import { getTrip, getTripRoute, listTrips, type TripDetail, type TripMonth } from '@hourwell/api/trips';
-import { isLocked, measureRecording, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
-import { useMemo } from 'react';
+import { getTrip, listTrips, type TripDetail, type TripMonth } from '@hourwell/api/trips';
+import { isLocked, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
 import type { Read } from '../../../components/Loaded';
 import { useRead } from '../../../data/useRead';
 import { useOutboxItems } from '../../../outbox/useOutboxItems';
@@ -27,13 +26,6 @@ export function useTripDetail(id: string) {
       .find((trip) => trip.id === id);
   const data = detailOf(unsent?.payload.trip) ?? served.data ?? detailOf(listed());
 
-  const isOwn = data?.trip.userId === profile.id;
-  const hasRoute = isOwn && data.trip.measured !== null;
-  const recording = unsent?.payload.recording;
-  const unsentRoute = useMemo(() => recording && measureRecording(recording).route, [recording]);
-  const fetchesRoute = hasRoute && !recording;
-  const route = useRead(getTripRoute, { id }, { enabled: fetchesRoute, offline: false, staleTime: Infinity });
-
   const query: Read<TripDetail> = {
     data,
     error: unsent ? null : served.error,
@@ -41,13 +33,7 @@ export function useTripDetail(id: string) {
       served.dataUpdatedAt ||
       (queryClient.getQueryCache().find({ queryKey: [listTrips.path], exact: false })?.state.dataUpdatedAt ??
         0),
-    refetch: () => Promise.all([!unsent && served.refetch(), fetchesRoute && route.refetch()]),
+    refetch: async () => !unsent && served.refetch(),
   };
-  return {
-    query,
-    unsent,
-    isOwn,
-    /** `points` is undefined while they load, and null once they have been deleted. */
-    route: hasRoute ? { points: unsentRoute ?? route.data?.points, failed: route.isError } : null,
-  };
+  return { query, unsent, isOwn: data?.trip.userId === profile.id };
 }

@@ -17,6 +17,7 @@ import {
 } from '../../../ui';
 import { DeleteTripButton } from '../DeleteTripButton';
 import { GapBanner } from '../GapBanner';
+import { TripRoute } from '../route/TripRoute';
 import { tripTexts } from '../tripTexts';
 import { useDrivingHabits } from '../useDrivingHabits';
 import { useTripWords } from '../useTripWords';
@@ -58,6 +59,7 @@ export function TripFormScreen({ route: { params = {} } }: ScreenProps<'TripForm
           />
         </RowGroup>
       )}
+      {trip?.status === 'draft' && <TripRoute small tripId={trip.id} />}
       <GapBanner gaps={measured?.gaps} />
       <Form>
         {!measured && (

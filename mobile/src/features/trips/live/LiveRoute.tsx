@@ -23,5 +23,5 @@ export function LiveRoute() {
       }),
     [recorder],
   );
-  return <RouteCard live points={points} absent={t('routeToCome')} />;
+  return <RouteCard size="live" points={points} absent={t('routeToCome')} />;
 }

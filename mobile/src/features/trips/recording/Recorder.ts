@@ -2,7 +2,6 @@ import { type Instant, instant, MS_PER_HOUR } from '@hourwell/domain/calendar';
 import {
   draftTrip,
   isOnEarth,
-  measureRecording,
   type MeterReading,
   packFixes,
   type Trip,
@@ -15,6 +14,7 @@ import { queueTrip, waitingChange } from '../tripOutbox';
 import { canRecord } from './AccessState';
 import { type Drive, endSegments, isRunning } from './Drive';
 import { LocationGate } from './LocationGate';
+import { measureOnce } from './measureOnce';
 
 const DRIVE = 'trips/drive';
 
@@ -49,7 +49,8 @@ export class Recorder {
   /** Takes up a drive that was under way, and follows the phone until the returned function is called. */
   follow(onError: (error: unknown) => void) {
     const { location } = this.session.services;
-    const catchUp = () => void this.inTurn(() => this.catchUp()).catch(onError);
+    const catchUp = () =>
+      void this.inTurn(() => this.steerLocation().finally(() => this.recover())).catch(onError);
     const stops = [location.onFix((fix) => this.take(fix)), location.onAccessChange(catchUp)];
     catchUp();
     return () => stops.forEach((stop) => stop());
@@ -153,14 +154,15 @@ export class Recorder {
     const own = stored.filter((fix) => this.isOwn(fix));
     this.meter = new TripMeter(this.meter.segments, [...own, ...this.meter.fixes()]);
     this.faked ||= own.some((fix) => fix.faked);
-    this.store.setState({ reading: this.meter.read() });
   }
 
-  private async catchUp() {
+  private async recover() {
     const { drive, reading } = this.store.getState();
-    await this.steerLocation();
     if (drive?.stopped) await this.handOver();
-    else if (drive && !reading) await this.takeStoredFixes();
+    else if (drive && !reading) {
+      await this.takeStoredFixes();
+      this.store.setState({ reading: this.meter.read() });
+    }
   }
 
   /** The fixes are destroyed only once the outbox has them. */
@@ -172,7 +174,7 @@ export class Recorder {
       await this.takeStoredFixes();
       const segments = endSegments(drive, this.now());
       const recording = { segments, fixes: packFixes(this.meter.fixes()), faked: this.faked };
-      trip = draftTrip(drive, segments, measureRecording(recording).measured, drive.zone);
+      trip = draftTrip(drive, segments, measureOnce(recording).measured, drive.zone);
       await queueTrip(this.session, trip, { recording });
     }
     await this.session.services.location.clearStoredFixes();

@@ -12,15 +12,17 @@ interface RouteCardProps {
   points: readonly RoutePoint[] | null | undefined;
   /** Said in place of a route that has no length. Null while one is loading. */
   absent: string | null;
-  live?: boolean;
+  /** Only a `full` route can be dragged and zoomed. A `live` one takes the free height of the screen. */
+  size: 'full' | 'small' | 'live';
 }
 
-export const RouteCard = memo(function RouteCard({ points, absent, live = false }: RouteCardProps) {
+export const RouteCard = memo(function RouteCard({ points, absent, size }: RouteCardProps) {
   const t = useTexts(tripTexts);
   const Route = useServices().RouteMap ?? RouteSketch;
   const { isTablet } = useLayout();
   const [start, end] = [points?.[0], points?.at(-1)];
-  const height = live ? styles.live : isTablet ? styles.tablet : styles.phone;
+  const live = size === 'live';
+  const height = size === 'full' && isTablet ? styles.tablet : styles[size];
 
   return (
     <Card flush style={live && styles.live}>
@@ -31,7 +33,7 @@ export const RouteCard = memo(function RouteCard({ points, absent, live = false 
             start={start}
             end={end}
             area={areaAround(start, points)}
-            live={live}
+            fixed={size !== 'full'}
           />
         </View>
       ) : (
@@ -48,6 +50,7 @@ export const RouteCard = memo(function RouteCard({ points, absent, live = false 
 
 const styles = StyleSheet.create({
   live: { flexGrow: 1, minHeight: 140 },
-  phone: { height: 224 },
+  small: { height: 128 },
+  full: { height: 224 },
   tablet: { height: 420 },
 });

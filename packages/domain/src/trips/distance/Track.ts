@@ -46,9 +46,11 @@ function keep(draft: Track, fix: Fix) {
 }
 
 /** Whether the car may have gone some way between two fixes that the phone did not see. */
-function isGap(a: Fix, b: Fix): boolean {
+function isGap({ corners }: Track, a: Fix, b: Fix): boolean {
   const [metres, seconds] = [metresBetween(a, b), secondsBetween(a, b)];
-  if (!hasSpeed(a) && !hasSpeed(b) && metres <= LONGEST_HOP_M) return false;
+  const lastMove = corners.passed.at(-1);
+  const underWay = hasSpeed(a) || hasSpeed(b) || (!!lastMove && secondsBetween(lastMove, a) <= GAP_SECONDS);
+  if (!underWay && metres <= LONGEST_HOP_M) return false;
   const rolled = hasSpeed(a) && hasSpeed(b) ? Math.min(a.speed ?? 0, b.speed ?? 0) * seconds : 0;
   return Math.max(rolled, metres) >= GAP_METRES && (seconds > GAP_SECONDS || !isDrivable(a, b));
 }
@@ -56,7 +58,7 @@ function isGap(a: Fix, b: Fix): boolean {
 /** A gap counts as the straight line across it. A leap that no car could make counts as nothing. */
 function breakLine(draft: Track, from: Fix, to: Fix) {
   const leap = metresBetween(from, to) > WORST_ACCURACY_M && !isDrivable(from, to);
-  const gap = isGap(from, to);
+  const gap = isGap(draft, from, to);
   if (!gap && !leap) return;
   if (draft.drift.anchor) keep(draft, draft.drift.anchor);
   if (gap) keep(draft, from);

@@ -101,6 +101,11 @@ describe('gaps', () => {
     expect(routeStretches(meter.route()).map(({ kind }) => kind)).toEqual(['drive', 'gap', 'drive']);
   });
 
+  test('a short gap is pointed out also by a phone that reports no speed', () => {
+    const slow = during(0, 200, (s) => fix(s, 3 * s)).filter((_, s) => s <= 70 || s >= 130);
+    expect(measure(slow).gaps).toBe(1);
+  });
+
   test('a phone that repeats its last position through a tunnel loses nothing', () => {
     const frozen = road.map((each, s) => (s > 30 && s < 70 ? { ...road[30], t: each.t } : each));
     expect(measure(frozen)).toMatchObject({ distanceKm: 2, gaps: 1 });

@@ -4,7 +4,7 @@ import { type Fix, metresBetween } from './Fix';
 const MOST_CUT_M = 0.4;
 /** It may cut more at a poor fix, and at a fast one, where a car cannot turn sharply. */
 const CUT_PER_ERROR = 0.05;
-const MOST_PASSED_FIXES = 12;
+const MOST_PASSED_FIXES = 8;
 
 /** Keeps the fixes at which the road turns. Those between them only add the zigzag of their errors. */
 export interface CornerFilter {
