@@ -19,7 +19,7 @@ export function createFunctions(createServices: () => ServerServices, served = f
     api: serve('api', { memory: '512MiB', timeoutSeconds: 60 }),
     exchangeToken: serve('exchangeToken', { memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 }),
     readReceipt: serve('readReceipt', {
-      memory: '4GiB',
+      memory: '2GiB',
       cpu: 2,
       concurrency: 2,
       timeoutSeconds: 120,

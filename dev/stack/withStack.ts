@@ -22,7 +22,9 @@ async function startStack(onStop: OnStop) {
 }
 
 runWithTeardown(async (onStop) => {
-  Object.assign(process.env, environmentOf(runningStack() ?? (await startStack(onStop))));
+  // The server benchmark fills and empties the database, so it never borrows the one of `npm run dev`.
+  const borrowed = commands.some((command) => command.includes('bench/server')) ? null : runningStack();
+  Object.assign(process.env, environmentOf(borrowed ?? (await startStack(onStop))));
   for (const command of commands) {
     const exitCode = await runProgram([...command.split(' '), ...appended], onStop);
     if (exitCode !== 0) return exitCode;
