@@ -1,12 +1,13 @@
-import type { Fields, StoreQuery, StoreReader, Write } from '../services/DocumentStore';
+import type { Fields, StoredDocument, StoreQuery, StoreReader, Write } from '../services/DocumentStore';
 import { selectDocuments } from './selectDocuments';
 
-/** Holds writes back, and answers reads as if they had been made. */
+/** Holds writes back, and answers reads as if they had been made. Nothing is fetched twice. */
 export class PendingWrites implements StoreReader {
   /** Each document as it was in the store when it was read. */
   readonly seen = new Map<string, Fields | null>();
   readonly effects: (() => unknown)[] = [];
   private readonly byCollection = new Map<string, Map<string, Fields | null>>();
+  private readonly answers = new Map<string, Promise<StoredDocument[]>>();
   private readonly store: StoreReader;
 
   constructor(store: StoreReader) {
@@ -40,7 +41,7 @@ export class PendingWrites implements StoreReader {
   async query(query: StoreQuery) {
     const written = new Map(this.byCollection.get(query.collection));
     // Each pending write can push one stored document out of the answer.
-    const stored = await this.store.query({ ...query, limit: query.limit && query.limit + written.size });
+    const stored = await this.askOnce({ ...query, limit: query.limit && query.limit + written.size });
     for (const { id, fields } of stored) this.seen.set(`${query.collection}/${id}`, fields);
     if (written.size === 0) return stored;
     const changed = [...written].flatMap(([id, fields]) => (fields ? [{ id, fields }] : []));
@@ -51,6 +52,13 @@ export class PendingWrites implements StoreReader {
     return this.byCollection.has(query.collection)
       ? (await this.query(query)).length
       : this.store.count(query);
+  }
+
+  private askOnce(query: StoreQuery) {
+    const key = JSON.stringify(query);
+    const answer = this.answers.get(key) ?? this.store.query(query);
+    this.answers.set(key, answer);
+    return answer;
   }
 
   private written(path: string) {
