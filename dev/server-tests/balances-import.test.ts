@@ -131,7 +131,7 @@ describe('adjustments', () => {
       flex: 29 * 60,
       vacation: '45/2',
     });
-    expect((await balances(org)).flex.value).toBe(29 * 60 + 20);
+    expect((await balances(org)).flex).toMatchObject({ value: 29 * 60 + 20, unapproved: 20 });
   });
 
   it('are refused for dates on which there is no balance to adjust', async () => {

@@ -89,10 +89,12 @@ interface LotRow extends RowNotes<'balance' | 'leaveYear' | 'lastDay'> {
 
 export function checkLot(organisation: Organisation, row: LotRow, balance: Account, date: CalendarDate) {
   const { person, leaveYear, lastDay } = row;
-  const thisYear = leaveYearOf(date, vacationPolicyOn(organisation, person, date));
+  const policy = vacationPolicyOn(organisation, person, date);
   if (unitOf(balance) === 'minutes') {
     if (lastDay) row.error('lastDay', 'Only vacation days have a last day');
-  } else if (leaveYear !== null && leaveYear > thisYear)
+  } else if (!policy.enabled)
+    row.error('balance', 'This person’s policy keeps no vacation; set one under balances in the settings');
+  else if (leaveYear !== null && leaveYear > leaveYearOf(date, policy))
     row.error(
       'leaveYear',
       `That leave year has not begun on ${date}; a leave year goes by the year in which it starts`,

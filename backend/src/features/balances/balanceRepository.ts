@@ -1,4 +1,4 @@
-import type { Adjustment, Checkpoint, Line, Settlement } from '@hourwell/domain/balances';
+import type { Adjustment, Checkpoint, Settlement } from '@hourwell/domain/balances';
 import type { CalendarDate } from '@hourwell/domain/calendar';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
@@ -26,12 +26,9 @@ export interface StoredAdjustment extends Adjustment {
   given: Adjustment['amount'];
 }
 
-/** Lines are kept as text: Firestore would index every field of them, and decodes text many times faster. */
-type StoredSettlement = Omit<Settlement, 'lines'> & { lines: string };
-
 const accounts = defineCollection<BalanceAccount>('balances');
 const payrollFigures = defineCollection<PayrollFigures>('payrollFigures');
-const settlements = defineCollection<StoredSettlement>('settlements');
+const settlements = defineCollection<Settlement>('settlements');
 const adjustments = defineCollection<StoredAdjustment>('adjustments');
 const adjustmentsByDate = defineQuery(adjustments, { where: ['userId'], orderBy: 'date' });
 
@@ -49,25 +46,17 @@ export const getPayrollFigures = async (db: Database, userId: string): Promise<P
 export const putPayrollFigures = (tx: Transaction, userId: string, figures: PayrollFigures) =>
   tx.put(payrollFigures, userId, figures);
 
-export async function findSettlement(
-  db: Database,
-  userId: string,
-  through: CalendarDate,
-): Promise<Settlement | null> {
-  const stored = await db.get(settlements, settlementId(userId, through));
-  return stored && { ...stored, lines: JSON.parse(stored.lines) as Line[] };
-}
+export const findSettlement = (db: Database, userId: string, through: CalendarDate) =>
+  db.get(settlements, settlementId(userId, through));
 
-export const findSettlements = async (db: Database, userId: string, periodEnds: readonly CalendarDate[]) =>
-  (await Promise.all(periodEnds.map((end) => findSettlement(db, userId, end)))).filter(
-    (found) => found !== null,
+export const findSettlements = (db: Database, userId: string, periodEnds: readonly CalendarDate[]) =>
+  db.getMany(
+    settlements,
+    periodEnds.map((end) => settlementId(userId, end)),
   );
 
 export const putSettlement = (tx: Transaction, userId: string, settlement: Settlement) =>
-  tx.put(settlements, settlementId(userId, settlement.through), {
-    ...settlement,
-    lines: JSON.stringify(settlement.lines),
-  });
+  tx.put(settlements, settlementId(userId, settlement.through), settlement);
 
 export const findAdjustment = (db: Database, id: string) => db.get(adjustments, id);
 

@@ -15,14 +15,15 @@ import {
   monthAround,
   sharedDates,
 } from '@hourwell/domain/calendar';
-import { periodAround, periodsIn } from '@hourwell/domain/organisation';
+import { periodAround, periodBefore, periodsIn } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
+import { openPeriodFor } from '@hourwell/domain/time-report';
 import type { Context } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
 import { loadHolidays } from '../holidays/loadHolidays';
 import { getPunchState } from '../punch/punchRepository';
 import { readRoster } from '../schedule/rosterRepository';
-import { readReportsFrom } from '../time-report/reportRepository';
+import { getProgress, getReport } from '../time-report/reportRepository';
 import {
   findSettlement,
   findSettlements,
@@ -68,17 +69,21 @@ interface Reach {
   changedDates?: CalendarDate[];
 }
 
-/** Reads from the last settlement on, or from the last one before a back-dated change. */
-export async function loadFacts(
-  ctx: Context,
+/** The first round trip, which finds the date from which everything else is needed. */
+async function loadBearings(
+  { db, organisation, today }: Context,
   person: Person,
-  { candidate, changedDates = [] }: Reach = {},
-): Promise<Facts> {
-  const { db, organisation, today } = ctx;
-  const [{ last, changedFrom, importsSettled }, figures, punch] = await Promise.all([
+  { candidate, changedDates = [] }: Reach,
+) {
+  const { periods } = organisation;
+  // Nearly always far enough back, and asking at once saves a round trip.
+  const lately = periodBefore(periodAround(today, periods), periods).from;
+  const [{ last, changedFrom, importsSettled }, figures, punch, progress, recent] = await Promise.all([
     getAccount(db, person.id),
     getPayrollFigures(db, person.id),
     getPunchState(db, person.id),
+    getProgress(db, person.id),
+    listAbsencesFrom(db, person.id, lately),
   ]);
   const changed = [
     ...changedDates,
@@ -87,39 +92,44 @@ export async function loadFacts(
     ...(candidate ? [workDatesReached(candidate).from] : []),
   ];
   const replayDate = last && replayFrom(last, person, changed, organisation);
-  const from = periodAround(
+  const { from } = periodAround(
     replayDate ?? (last ? addDays(last.through, 1) : person.balancesFrom),
-    organisation.periods,
-  ).from;
+    periods,
+  );
+  const absences =
+    from < lately ? await listAbsencesFrom(db, person.id, from) : recent.filter(({ to }) => to >= from);
+  return { from, reportsEnd: openPeriodFor(today, progress, periods).to, last, figures, punch, absences };
+}
+
+/** Reads from the last settlement on, or from the last one before a back-dated change. */
+export async function loadFacts(ctx: Context, person: Person, reach: Reach = {}): Promise<Facts> {
+  const { db, organisation, today } = ctx;
+  const { candidate, changedDates = [] } = reach;
+  const { from, reportsEnd, last, figures, punch, absences } = await loadBearings(ctx, person, reach);
   const replayedEnds = last
     ? periodsIn({ from, to: last.through }, organisation.periods).map(({ to }) => to)
     : [];
   const monthEnd = monthAround(laterDate(today, last?.through ?? today)).to;
 
-  const [start, settled, reports, roster, absences, adjustments, holidayOn] = await Promise.all([
-    replayDate ? findSettlement(db, person.id, addDays(from, -1)) : last,
+  const [start, settled, reports, roster, rosterAhead, adjustments, holidayOn] = await Promise.all([
+    replayedEnds.length > 0 ? findSettlement(db, person.id, addDays(from, -1)) : last,
     findSettlements(db, person.id, replayedEnds),
-    readReportsFrom(db, person.id, from),
+    Promise.all(
+      periodsIn({ from, to: reportsEnd }, organisation.periods).map((period) =>
+        getReport(db, person.id, period),
+      ),
+    ),
     readRoster(db, person.id, { from, to: monthEnd }),
-    listAbsencesFrom(db, person.id, from),
+    readRosterAhead(ctx, person, addDays(monthEnd, 1), candidate ? [...absences, candidate] : absences),
     figures.importedDates.some((date) => date >= from) ? listAdjustmentsFrom(db, person.id, from) : [],
     loadHolidays(ctx, person, { from, to: lastForecastDate(today) }),
   ]);
 
-  const earlier = last
-    ? datesReachedBack({ person, reports, absences }, last.through).filter(
-        (date) => date < from && !changedDates.includes(date),
-      )
-    : [];
+  const reached = last ? datesReachedBack({ person, reports, absences }, last.through) : [];
+  const earlier = reached.filter((date) => date < from && !changedDates.includes(date));
   if (earlier.length > 0)
     return loadFacts(ctx, person, { candidate, changedDates: [...changedDates, ...earlier] });
 
-  const rosterAhead = await readRosterAhead(
-    ctx,
-    person,
-    addDays(monthEnd, 1),
-    candidate ? [...absences, candidate] : absences,
-  );
   return {
     person,
     start,

@@ -1,4 +1,5 @@
 import { type Adjustment, leaveYearOf, numberOf, unitOf } from '@hourwell/domain/balances';
+import type { Person } from '@hourwell/domain/people';
 import { isDeepStrictEqual } from 'node:util';
 import { plainWord } from '../../importing/column';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
@@ -82,6 +83,18 @@ function withRow(ctx: ImportContext, figures: PayrollFigures, row: OpeningRow): 
   };
 }
 
+/** Whether days taken earlier in the leave year would go uncounted. */
+function getsWholeGrant({ organisation }: ImportContext, person: Person, { openings }: PayrollFigures) {
+  const { hired, balancesFrom } = person;
+  const { enabled, yearStart } = vacationPolicyOn(organisation, person, balancesFrom);
+  return (
+    enabled &&
+    hired < balancesFrom &&
+    !balancesFrom.endsWith(yearStart) &&
+    openings.every(({ balance }) => balance !== 'vacation')
+  );
+}
+
 /** The balances on the morning of go-live. A row replaces an earlier one for the same balance and leave year. */
 export const openingBalancesImport = defineImport({
   kind: 'opening-balances',
@@ -96,6 +109,11 @@ export const openingBalancesImport = defineImport({
     await forEachPerson(refuseRepeats(rows, 'balance', keyOf), async (person, ownRows) => {
       const before = await getPayrollFigures(ctx.db, person.id);
       const after = ownRows.reduce((figures, row) => withRow(ctx, figures, row), before);
+      if (getsWholeGrant(ctx, person, after))
+        ownRows[0]?.warn(
+          'balance',
+          `${person.name} has no vacation row, and so gets this leave year’s whole grant`,
+        );
       if (!isDeepStrictEqual(before, after))
         putPayrollFigures(ctx.db, person.id, {
           ...after,

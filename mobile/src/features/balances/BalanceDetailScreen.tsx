@@ -6,7 +6,6 @@ import { useTexts } from '../../i18n/useTexts';
 import type { ScreenProps } from '../../navigation/defineScreen';
 import { Columns, Stack } from '../../ui';
 import { balanceTexts } from './balanceTexts';
-import { BalanceWarnings } from './BalanceWarnings';
 import { BalanceCard } from './cards/BalanceCard';
 import { LeaveYearCard } from './cards/LeaveYearCard';
 import { ChartCard } from './chart/ChartCard';
@@ -30,9 +29,6 @@ export function BalanceDetailScreen({ route, navigation }: ScreenProps<'BalanceD
             <Stack gap="md">
               <Stack gap="sm">
                 <BalanceCard balance={balance} summary={summary} />
-                <BalanceWarnings
-                  warnings={summary.warnings.filter((warning) => warning.balance === balance)}
-                />
                 {lines.length + forecast.length > 0 && <ChartCard {...account} from={from} />}
               </Stack>
               {vacation && <LeaveYearCard year={vacation.thisYear} vacation={vacation} />}

@@ -16,14 +16,17 @@ export function BalanceWarnings({ warnings }: { warnings: readonly BalanceWarnin
   function told(warning: BalanceWarning): { title: string; message: string; action?: Action } {
     switch (warning.kind) {
       case 'lapse': {
-        const { days, lastDay } = warning;
+        const { days, toBook, lastDay } = warning;
         return {
           title: t('warnings.lapse', {
             count: numberOf(days),
             days: amounts.days(days),
             date: format.date(lastDay),
           }),
-          message: t('warnings.lapseAdvice'),
+          message:
+            toBook === days
+              ? t('warnings.lapseAdvice')
+              : t('warnings.lapseBehindOwn', { days: amounts.days(toBook) }),
           action: apply,
         };
       }

@@ -1,6 +1,7 @@
 import { getBalances, getBalancesOn } from '@hourwell/api/balances';
 import {
   BALANCE_KINDS,
+  type BalanceKind,
   type BalancesOnDate,
   type BalanceSummary,
   lastForecastDate,
@@ -26,6 +27,11 @@ function Figures({
 }) {
   const t = useTexts(balanceTexts);
   const amounts = useAmountFormat();
+  function hintFor(balance: BalanceKind) {
+    if (undecided[balance] !== 0)
+      return t('unapproved', { amount: amounts.change(balance, undecided[balance]) });
+    return balance === 'vacation' ? t('vacation.held') : null;
+  }
   return (
     <Section title={t('onDate.heading', { date })} note={t(`onDate.${basis}`)}>
       <Grid>
@@ -35,11 +41,7 @@ function Figures({
             icon={balanceIcons[balance]}
             label={t(`names.${balance}`)}
             value={amounts.value(balance, totals[balance])}
-            hint={
-              undecided[balance] === 0
-                ? null
-                : t('unapproved', { amount: amounts.change(balance, undecided[balance]) })
-            }
+            hint={hintFor(balance)}
           />
         ))}
       </Grid>

@@ -6,7 +6,6 @@ import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Columns, ListRow, RowGroup, Stack, Text } from '../../ui';
 import { balanceTexts } from './balanceTexts';
-import { BalanceWarnings } from './BalanceWarnings';
 import { BalanceCard } from './cards/BalanceCard';
 import { useAsOfText } from './useAsOfText';
 
@@ -22,19 +21,16 @@ function Overview({ summary }: { summary: BalanceSummary }) {
   );
   return (
     <>
-      <Stack gap="sm">
-        <BalanceWarnings warnings={summary.warnings} />
-        <Columns gap="sm">
-          <Stack gap="sm">
-            {card('flex')}
-            {card('vacation')}
-          </Stack>
-          <Stack gap="sm">
-            {card('comp')}
-            {card('overtime')}
-          </Stack>
-        </Columns>
-      </Stack>
+      <Columns gap="sm">
+        <Stack gap="sm">
+          {card('flex')}
+          {card('vacation')}
+        </Stack>
+        <Stack gap="sm">
+          {card('comp')}
+          {card('overtime')}
+        </Stack>
+      </Columns>
       <RowGroup>
         <ListRow
           icon="calendar-clock"

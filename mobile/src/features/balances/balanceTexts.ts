@@ -38,6 +38,7 @@ export const balanceTexts = defineTexts('balances', {
       taken: 'Taken',
       lapsed: 'Lapsed',
       inHand: 'In hand today',
+      held: 'In hand',
       booked: 'Booked',
       pending: 'Pending',
       heldForLater: 'Needed for later leave',
@@ -51,6 +52,7 @@ export const balanceTexts = defineTexts('balances', {
       lapse_one: '{{days}} of vacation lapses after {{date}}',
       lapse_other: '{{days}} of vacation lapse after {{date}}',
       lapseAdvice: 'Days that are not taken by then go to payroll.',
+      lapseBehindOwn: 'This year’s own days are taken first, so book {{days}} by then to lose none.',
       overCap: '{{balance}} is {{excess, minutes}} over its cap',
       outcomes: {
         warn: 'Bring it down to {{limit, minutes}} by {{date}}.',
@@ -96,7 +98,7 @@ export const balanceTexts = defineTexts('balances', {
       unpaid_one: '{{days}} will be unpaid, since the paid days do not last.',
       unpaid_other: '{{days}} will be unpaid, since the paid days do not last.',
       estimated:
-        'The roster does not reach this far yet, so the cost is estimated from the days worked per week.',
+        'The roster does not cover all of this, so the cost is estimated from the days worked per week.',
     },
     refusals: {
       'vacation-short':
@@ -148,10 +150,11 @@ export const balanceTexts = defineTexts('balances', {
       nextYear: 'Prognos för {{year}}',
       saved: 'Sparade från tidigare år',
       granted: 'Tilldelade',
-      adjusted: 'Justerade av lön',
+      adjusted: 'Justerade av lönekontoret',
       taken: 'Uttagna',
       lapsed: 'Förfallna',
       inHand: 'Saldo i dag',
+      held: 'Saldo',
       booked: 'Bokade',
       pending: 'Ansökta',
       heldForLater: 'Behövs för senare ledighet',
@@ -165,6 +168,7 @@ export const balanceTexts = defineTexts('balances', {
       lapse_one: '{{days}} av din semester förfaller efter {{date}}',
       lapse_other: '{{days}} av din semester förfaller efter {{date}}',
       lapseAdvice: 'Dagar som inte är uttagna då går till lönekontoret.',
+      lapseBehindOwn: 'Årets egna dagar tas ut först, så boka {{days}} till dess om ingen ska förfalla.',
       overCap: '{{balance}} ligger {{excess, minutes}} över taket',
       outcomes: {
         warn: 'Ta ner saldot till {{limit, minutes}} senast {{date}}.',
@@ -209,7 +213,7 @@ export const balanceTexts = defineTexts('balances', {
       unpaid_one: '{{days}} blir obetald, eftersom de betalda dagarna inte räcker.',
       unpaid_other: '{{days}} blir obetalda, eftersom de betalda dagarna inte räcker.',
       estimated:
-        'Schemat räcker inte så långt än, så kostnaden är uppskattad efter antalet arbetsdagar per vecka.',
+        'Schemat täcker inte hela tiden, så kostnaden är uppskattad efter antalet arbetsdagar per vecka.',
     },
     refusals: {
       'vacation-short':

@@ -1,5 +1,5 @@
 import type { Absence, AbsenceType } from '../absence';
-import type { CalendarDate } from '../calendar';
+import { type CalendarDate, yearOf } from '../calendar';
 import type { TimeCode } from '../time-report';
 import type { Adjustment } from './Adjustment';
 import { type Amount, sumAmounts } from './Amount';
@@ -49,8 +49,20 @@ export interface Line {
   corrects: { date: CalendarDate; was: Amount } | null;
 }
 
+/** The date that the line is about. */
+export const ownDate = (line: Line) => line.corrects?.date ?? line.date;
+
 /** Whether the line is part of today's figure, and not of the forecast. */
 export const hasHappened = ({ state }: Line) => state === 'settled' || state === 'provisional';
+
+/**
+ * Whether the line is part of a date's figure that still hangs on a time report. Vacation is decided by its
+ * application, and last year's overtime is no longer in the count.
+ */
+export const isUnapprovedOn = (date: CalendarDate, line: Line) =>
+  line.state === 'provisional' &&
+  unitOf(line.balance) === 'minutes' &&
+  (line.balance !== 'overtime' || yearOf(ownDate(line)) === yearOf(date));
 
 export const sumLines = (lines: readonly Line[]) => sumAmounts(lines.map(({ amount }) => amount));
 

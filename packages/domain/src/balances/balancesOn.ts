@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendar';
 import { minus, plus } from './Amount';
 import type { Ledger } from './ledger';
-import { type Line, linesOf, sumLines, type Totals, totalsBy } from './Line';
+import { isUnapprovedOn, type Line, linesOf, sumLines, type Totals, totalsBy } from './Line';
 import type { Settlement } from './Settlement';
 
 /** The balances at the end of a date. */
@@ -37,6 +37,6 @@ export function balancesOn(
     date,
     basis: date > asOf ? 'forecast' : 'reported',
     totals: totalsBy((balance) => plus(broughtForward[balance], sums[balance])),
-    undecided: sumsOf(counted.filter(({ state }) => state === 'provisional' || state === 'pending')),
+    undecided: sumsOf(counted.filter((line) => line.state === 'pending' || isUnapprovedOn(date, line))),
   };
 }

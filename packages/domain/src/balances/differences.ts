@@ -1,9 +1,7 @@
 import { addDays, type CalendarDate } from '../calendar';
 import { type Amount, minus, plus } from './Amount';
 import type { Facts } from './Facts';
-import { byDate, type Line, type LineState } from './Line';
-
-const ownDate = (line: Line) => line.corrects?.date ?? line.date;
+import { byDate, type Line, type LineState, ownDate } from './Line';
 
 const subjectOf = (line: Line) =>
   [ownDate(line), line.balance, line.year, line.reason.kind, 'id' in line.reason && line.reason.id].join('|');
@@ -35,7 +33,11 @@ export const lastCheckpoint = ({ start, settled }: Pick<Facts, 'start' | 'settle
  * The lines after the last settlement. Settled lines stay as they are: where their dates now come out
  * otherwise, the difference, less earlier corrections, leads the open period.
  */
-export function unsettledLines(facts: Facts, walked: readonly Line[], state: LineState): Line[] {
+export function unsettledLines(
+  facts: Facts,
+  walked: readonly Line[],
+  stateOf: (correction: Line) => LineState,
+): Line[] {
   const through = lastCheckpoint(facts)?.through;
   if (!through) return [...walked];
   const isReplayed = (date: CalendarDate) => date <= through && !(facts.start && date <= facts.start.through);
@@ -46,7 +48,7 @@ export function unsettledLines(facts: Facts, walked: readonly Line[], state: Lin
   );
   const date = addDays(through, 1);
   return [
-    ...corrections.map((line) => ({ ...line, date, state })),
+    ...corrections.map((line) => ({ ...line, date, state: stateOf(line) })),
     ...walked.filter((line) => line.date > through),
   ];
 }

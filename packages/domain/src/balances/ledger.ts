@@ -28,6 +28,10 @@ export interface Ledger {
   course: { opening: Totals; lines: Line[] };
 }
 
+/** What follows from worked time waits for the next approval. Payroll's word and decided leave do not. */
+const correctionState = ({ reason }: Line) =>
+  ['workday', 'hours', 'cap', 'overflow'].includes(reason.kind) ? 'provisional' : 'settled';
+
 /** One person's balances at `now`, and their forecast up to `until`. */
 export function ledger(facts: Facts, settings: LedgerSettings, now: Instant, until: CalendarDate): Ledger {
   const { zone, periods } = settings;
@@ -53,7 +57,7 @@ export function ledger(facts: Facts, settings: LedgerSettings, now: Instant, unt
     : [];
 
   const broughtForward = last?.totals ?? totalsBy(() => 0);
-  const lines = unsettledLines(facts, happened, 'provisional');
+  const lines = unsettledLines(facts, happened, correctionState);
   return {
     person: facts.person,
     rules,

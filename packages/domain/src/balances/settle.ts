@@ -43,7 +43,7 @@ export function settle(facts: Facts, settings: LedgerSettings, now: Instant): Se
     rules,
     withPending: false,
   });
-  const lines = unsettledLines(facts, walked.lines, 'settled');
+  const lines = unsettledLines(facts, walked.lines, () => 'settled');
 
   return [
     ...facts.settled.map((settlement) => ({ ...settlement, closing: walked.positionOn(settlement.through) })),

@@ -7,7 +7,7 @@ import type { BalanceSummary, VacationSummary } from './BalanceSummary';
 import type { Facts } from './Facts';
 import { forecastEnd } from './forecastEnd';
 import { type Ledger, ledger } from './ledger';
-import { type Account, type Line, linesOf, type LineState, sumLines } from './Line';
+import { type Account, isUnapprovedOn, type Line, linesOf, type LineState, sumLines } from './Line';
 import type { LedgerSettings } from './Rules';
 import { earnedIn } from './vacation/grants';
 import { leaveYearOf } from './vacation/leaveYear';
@@ -17,9 +17,9 @@ import { warningsOf } from './warnings';
 const minutesIn = (lines: readonly Line[], balance: Account, state: LineState) =>
   numberOf(sumLines(linesOf(lines, balance).filter((line) => line.state === state)));
 
-const standing = ({ totals, lines }: Ledger, balance: Account) => ({
+const standing = ({ totals, lines, asOf }: Ledger, balance: Account) => ({
   value: numberOf(totals[balance]),
-  unapproved: minutesIn(lines, balance, 'provisional'),
+  unapproved: numberOf(sumLines(linesOf(lines, balance).filter((line) => isUnapprovedOn(asOf, line)))),
 });
 
 const reserved = ({ forecast }: Ledger, balance: Account) => ({

@@ -109,7 +109,7 @@ describe('overtime', () => {
       { span: 'month', used: hours('40'), urgent: false },
     ]);
     expect(anna.on('2026-10-01').overtime).toMatchObject({ value: hours('205'), thisMonth: 0 });
-    expect(anna.on('2027-01-01').overtime.value).toBe(0);
+    expect(anna.on('2027-01-01').overtime).toMatchObject({ value: 0, unapproved: 0 });
   });
 });
 
@@ -248,7 +248,7 @@ describe('a day', () => {
 
 it('warns of days that will lapse 90 days ahead, and urgently at 30', () => {
   const anna = swede({ reportingMode: 'discrepancy' }).open('vacation', 7);
-  const warning = { kind: 'lapse', days: 2, lastDay: '2027-03-31' };
+  const warning = { kind: 'lapse', days: 2, toBook: 2, lastDay: '2027-03-31' };
   expect(anna.on('2026-12-30').warnings).toEqual([]);
   expect(anna.on('2026-12-31').warnings).toMatchObject([{ ...warning, urgent: false }]);
   expect(anna.on('2027-03-01').warnings).toMatchObject([{ ...warning, urgent: true }]);
@@ -261,4 +261,14 @@ it('warns of days that will lapse 90 days ahead, and urgently at 30', () => {
       'lapse',
     ),
   ).toBe(0);
+});
+
+it("says how much must be booked to reach old days behind the year's own", () => {
+  const anna = swede({ reportingMode: 'discrepancy' })
+    .open('vacation', 4)
+    .open('vacation', 2, { year: 2021 });
+  expect(anna.on('2027-02-01').warnings).toMatchObject([{ days: 2, toBook: 6 }]);
+  expect(anna.away('vacation', '2027-03-01', '2027-03-05').on('2027-02-01').warnings).toMatchObject([
+    { days: 1, toBook: 1 },
+  ]);
 });

@@ -1,16 +1,18 @@
 import { addDays, type CalendarDate, daysBetween } from '../calendar';
 import { groupByDate } from '../schedule';
-import { type Amount, negated, numberOf, plus } from './Amount';
+import { type Amount, atLeastZero, negated, numberOf, plus } from './Amount';
 import type { Ledger } from './ledger';
-import { linesOf, sumLines } from './Line';
+import { type Line, linesOf, sumLines } from './Line';
 import type { FlexPolicy } from './Policy';
+import { daysLeft } from './Position';
+import { leaveYearOf } from './vacation/leaveYear';
 
 const LAPSE_NOTICE_DAYS = 90;
 const LAPSE_URGENT_DAYS = 30;
 const NEAR_OVERTIME_LIMIT = 0.8;
 
 export type BalanceWarning = { urgent: boolean } & (
-  | { kind: 'lapse'; balance: 'vacation'; days: Amount; lastDay: CalendarDate }
+  | { kind: 'lapse'; balance: 'vacation'; days: Amount; toBook: Amount; lastDay: CalendarDate }
   | {
       kind: 'over-cap';
       balance: 'flex' | 'comp';
@@ -25,7 +27,29 @@ export type BalanceWarning = { urgent: boolean } & (
   | { kind: 'open-punch'; balance: 'flex'; date: CalendarDate }
 );
 
-function lapses({ forecast, asOf }: Ledger): BalanceWarning[] {
+/** Where a year's own days are spent first, even those that could be saved stand before older ones that lapse. */
+function ownDaysInTheWay(
+  { rules, asOf, position, forecast }: Ledger,
+  lapsing: readonly Line[],
+  date: CalendarDate,
+) {
+  const { vacation } = rules.policyOn(asOf);
+  const year = leaveYearOf(asOf, vacation);
+  if (vacation.spendOrder === 'oldestFirst' || lapsing.every((line) => line.year === year)) return 0;
+  const moves = linesOf(forecast, 'vacation').filter((line) => line.year === year && line.date <= date);
+  return atLeastZero(
+    plus(
+      daysLeft(
+        position.lots.filter((lot) => lot.year === year),
+        false,
+      ),
+      sumLines(moves),
+    ),
+  );
+}
+
+function lapses(ledger: Ledger): BalanceWarning[] {
+  const { forecast, asOf } = ledger;
   const lapsing = linesOf(forecast, 'vacation').filter(
     ({ reason, state }) => reason.kind === 'lapse' && state === 'projected',
   );
@@ -33,10 +57,12 @@ function lapses({ forecast, asOf }: Ledger): BalanceWarning[] {
     const lastDay = addDays(date, -1);
     const notice = daysBetween(asOf, lastDay);
     if (notice > LAPSE_NOTICE_DAYS) return [];
+    const days = negated(sumLines(lines));
     return {
       kind: 'lapse',
       balance: 'vacation',
-      days: negated(sumLines(lines)),
+      days,
+      toBook: plus(days, ownDaysInTheWay(ledger, lines, date)),
       lastDay,
       urgent: notice <= LAPSE_URGENT_DAYS,
     };
@@ -78,9 +104,9 @@ function overtime({ rules, asOf, totals, position }: Ledger): BalanceWarning[] {
   ];
 }
 
-function gaps({ days }: Ledger, forgotToPunchOut: boolean): BalanceWarning[] {
+function gaps({ days, asOf }: Ledger, forgotToPunchOut: boolean): BalanceWarning[] {
   const warnings: BalanceWarning[] = [];
-  const [first, ...more] = days.filter(({ progress }) => progress === 'unreported');
+  const [first, ...more] = days.filter(({ progress, date }) => progress === 'unreported' && date < asOf);
   const open = forgotToPunchOut && days.find(({ progress }) => progress === 'punched-in');
   if (first)
     warnings.push({

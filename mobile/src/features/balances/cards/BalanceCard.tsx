@@ -3,6 +3,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { Card } from '../../../ui';
 import { balanceTexts } from '../balanceTexts';
+import { BalanceWarnings } from '../BalanceWarnings';
 import { BalanceHeading } from './BalanceHeading';
 import { OvertimeFigures } from './OvertimeFigures';
 import { TimeFigures } from './TimeFigures';
@@ -14,7 +15,7 @@ interface BalanceCardProps {
   onPress?(): void;
 }
 
-/** Nothing, for a balance that the person's policy does not keep. */
+/** A balance with its warnings; nothing for one that the person's policy does not keep. */
 export function BalanceCard({ balance, summary, onPress }: BalanceCardProps) {
   const t = useTexts(balanceTexts);
   const format = useFormat();
@@ -27,10 +28,17 @@ export function BalanceCard({ balance, summary, onPress }: BalanceCardProps) {
   }[balance];
   return (
     figures && (
-      <Card gap="ms" onPress={onPress}>
-        <BalanceHeading balance={balance} detail={t('asOf', { date: format.date(asOf) })} opens={!!onPress} />
-        {figures}
-      </Card>
+      <>
+        <Card gap="ms" onPress={onPress}>
+          <BalanceHeading
+            balance={balance}
+            detail={t('asOf', { date: format.date(asOf) })}
+            opens={!!onPress}
+          />
+          {figures}
+        </Card>
+        <BalanceWarnings warnings={summary.warnings.filter((warning) => warning.balance === balance)} />
+      </>
     )
   );
 }

@@ -1,5 +1,4 @@
 import { Fragment, memo } from 'react';
-import { Platform } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { formatMinutes } from '@hourwell/domain/minutes';
 import { useFormat } from '../../../i18n/useFormat';
@@ -10,9 +9,6 @@ import { CHART_HEIGHT, type ChartScale } from './chartScale';
 import type { Series } from './seriesOf';
 
 export const FORECAST_DASHES = '5 5';
-
-// Text in an SVG falls back to a serif in a browser, and to the system's font on a phone.
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
 
 interface ChartDrawingProps {
   series: Series;
@@ -31,7 +27,7 @@ export const ChartDrawing = memo(function ChartDrawing({ series, scale, width, u
   const { plot, x, y } = scale;
   const history = scale.path({ from, to: today });
   const across = (at: number) => ({ x1: plot.left, x2: plot.right, y1: at, y2: at });
-  const label = { fontSize: typography.tiny.fontSize, fontFamily, fill: colors.muted };
+  const label = { fontSize: typography.tiny.fontSize, fill: colors.muted };
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>

@@ -59,7 +59,12 @@ export function Statement({ balance, summary, lines, forecast, paging }: Stateme
   return (
     <Stack gap="md">
       {list(t('ahead'), linesOf(forecast, balance))}
-      <Section title={t('history')} detail={amounts.value(balance, value)}>
+      <Section
+        title={t('history')}
+        detail={
+          balance === 'vacation' ? t('inHand', { days: amounts.days(value) }) : amounts.value(balance, value)
+        }
+      >
         {months.map((month, index) => (
           <MonthCard
             key={month.month}

@@ -1,4 +1,4 @@
-import { type Amount, type Line, minus, plus, sumLines } from '@hourwell/domain/balances';
+import { type Amount, type Line, minus, ownDate, plus, sumLines } from '@hourwell/domain/balances';
 import {
   type CalendarDate,
   type DateRange,
@@ -25,7 +25,7 @@ export function entriesOf(lines: readonly Line[]): Entry[] {
   const entries = new Map<string | Line, Entry>();
   for (const line of lines) {
     const { reason, corrects } = line;
-    const date = corrects?.date ?? line.date;
+    const date = ownDate(line);
     const key =
       reason.kind === 'absence'
         ? [reason.id, line.balance, line.year, line.state, correctionKind(line)].join()

@@ -4,6 +4,7 @@ export const statementTexts = defineTexts('statement', {
   en: {
     ahead: 'Coming up',
     history: 'How it adds up',
+    inHand: '{{days}} in hand',
     unpaidDays: 'Unpaid days',
     unpaidNote: 'Unpaid days are kept apart from the balance, and are never saved.',
     closing: 'Balance {{amount}}',
@@ -77,6 +78,7 @@ export const statementTexts = defineTexts('statement', {
   sv: {
     ahead: 'Framöver',
     history: 'Så räknas saldot',
+    inHand: '{{days}} i dag',
     unpaidDays: 'Obetalda dagar',
     unpaidNote: 'Obetalda dagar hålls utanför saldot och kan inte sparas.',
     closing: 'Saldo {{amount}}',
