@@ -180,6 +180,14 @@ describe('the review', () => {
     expect(figures(edited(sheet, { kind: 'fill', dates: [MON] }), MON)).toEqual([600, -60]);
   });
 
+  it('points out a full day reported on top of sickness, and not a few minutes’ overrun', () => {
+    const absences = [absenceOn(MON), absenceOn(TUE, { fromTime: '10:00' })];
+    const sheet = entered(entered(emptySheet('day', { absences }), MON, { minutes: 480 }), TUE, {
+      minutes: 130,
+    });
+    expect(reviewOf(sheet).workedWhileAbsent).toMatchObject([{ date: MON }]);
+  });
+
   it('adds minutes without drift', () => {
     const week = [490, 490, 490, 490, 440].reduce(
       (sheet, minutes, day) => entered(sheet, `2026-09-${14 + day}`, { minutes }),

@@ -17,8 +17,15 @@ export interface ReportReview {
   /** What the period's days do to flex, with unreported days as zero. */
   flexMinutes: Minutes;
   unreported: ReportDay[];
+  /** Days on which reported work fills most of an approved absence, so that one of the two is likely wrong. */
+  workedWhileAbsent: ReportDay[];
   suggestions: PunchSuggestion[];
   hasPendingAbsence: boolean;
+}
+
+function isWorkedWhileAbsent({ absences, workedMinutes, targetMinutes }: ReportDay) {
+  const absent = totalMinutes(absences.filter(({ pending }) => !pending));
+  return absent > 0 && workedMinutes > 0 && workedMinutes > targetMinutes - absent / 2;
 }
 
 export function reviewOf(sheet: Timesheet): ReportReview {
@@ -43,6 +50,7 @@ export function reviewOf(sheet: Timesheet): ReportReview {
     absentMinutes: totalMinutes(absences.filter(({ pending }) => !pending)),
     flexMinutes: sumMinutes(days.map((day) => day.flexMinutes)),
     unreported: days.filter((day) => day.unreportedMinutes > 0),
+    workedWhileAbsent: days.filter(isWorkedWhileAbsent),
     suggestions: [...lateSuggestions(sheet), ...days.flatMap((day) => day.suggestion ?? [])],
     hasPendingAbsence: absences.some(({ pending }) => pending),
   };

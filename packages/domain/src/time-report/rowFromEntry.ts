@@ -50,8 +50,9 @@ function timesOf(sheet: Timesheet, entry: RowEntry, typed: Typed, before: TimeRo
 /** Works out the entry's work date and minutes. Throws a refusal when it has none. */
 export function rowFromEntry(sheet: Timesheet, entry: RowEntry): TimeRow {
   const { time, ...named } = entry;
-  const shifts = plannedOn(sheet, entry.date)?.shifts ?? [];
-  if (entry.replacesShiftId && !shifts.some(({ id }) => id === entry.replacesShiftId))
+  const day = plannedOn(sheet, entry.date);
+  const replacing = day?.mode === 'discrepancy' && entry.replacesShiftId !== null;
+  if (replacing && !day.shifts.some(({ id }) => id === entry.replacesShiftId))
     throw timeRefusal('unknown-shift', { date: entry.date });
   if ('minutes' in time) return ordinaryRow({ ...named, ...time, source: 'manual' });
 

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useShowError } from '../../../data/useShowError';
 import { useFormat } from '../../../i18n/useFormat';
@@ -14,7 +14,8 @@ interface HoursCellProps extends CellPlace {
   saved: string;
 }
 
-function Cell({ name, saved, ...place }: HoursCellProps) {
+/** What is typed is this cell's own state, so a key redraws nothing else. */
+export function HoursCell({ name, saved, ...place }: HoursCellProps) {
   const styles = useStyles();
   const format = useFormat();
   const session = useSession();
@@ -30,6 +31,7 @@ function Cell({ name, saved, ...place }: HoursCellProps) {
       aria-label={`${format.day(place.date)}, ${name}`}
       aria-invalid={!!typed?.refusal}
       maxLength={8}
+      selectTextOnFocus={saved !== ''}
       returnKeyType="next"
       submitBehavior="submit"
       value={typed?.text ?? saved}
@@ -44,9 +46,6 @@ function Cell({ name, saved, ...place }: HoursCellProps) {
     />
   );
 }
-
-/** A key redraws this cell alone, and a saved cell redraws none of the others. */
-export const HoursCell = memo(Cell);
 
 const useStyles = makeStyles(({ colors, tones, radius }) => ({
   cell: {

@@ -11,6 +11,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useLanguage, useTexts } from '../../../i18n/useTexts';
 import { useToday } from '../../../providers/SessionContext';
 import { Card, Row, Text, useLayout } from '../../../ui';
+import { scheduleTexts } from '../../schedule/scheduleTexts';
+import { clockRange } from '../../schedule/shiftWords';
 import { weeksOf } from '../../schedule/weeksOf';
 import { dayFlag } from '../day/dayFlag';
 import { shownFlex } from '../day/shownFlex';
@@ -21,13 +23,14 @@ import { DateCell, TotalCell } from './edgeCells';
 import { GridColumn } from './GridColumn';
 import { HoursCell } from './HoursCell';
 
-const WIDTHS = { date: 60, line: 68, total: 56 };
+const WIDTHS = { date: 60, schedule: 150, line: 68, total: 56 };
 
 const hoursOf = (rows: readonly TimeRow[]) => (rows.length > 0 ? formatMinutes(totalMinutes(rows)) : '');
 
 /** Days run down and lines across. The dates and the totals stay in place while the lines scroll. */
 export function HoursGrid({ report, lines }: { report: Report; lines: readonly GridLine[] }) {
   const t = useTexts(timeReportTexts);
+  const schedule = useTexts(scheduleTexts);
   const words = useReportWords();
   const language = useLanguage();
   const today = useToday();
@@ -37,6 +40,8 @@ export function HoursGrid({ report, lines }: { report: Report; lines: readonly G
   const { periodStart, dimensionValues } = sheet.report;
   const shared = { weeks: weeksOf(review.days), scale, today };
   const allRows = review.days.flatMap(({ rows }) => rows);
+  const awayOn = (day: ReportDay) =>
+    (day.absences[0] ?? (day.shifts.length === 0 ? day.holiday : null))?.name[language] ?? null;
 
   function lineColumn(line: GridLine) {
     const key = lineKey(line);
@@ -53,7 +58,7 @@ export function HoursGrid({ report, lines }: { report: Report; lines: readonly G
         footing={hoursOf(rows)}
       >
         {(day) =>
-          isOpen(sheet) && day.counted ? (
+          isOpen(sheet) && day.counted && day.mode !== 'discrepancy' ? (
             <HoursCell
               periodStart={periodStart}
               date={day.date}
@@ -82,6 +87,20 @@ export function HoursGrid({ report, lines }: { report: Report; lines: readonly G
         >
           {({ date }) => <DateCell date={date} />}
         </GridColumn>
+        {isTablet && (
+          <GridColumn
+            {...shared}
+            width={WIDTHS.schedule}
+            heading={() => schedule('title')}
+            footing={formatMinutes(review.targetMinutes)}
+          >
+            {(day) => (
+              <Text variant="small" color="muted" align="center" numberOfLines={2}>
+                {awayOn(day) ?? day.shifts.map(clockRange).join(', ')}
+              </Text>
+            )}
+          </GridColumn>
+        )}
         <ScrollView
           horizontal
           tabIndex={0}
@@ -102,7 +121,7 @@ export function HoursGrid({ report, lines }: { report: Report; lines: readonly G
               total={hoursOf(day.rows)}
               flex={shownFlex(report, day)}
               flag={dayFlag(t, sheet, day, today)}
-              away={(day.absences[0] ?? day.holiday)?.name[language] ?? null}
+              away={awayOn(day)}
             />
           )}
         </GridColumn>

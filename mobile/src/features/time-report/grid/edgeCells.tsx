@@ -1,13 +1,12 @@
 import { type CalendarDate, dayOfMonth } from '@hourwell/domain/calendar';
 import { formatSignedMinutes } from '@hourwell/domain/minutes';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Icon, Tappable, Text } from '../../../ui';
 
 /** Opens the day, for clock times, comments and punches. */
-export const DateCell = memo(function DateCell({ date }: { date: CalendarDate }) {
+export function DateCell({ date }: { date: CalendarDate }) {
   const format = useFormat();
   const navigation = useAppNavigation();
   return (
@@ -23,7 +22,7 @@ export const DateCell = memo(function DateCell({ date }: { date: CalendarDate })
       >{`${format.weekday(date)} ${dayOfMonth(date)}`}</Text>
     </Tappable>
   );
-});
+}
 
 interface TotalCellProps {
   total: string;
@@ -34,7 +33,7 @@ interface TotalCellProps {
   away: string | null;
 }
 
-export const TotalCell = memo(function TotalCell({ total, flex, flag, away }: TotalCellProps) {
+export function TotalCell({ total, flex, flag, away }: TotalCellProps) {
   return (
     <View style={styles.cell}>
       {!!total && (
@@ -53,6 +52,6 @@ export const TotalCell = memo(function TotalCell({ total, flex, flag, away }: To
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ cell: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

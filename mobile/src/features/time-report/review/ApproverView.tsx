@@ -9,6 +9,7 @@ import { Corrections } from '../Corrections';
 import { DayLines } from '../day/DayLines';
 import { ReportTotals } from './ReportTotals';
 import { reviewTexts } from './reviewTexts';
+import { WorkedWhileAbsent } from './WorkedWhileAbsent';
 
 export function ApproverView({ detail }: { detail: ReportView }) {
   const t = useTexts(reviewTexts);
@@ -29,6 +30,7 @@ export function ApproverView({ detail }: { detail: ReportView }) {
       {hasPendingAbsence && <Banner tone="danger" message={errorText(timeRefusal('absence-pending'))} />}
       {!!rejectComment && <Banner title={t('rejectedBefore')} message={rejectComment} />}
       {findings.length > 0 && <Banner tone="warning" message={findings.join('\n')} />}
+      <WorkedWhileAbsent report={report} />
       <ReportTotals report={report} />
       <Corrections report={report} />
       <DayLines report={report} />

@@ -1,5 +1,5 @@
 import { formatMinutes, formatSignedMinutes } from '@hourwell/domain/minutes';
-import { lineKey } from '@hourwell/domain/time-report';
+import { lineKey, PLAIN_LINE } from '@hourwell/domain/time-report';
 import { useTexts } from '../../../i18n/useTexts';
 import { Card, KeyValue } from '../../../ui';
 import type { Report } from '../useReport';
@@ -9,20 +9,17 @@ import { reviewTexts } from './reviewTexts';
 export function ReportTotals({ report: { sheet, review, keepsFlex } }: { report: Report }) {
   const t = useTexts(reviewTexts);
   const words = useReportWords();
+  const lines = review.lines.every((line) => lineKey(line) === lineKey(PLAIN_LINE)) ? [] : review.lines;
   return (
     <Card>
-      {review.lines.map((line) => (
+      {lines.map((line) => (
         <KeyValue
           key={lineKey(line)}
           label={words.line(line, sheet.report.dimensionValues)}
           value={formatMinutes(line.minutes)}
         />
       ))}
-      <KeyValue
-        total={review.lines.length > 0}
-        label={t('worked')}
-        value={formatMinutes(review.workedMinutes)}
-      />
+      <KeyValue total label={t('worked')} value={formatMinutes(review.workedMinutes)} />
       {review.absentMinutes > 0 && (
         <KeyValue label={t('absent')} value={formatMinutes(review.absentMinutes)} />
       )}

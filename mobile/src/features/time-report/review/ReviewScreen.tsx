@@ -18,12 +18,14 @@ import { ReportTotals } from './ReportTotals';
 import { reviewTexts } from './reviewTexts';
 import { UnreportedDays } from './UnreportedDays';
 import { useSubmit } from './useSubmit';
+import { WorkedWhileAbsent } from './WorkedWhileAbsent';
 
 function Unfinished({ report }: { report: Report }) {
   const suggestions = report.review.suggestions.filter((one) => !isCorrection(one, report.sheet.report));
   return (
     <>
       <RefusedEdits progress={report.progress} />
+      <WorkedWhileAbsent report={report} />
       {suggestions.map((suggestion) => (
         <SuggestionCard key={suggestion.date} report={report} suggestion={suggestion} />
       ))}

@@ -14,6 +14,7 @@ export const reviewTexts = defineTexts('time-review', {
     costsHours: 'Submitting counts those {{cost, minutes}} as not worked.',
     punchesDiffer_one: 'On 1 day the punches differ from the report',
     punchesDiffer_other: 'On {{count}} days the punches differ from the report',
+    workedWhileAbsent: 'Time is reported during approved absence on {{dates}}. Check that both are right.',
     early: 'The period runs until {{to, date}}. Time that you add after submitting goes on your next report.',
     rejectedBefore: 'Sent back earlier with this comment',
     submit: 'Submit',
@@ -32,6 +33,8 @@ export const reviewTexts = defineTexts('time-review', {
     costsHours: 'Om du skickar in räknas de {{cost, minutes}} som inte arbetade.',
     punchesDiffer_one: 'Stämplingarna skiljer sig från rapporten 1 dag',
     punchesDiffer_other: 'Stämplingarna skiljer sig från rapporten {{count}} dagar',
+    workedWhileAbsent:
+      'Tid är rapporterad under godkänd frånvaro den {{dates}}. Kontrollera att båda stämmer.',
     early: 'Perioden pågår till {{to, date}}. Tid som du lägger till efteråt hamnar på nästa rapport.',
     rejectedBefore: 'Tidigare avslagen med den här kommentaren',
     submit: 'Skicka in',

@@ -5,16 +5,14 @@ import { commonTexts } from '../../../i18n/commonTexts';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import type { ScreenProps } from '../../../navigation/defineScreen';
-import { Banner, Button, Chips, DateField, Form, FormTextField, Screen } from '../../../ui';
-import { clockRange } from '../../schedule/shiftWords';
+import { Banner, Button, DateField, Form, FormTextField, Screen } from '../../../ui';
 import type { RowRoute } from '../routes';
 import { type Report, useReport } from '../useReport';
 import { CostingFields } from './CostingFields';
+import { DeviationChoice } from './DeviationChoice';
 import { rowTexts } from './rowTexts';
 import { TimeFields } from './TimeFields';
 import { useRowForm } from './useRowForm';
-
-const IN_ADDITION = 'in-addition';
 
 function RowEditor({ report: { sheet, balancesFrom }, place }: { report: Report; place: RowRoute }) {
   const t = useTexts(rowTexts);
@@ -33,10 +31,6 @@ function RowEditor({ report: { sheet, balancesFrom }, place }: { report: Report;
     if (values.replacesShiftId) form.setValue('replacesShiftId', replaceableOn(date)[0]?.id ?? null);
     form.setValue('date', date);
   }
-  const shifts = replaceableOn(values.date).map((shift) => ({
-    value: shift.id,
-    label: t('insteadOf', { times: clockRange(shift) }),
-  }));
 
   return (
     <Screen
@@ -60,15 +54,8 @@ function RowEditor({ report: { sheet, balancesFrom }, place }: { report: Report;
           min={correcting ? balancesFrom : laterDate(period.from, balancesFrom)}
           max={correcting ? addDays(period.from, -1) : period.to}
         />
-        {shifts.length > 0 && (
-          <Chips
-            label={t('deviation')}
-            options={[...shifts, { value: IN_ADDITION, label: t('inAddition') }]}
-            value={values.replacesShiftId ?? IN_ADDITION}
-            onChange={(choice) => form.setValue('replacesShiftId', choice === IN_ADDITION ? null : choice)}
-          />
-        )}
-        <TimeFields {...row} />
+        <DeviationChoice shifts={replaceableOn(values.date)} row={row} />
+        <TimeFields {...row} correcting={correcting} />
         <CostingFields value={values.costing} onChange={(costing) => form.setValue('costing', costing)} />
         <FormTextField
           control={form.control}

@@ -6,7 +6,13 @@ import { rowTexts } from './rowTexts';
 import type { RowForm } from './useRowForm';
 
 /** Hours, or start, end and break, with what they come to or why they cannot be saved. */
-export function TimeFields({ form, values, preview, refusal }: RowForm) {
+export function TimeFields({
+  form,
+  values,
+  preview,
+  refusal,
+  correcting,
+}: RowForm & { correcting: boolean }) {
   const t = useTexts(rowTexts);
   const format = useFormat();
   const errorText = useErrorText();
@@ -39,21 +45,14 @@ export function TimeFields({ form, values, preview, refusal }: RowForm) {
             <SideBySide gap="sm">
               <FormTextField control={control} name="start" label={t('start')} kind="time" maxLength={8} />
               <FormTextField control={control} name="end" label={t('end')} kind="time" maxLength={8} />
-              <FormTextField
-                control={control}
-                name="break"
-                label={t('break')}
-                kind="time"
-                maxLength={8}
-                suffix="min"
-              />
+              <FormTextField control={control} name="break" label={t('break')} kind="time" maxLength={8} />
             </SideBySide>
             {!!error && <Banner tone="danger" message={error} />}
           </>
         )}
         {preview && (
           <Text variant="small" color="muted">
-            {t('preview', {
+            {t(correcting ? 'adds' : 'preview', {
               row: preview.row.minutes,
               total: preview.dayTotal,
               day: format.date(preview.row.date),
