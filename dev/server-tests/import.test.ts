@@ -72,6 +72,7 @@ describe('a file as people save it gives the same people as the clean one', () =
       `sep=;\nStaff, March;;\n;;;\n${swedish.replaceAll(';', ' ; ').replaceAll('\r\n', ';\n\n')}`,
     ],
     ['capitals', CLEAN.replace(/^.*|admin|period|\w+@/g, (word) => word.toUpperCase())],
+    ['employee numbers with a decimal', CLEAN.replace(/(^|admin,|employee,)(\d),/gm, '$1$2.0,')],
     ['the later terms first', CLEAN.replace(/^(3,.*\n)(3,.*\n)/m, '$2$1')],
   ])('%s', async (_, content) => {
     const [clean, saved] = await Promise.all(

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { inChunks } from '@hourwell/backend/server/inChunks';
 import type { DocumentStore } from '@hourwell/backend/services/DocumentStore';
 import type { ServerServices } from '@hourwell/backend/services/ServerServices';
+import { chunk } from 'es-toolkit';
 import { emulatorServices } from '../functions/emulatorServices';
 import { currentStack } from '../stack/Stack';
 import { MemoryDocuments } from '../stand-ins/server/MemoryDocuments';
@@ -25,8 +25,7 @@ export async function buildInMemoryFirst<Built>(
   const built = await build({ ...real, documents }, stack.providersUrl, memory);
 
   while (!(await fetch(stack.firestoreUrl).catch(() => null))) await pause(300);
-  for (const writes of inChunks(memory.everything(), 200))
-    await real.documents.transaction(async () => writes);
+  for (const writes of chunk(memory.everything(), 200)) await real.documents.transaction(async () => writes);
   store = real.documents;
   return built;
 }

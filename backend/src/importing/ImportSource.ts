@@ -13,6 +13,9 @@ export interface ImportSource {
 /** Excel's three ways of saving text: "Unicode Text", "CSV UTF-8" and plain "CSV". */
 export const textOf = (bytes: Uint8Array) =>
   iconv
-    .decode(Buffer.from(bytes), bytes.includes(0) ? 'utf-16' : isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+    .decode(
+      Buffer.from(bytes),
+      bytes.subarray(0, 16).includes(0) ? 'utf-16' : isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+    )
     .normalize()
     .replace(/\r\n?/g, '\n');

@@ -52,6 +52,7 @@ const custom = <Value>(
     aliases: [],
     read(text, around) {
       if (!text) throw new CellError(`Empty; expected ${expected}`);
+      if (/\p{Cc}/u.test(text)) throw new CellError('Holds an invisible control character; type it again');
       const value = parse(text, around) ?? null;
       if (value === null) throw new CellError(`“${text.slice(0, 60)}” is not ${expected}`);
       return value;

@@ -1,7 +1,7 @@
 import { parseCompany } from '@hourwell/domain/organisation';
+import { chunk } from 'es-toolkit';
 import { registerOrganisation } from '../features/organisation/organisationRepository';
 import { contextFor, type Server } from '../server/Context';
-import { inChunks } from '../server/inChunks';
 import { openOrganisation } from '../server/openOrganisation';
 import { OperatorError } from '../server/OperatorError';
 import { followUp, rememberFollowUp } from './followUps';
@@ -50,7 +50,7 @@ export async function runImport(
   if (dryRun) return report;
 
   // Files go first, so that no document ever names one that is not there.
-  for (const uploads of inChunks(plan.uploads, FILES_AT_ONCE))
+  for (const uploads of chunk(plan.uploads, FILES_AT_ONCE))
     await Promise.all(uploads.map((upload) => upload()));
   await registerOrganisation(documents, ctx.organisation.id);
   await rememberFollowUp(ctx, plan.changedPeople, plan.settingsChanged);

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import { chunk } from 'es-toolkit';
 import type { PendingWrites } from '../database/PendingWrites';
 import { OperatorError } from '../server/OperatorError';
 import type { DocumentStore, Fields, Write } from '../services/DocumentStore';
-import { inChunks } from '../server/inChunks';
 import type { ImportReport } from './ImportReport';
 
 const DOCUMENTS_PER_COMMIT = 400;
@@ -16,7 +16,7 @@ export async function changesOf(store: DocumentStore, pending: PendingWrites): P
   const writes = pending.writes();
   const before = new Map(pending.seen);
   const unread = writes.map(({ path }) => path).filter((path) => !before.has(path));
-  for (const paths of inChunks(unread, DOCUMENTS_PER_COMMIT)) {
+  for (const paths of chunk(unread, DOCUMENTS_PER_COMMIT)) {
     const found = await store.getAll(paths);
     paths.forEach((path, index) => before.set(path, found[index] ?? null));
   }
@@ -36,15 +36,15 @@ export function countChanges(changes: Change[]): ImportReport['changes'] {
 
 /** Never overwrites what someone saved in the app after the import read it. */
 export async function storeChanges(store: DocumentStore, changes: Change[]) {
-  for (const chunk of inChunks(changes, DOCUMENTS_PER_COMMIT))
+  for (const some of chunk(changes, DOCUMENTS_PER_COMMIT))
     await store.transaction(async (reader) => {
-      const current = await reader.getAll(chunk.map(({ path }) => path));
-      const overtaken = chunk.find(
+      const current = await reader.getAll(some.map(({ path }) => path));
+      const overtaken = some.find(
         ({ before, fields }, index) =>
           ![before, fields].some((known) => isDeepStrictEqual(known, current[index])),
       );
       if (overtaken)
         throw new OperatorError(`${overtaken.path} changed during the import. Run it again to finish.`);
-      return chunk;
+      return some;
     });
 }

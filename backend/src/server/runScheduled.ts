@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit';
 import { openDatabase } from '../database/openDatabase';
 import { getOrganisation, listOrganisationIds } from '../features/organisation/organisationRepository';
 import { contextFor, type Server } from './Context';
-import { inChunks } from './inChunks';
 
 const ORGANISATIONS_AT_ONCE = 10;
 
@@ -18,10 +18,7 @@ export async function runScheduled(server: Server, organisationIds?: string[]) {
       await feature.scheduled?.(contextFor(server, organisation)).catch(noteFailure);
   }
 
-  for (const ids of inChunks(
-    organisationIds ?? (await listOrganisationIds(documents)),
-    ORGANISATIONS_AT_ONCE,
-  ))
+  for (const ids of chunk(organisationIds ?? (await listOrganisationIds(documents)), ORGANISATIONS_AT_ONCE))
     await Promise.all(ids.map((id) => runFor(id).catch(noteFailure)));
   if (failures.length > 0)
     throw new AggregateError(failures, `Scheduled work failed: ${failures.join('; ')}`);

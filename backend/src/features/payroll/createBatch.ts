@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@hourwell/domain/calendar';
 import { periodAround } from '@hourwell/domain/organisation';
 import type { Person } from '@hourwell/domain/people';
-import { type Context, inChunks, type Transaction } from '../../server';
+import { chunk, groupBy } from 'es-toolkit';
+import type { Context, Transaction } from '../../server';
 import { OperatorError } from '../../server/OperatorError';
 import { listApprovedClaims } from '../claims/claimRepository';
 import { listPeople } from '../people/peopleRepository';
@@ -42,9 +43,8 @@ const openBatch = ({ db, organisation, now }: Context, through: CalendarDate) =>
   });
 
 function byUser<Item extends { userId: string }>(items: Item[]) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(item.userId, [...(groups.get(item.userId) ?? []), item]);
-  return ({ id }: Person) => groups.get(id) ?? [];
+  const groups = groupBy(items, ({ userId }) => userId);
+  return ({ id }: Person) => groups[id] ?? [];
 }
 
 /** What is found by a query across the organisation, made once and outside the transactions. */
@@ -107,7 +107,7 @@ export async function createBatch(ctx: Context, date: CalendarDate): Promise<Bat
       });
   }
 
-  for (const some of inChunks(people, PEOPLE_PER_TRANSACTION))
+  for (const some of chunk(people, PEOPLE_PER_TRANSACTION))
     await ctx.db.transaction((tx) => Promise.all(some.map((person) => addPerson(tx, person))));
   const complete = { ...batch, complete: true };
   await ctx.db.transaction((tx) => putBatch(tx, complete));

@@ -1,4 +1,5 @@
-import { type Context, inChunks } from '../../server';
+import { chunk } from 'es-toolkit';
+import type { Context } from '../../server';
 import { findClaim, markClaimPaid } from '../claims/claimRepository';
 import { listClaimIdsOf } from './payrollRepository';
 import { requireBatch } from './requireBatch';
@@ -9,7 +10,7 @@ const CLAIMS_PER_TRANSACTION = 100;
 export async function markBatchPaid({ db }: Context, number: number) {
   await requireBatch(db, number);
   let marked = 0;
-  for (const ids of inChunks(await listClaimIdsOf(db, number), CLAIMS_PER_TRANSACTION))
+  for (const ids of chunk(await listClaimIdsOf(db, number), CLAIMS_PER_TRANSACTION))
     marked += await db.transaction(async (tx) => {
       const claims = await Promise.all(ids.map((id) => findClaim(tx, id)));
       const unpaid = claims.flatMap((claim) => (claim?.status === 'approved' ? [claim] : []));

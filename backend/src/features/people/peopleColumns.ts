@@ -4,7 +4,7 @@ import { REPORTING_MODES, ROLES } from '@hourwell/domain/people';
 import { z } from 'zod';
 import { EMPLOYEE_NUMBER } from '../../importing/column';
 import { column, type Row } from '../../server';
-import { personIdOf } from './personIdOf';
+import { personIdOf, withoutDecimal } from './personIdOf';
 
 /** With the company identifier, the id must fit in Firebase's 128 characters for a uid. */
 const MAX_ID_LENGTH = 60;
@@ -12,7 +12,7 @@ const MAX_ID_LENGTH = 60;
 const ROUNDED_BY_EXCEL = /^\d[.,]?\d*e\+\d+$/i;
 
 const employeeNumber = column.custom('an employee number', (text) =>
-  personIdOf(text).length <= MAX_ID_LENGTH && !ROUNDED_BY_EXCEL.test(text) ? text : null,
+  personIdOf(text).length <= MAX_ID_LENGTH && !ROUNDED_BY_EXCEL.test(text) ? withoutDecimal(text) : null,
 );
 
 const workday = column
