@@ -27,7 +27,7 @@ async function shoot(page: Page, { width, colorScheme, swedish, textScale }: (ty
   if (swedish) await page.keyboard.press('F4');
   await page.waitForTimeout(450);
   await scaleText(page, textScale);
-  const image = await page.screenshot();
+  const image = await page.screenshot({ style: ':focus-visible { outline: none !important }' });
   await scaleText(page, 1);
   if (swedish) await page.keyboard.press('F4');
   return image;

@@ -7,6 +7,7 @@ body {
   margin: 0;
 }
 .app {
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   overflow: hidden;
 }
 #root {

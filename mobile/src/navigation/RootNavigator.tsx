@@ -47,7 +47,7 @@ export function RootNavigator(props: Pick<NavigationContainerProps, 'initialStat
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
           headerTitleAlign: 'center',
-          headerTitleStyle: { fontSize: 17, fontWeight: '700' },
+          headerTitleStyle: { fontFamily: 'System', fontSize: 17, fontWeight: '700' },
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Hourwell' }} />

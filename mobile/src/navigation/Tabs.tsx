@@ -13,7 +13,7 @@ const ICONS: Record<TabName, IconName> = {
   Home: 'house',
   Schedule: 'calendar-days',
   TimeReport: 'clock',
-  Claims: 'receipt',
+  Claims: 'receipt-text',
 };
 
 function FloatingTabs({ state, descriptors, navigation }: BottomTabBarProps) {

@@ -1,7 +1,7 @@
 import { getHome } from '@hourwell/api/home';
 import { LoadError, StaleNotice } from '../../components/Loaded';
 import { useRead } from '../../data/useRead';
-import { Columns, Screen, SkeletonList, Stack } from '../../ui';
+import { Columns, Screen, SkeletonList, Stack, useLayout } from '../../ui';
 import { BalanceChips } from '../balances/BalanceChips';
 import { PunchCard } from '../punch/PunchCard';
 import { PunchPositionNotice } from '../punch/PunchPositionNotice';
@@ -13,6 +13,7 @@ import { Shortcuts } from './Shortcuts';
 /** Punching and the shortcuts never wait for the server. */
 export function HomeScreen() {
   const query = useRead(getHome, {});
+  const { isTablet } = useLayout();
   const home = query.data;
   useServerPunch(home?.time.punch);
   const waiting = query.error ? <LoadError query={query} /> : <SkeletonList count={2} />;
@@ -26,10 +27,11 @@ export function HomeScreen() {
           <PunchCard />
           <PunchPositionNotice />
           {home ? <Agenda home={home} /> : waiting}
+          {isTablet && <Shortcuts />}
         </Stack>
         <Stack gap="md">
           {home && <BalanceChips summary={home.balances} />}
-          <Shortcuts />
+          {!isTablet && <Shortcuts />}
         </Stack>
       </Columns>
     </Screen>
