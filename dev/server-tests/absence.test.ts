@@ -6,8 +6,10 @@ import {
   withdrawAbsence,
 } from '@hourwell/api/absence';
 import { getTask, listTasks } from '@hourwell/api/tasks';
+import { submitTimeReport } from '@hourwell/api/time-report';
 import { listAbsencesIn } from '@hourwell/backend/features/absence/absenceRepository';
 import { addDays } from '@hourwell/domain/calendar';
+import { reportIdOf } from '@hourwell/domain/time-report';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
@@ -62,6 +64,31 @@ describe('applying for absence', () => {
     await expect(applyFor(anna, '2027-05-04', '2027-05-04', { typeId: 'sick' })).rejects.toMatchObject(
       overlap,
     );
+  });
+
+  it('finds an overlap in a period that is long since approved', async () => {
+    const cia = org.as('cia');
+    await answer(await applyFor(cia, '2026-06-08', '2026-06-09', { typeId: 'sick' }));
+    org.setTime('2026-09-01 09:00');
+    await cia.call(submitTimeReport, { periodStart: '2026-06-01' });
+    await decide(maria, 'approve_time', reportIdOf('cia', '2026-06-01'));
+    await expect(applyFor(cia, '2026-06-09', '2026-06-10')).rejects.toThrow('absence/overlap');
+  });
+
+  it('refuses two applications for the same hours of a night shift, whichever comes first', async () => {
+    const nights = ['2026-06-08', '2026-06-15'].map((date) => ({
+      person: 'rolf',
+      date,
+      start: '23:00',
+      end: '07:00',
+    }));
+    await org.import({ files: { 'shifts.csv': nights } });
+    const off = (date, fromTime) => applyFor(org.as('rolf'), date, date, { typeId: 'other', fromTime });
+    await off('2026-06-08');
+    await expect(off('2026-06-09', '03:00')).rejects.toThrow('absence/overlap');
+    await off('2026-06-09', '07:00');
+    await off('2026-06-16', '03:00');
+    await expect(off('2026-06-15')).rejects.toThrow('absence/overlap');
   });
 
   it('takes one of two overlapping applications that race', async () => {
@@ -144,7 +171,7 @@ describe('changing an approved absence', () => {
     org.setTime('2026-07-20 09:00');
     await askTo('sick', vacation, '2026-07-09', '2026-07-13');
     const [task] = await inbox();
-    expect(task.dates).toEqual({ from: '2026-07-09', to: '2026-07-13' });
+    expect(task).toMatchObject({ isChange: true, dates: { from: '2026-07-09', to: '2026-07-13' } });
     expect((await maria.call(getTask, { id: task.id })).detail.returns).toBe(3);
     expect(await daysLeft()).toBe(15);
 

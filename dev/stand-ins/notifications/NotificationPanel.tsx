@@ -7,7 +7,7 @@ function emitTestPush() {
   const dates = monthAround(dateAt(instant(Date.now()), 'UTC'));
   fakePush.emit(
     decisionMessage(
-      { kind: 'approve_time', refId: 'test', revision: crypto.randomUUID(), dates },
+      { kind: 'approve_time', refId: 'test', isChange: false, revision: crypto.randomUUID(), dates },
       'approved',
     ),
   );

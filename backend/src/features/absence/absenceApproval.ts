@@ -5,11 +5,11 @@ import { assertAffordable } from '@hourwell/domain/balances';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { Task } from '@hourwell/domain/tasks';
 import type { Database } from '../../server';
-import { previewAbsence } from '../balances/previewAbsence';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
 import { findAbsence } from './absenceRepository';
 import { saveAbsence } from './absenceWrites';
 import { figuresOf } from './figuresOf';
+import { loadCosting } from './loadCosting';
 
 async function absenceOf(db: Database, { refId }: Task) {
   const absence = await findAbsence(db, refId);
@@ -25,8 +25,10 @@ export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
   async decide(ctx, tx, { task, employee, decision }) {
     const absence = await absenceOf(tx, task);
     const isNew = absence.status === 'pending';
-    if (isNew && decision.outcome === 'approved')
-      assertAffordable(await previewAbsence(ctx, tx, employee, absence), absence);
+    if (isNew && decision.outcome === 'approved') {
+      const costing = await loadCosting({ ...ctx, db: tx }, employee, absence);
+      assertAffordable(costing && costing.effectOf(absence), absence);
+    }
     const decided = isNew
       ? [decideAbsence(absence, decision)]
       : decideChange(absence, decision, ctx.organisation.absence, `${employee.id}_${randomUUID()}`);

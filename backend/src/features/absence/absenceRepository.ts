@@ -3,16 +3,17 @@ import { type CalendarDate, type DateRange, sharedDates, yearOf } from '@hourwel
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
 interface StoredAbsence extends Absence {
+  held: boolean;
   /** The years in which it holds dates, so that looking at an old month does not read every later absence. */
   heldYears: number[];
 }
 
 const absences = defineCollection<StoredAbsence>('absences');
 const latestFirst = defineQuery(absences, { where: ['userId'], orderBy: 'to', descending: true });
-const byEnd = defineQuery(absences, { where: ['userId', 'status'], orderBy: 'to' });
+const byEnd = defineQuery(absences, { where: ['userId', 'held'], orderBy: 'to' });
 const byYear = defineQuery(absences, { where: ['userId'], contains: 'heldYears', orderBy: 'to' });
 
-const plain = ({ heldYears, ...absence }: StoredAbsence): Absence => absence;
+const plain = ({ held, heldYears, ...absence }: StoredAbsence): Absence => absence;
 
 const yearsOf = ({ from, to }: DateRange) =>
   Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index);
@@ -32,7 +33,7 @@ export const listAbsencesFrom = async (
   db: Database,
   userId: string | readonly string[],
   from: CalendarDate,
-) => (await db.list(byEnd({ userId, status: ['pending', 'approved'] }, { from }))).map(plain);
+) => (await db.list(byEnd({ userId, held: true }, { from }))).map(plain);
 
 /** A person's pending and approved absences that can touch a shift of these work dates. */
 export async function listAbsencesIn(db: Database, userId: string, range: DateRange) {
@@ -46,5 +47,6 @@ export async function listAbsencesIn(db: Database, userId: string, range: DateRa
 export const putAbsence = (tx: Transaction, absence: Absence) =>
   tx.put(absences, absence.id, {
     ...absence,
+    held: holdsDates(absence),
     heldYears: holdsDates(absence) ? yearsOf(workDatesReached(absence)) : [],
   });

@@ -26,5 +26,12 @@ export function askForApproval(ctx: CallContext, tx: Transaction, absence: Absen
     instantOf(addDays(from, -1), deadlines.at, zone),
     instantOf(from, fromTime ?? deadlines.at, zone),
   ].find((at) => at > ctx.now);
-  openTask(ctx, tx, { kind: 'approve_absence', refId: absence.id, employee: ctx.caller, dates, neededBy });
+  openTask(ctx, tx, {
+    kind: 'approve_absence',
+    refId: absence.id,
+    employee: ctx.caller,
+    dates,
+    neededBy,
+    isChange: absence.status === 'approved',
+  });
 }

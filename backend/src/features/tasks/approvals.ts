@@ -8,7 +8,7 @@ import type { CallContext, Database } from '../../server';
 import { markAsRead } from '../notifications/inbox';
 import { getNotices } from '../notifications/noticeRepository';
 import { getPerson } from '../people/peopleRepository';
-import { findTask, putTask } from './taskRepository';
+import { findTask, putDecidedTask } from './taskRepository';
 
 /** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
 async function taskToApprove({ caller }: CallContext, db: Database, id: string) {
@@ -63,8 +63,8 @@ export const decideApproval = (
     };
     await handlerOf(ctx, task).decide(ctx, tx, { task, employee, decision });
 
-    const decided = { ...task, done: true, decision, remindAt: null };
-    putTask(tx, decided);
+    const decided = { ...task, done: true, decision };
+    putDecidedTask(tx, decided);
     markAsRead(tx, caller.id, noticesOfIt);
     ctx.services.push.send(ctx, tx, employee.id, decisionMessage(task, outcome));
     return { task: decided, detail: null };

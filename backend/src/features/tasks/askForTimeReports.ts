@@ -7,7 +7,7 @@ import { listActivePeople } from '../people/peopleRepository';
 import { getProgress } from '../time-report/reportRepository';
 import { inTransactions } from './inTransactions';
 import { getAskedThrough, putAskedThrough } from './roundRepository';
-import { findTask } from './taskRepository';
+import { findOpenTask } from './taskRepository';
 import { openTask } from './taskWrites';
 
 /** From a period's last day, everyone who has not submitted it gets a task to do so. */
@@ -21,7 +21,7 @@ export async function askForTimeReports(ctx: Context) {
   );
   await inTransactions(ctx.db, employed, async (tx, employee) => {
     const ref = { kind: 'submit_time', refId: reportIdOf(employee.id, period.from) } as const;
-    const [task, progress] = await Promise.all([findTask(tx, taskId(ref)), getProgress(tx, employee.id)]);
+    const [task, progress] = await Promise.all([findOpenTask(tx, taskId(ref)), getProgress(tx, employee.id)]);
     const isUnsubmitted = openPeriodFor(period.from, progress, periods).from === period.from;
     if (isUnsubmitted && !task) openTask(ctx, tx, { ...ref, employee, dates: period });
   });

@@ -1,4 +1,4 @@
-import type { Database, Transaction } from '../../server';
+import { type Database, inChunks, type Transaction } from '../../server';
 
 const ITEMS_PER_TRANSACTION = 100;
 
@@ -8,8 +8,6 @@ export async function inTransactions<Item>(
   items: readonly Item[],
   work: (tx: Transaction, item: Item) => Promise<void>,
 ) {
-  for (let start = 0; start < items.length; start += ITEMS_PER_TRANSACTION) {
-    const part = items.slice(start, start + ITEMS_PER_TRANSACTION);
+  for (const part of inChunks(items, ITEMS_PER_TRANSACTION))
     await db.transaction((tx) => Promise.all(part.map((item) => work(tx, item))));
-  }
 }

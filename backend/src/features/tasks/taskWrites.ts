@@ -17,6 +17,7 @@ interface NewTask extends TaskRef {
   employee: Person;
   dates: DateRange;
   title?: string | null;
+  isChange?: boolean;
   /** Brings the deadline forward, as to the start of the leave or the shift. */
   neededBy?: Instant;
   /** For a task that another notice already tells of. */
@@ -33,7 +34,7 @@ export function assignTask(ctx: Context, tx: Transaction, task: Task, quiet = fa
 export function openTask(
   ctx: Context,
   tx: Transaction,
-  { kind, refId, employee, dates, title = null, neededBy, quiet }: NewTask,
+  { kind, refId, employee, dates, title = null, isChange = false, neededBy, quiet }: NewTask,
 ) {
   const task: Task = {
     id: taskId({ kind, refId }),
@@ -46,6 +47,7 @@ export function openTask(
     // Any record with `from` and `to` passes for a range, and its other fields must stay out of notices.
     dates: { from: dates.from, to: dates.to },
     title,
+    isChange,
     openedAt: ctx.now,
     deadline: taskDeadline({ kind, dates, openedAt: ctx.now, neededBy }, ctx.organisation),
     done: false,
@@ -61,9 +63,15 @@ export const closeTask = (_ctx: Context, tx: Transaction, ref: TaskRef) => delet
 export function declineTask(
   ctx: Context,
   tx: Transaction,
-  { kind, refId, employeeId, dates }: DecidedTask & Pick<Task, 'employeeId'>,
+  { kind, refId, employeeId, dates }: Omit<DecidedTask, 'isChange'> & Pick<Task, 'employeeId'>,
 ) {
   closeTask(ctx, tx, { kind, refId });
-  const declined = { kind, refId, dates: { from: dates.from, to: dates.to }, revision: randomUUID() };
+  const declined = {
+    kind,
+    refId,
+    isChange: false,
+    dates: { from: dates.from, to: dates.to },
+    revision: randomUUID(),
+  };
   ctx.services.push.send(ctx, tx, employeeId, decisionMessage(declined, 'rejected'));
 }

@@ -2,7 +2,7 @@ import type { AbsenceFigures } from '@hourwell/api/absence';
 import { pendingChange } from '@hourwell/domain/absence';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { Card, Divider, KeyValue, Section } from '../../ui';
+import { Card, Divider, KeyValue, Section, Stack } from '../../ui';
 import { AbsenceEffectCard } from '../balances/AbsenceEffectCard';
 import { AbsenceRow } from './AbsenceRow';
 import { absenceTexts } from './absenceTexts';
@@ -22,16 +22,18 @@ export function AbsenceFacts({ detail }: { detail: AbsenceFigures }) {
   return (
     <>
       {waiting && <ChangeCard {...detail} change={waiting} />}
-      <Card>
-        <AbsenceRow flush absence={absence} />
+      <Card flush>
+        <AbsenceRow absence={absence} />
         <Divider />
-        {absence.cancelledDates.length > 0 && (
-          <KeyValue label={t('facts.appliedFor')} value={spanText(absence)} />
-        )}
-        <KeyValue label={t('facts.sent')} value={format.dayAndTime(absence.createdAt)} />
-        {absence.decidedBy && <KeyValue label={t('facts.decidedBy')} value={absence.decidedBy.name} />}
-        <Remark label={t('facts.comment')} text={absence.comment} />
-        <Remark label={t('facts.answer')} text={absence.decisionComment} />
+        <Stack padding="md">
+          {absence.cancelledDates.length > 0 && (
+            <KeyValue label={t('facts.appliedFor')} value={spanText(absence)} />
+          )}
+          <KeyValue label={t('facts.sent')} value={format.dayAndTime(absence.createdAt)} />
+          {absence.decidedBy && <KeyValue label={t('facts.decidedBy')} value={absence.decidedBy.name} />}
+          <Remark label={t('facts.comment')} text={absence.comment} />
+          <Remark label={t('facts.answer')} text={absence.decisionComment} />
+        </Stack>
       </Card>
       {effect && <AbsenceEffectCard effect={effect} />}
       {earlier.length > 0 && (

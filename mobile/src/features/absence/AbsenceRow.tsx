@@ -5,10 +5,7 @@ import { iconOf, statusTones } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
 import { shownSpans, useSpanText } from './useSpanText';
 
-export function AbsenceRow({
-  absence,
-  ...row
-}: { absence: Absence } & Pick<ListRowProps, 'onPress' | 'flush'>) {
+export function AbsenceRow({ absence, ...row }: { absence: Absence } & Pick<ListRowProps, 'onPress'>) {
   const t = useTexts(absenceTexts);
   const language = useLanguage();
   const spanText = useSpanText();
@@ -18,7 +15,7 @@ export function AbsenceRow({
       icon={iconOf(absence.type)}
       tone={holdsDates(absence) ? 'accent' : 'neutral'}
       title={absence.type.name[language]}
-      subtitle={shownSpans(absence).map(spanText).join(', ')}
+      subtitle={shownSpans(absence).map(spanText).join('\n')}
       chevron={false}
       trailing={<StatusPill tone={statusTones[absence.status]} label={t(`status.${absence.status}`)} />}
     >

@@ -1,9 +1,8 @@
 import type { AbsenceFigures } from '@hourwell/api/absence';
 import { type AbsenceChange, partOf } from '@hourwell/domain/absence';
-import { numberOf } from '@hourwell/domain/balances';
-import { formatMinutes } from '@hourwell/domain/minutes';
 import { useTexts } from '../../i18n/useTexts';
-import { Card, KeyValue, ListRow, StatusPill } from '../../ui';
+import { Card, Divider, KeyValue, ListRow, Stack, StatusPill } from '../../ui';
+import { useAmountFormat } from '../balances/useAmountFormat';
 import { changeIcons, statusTones } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
 import { Remark } from './Remark';
@@ -11,26 +10,30 @@ import { useSpanText } from './useSpanText';
 
 export function ChangeCard({ change, absence, effect, returns }: { change: AbsenceChange } & AbsenceFigures) {
   const t = useTexts(absenceTexts);
+  const amounts = useAmountFormat();
   const spanText = useSpanText();
-  const count = change.status === 'pending' && returns !== null ? numberOf(returns) : null;
+  const { kind, status, comment, decisionComment } = change;
+  const comesBack =
+    status === 'pending' && effect && returns !== null && amounts.quantity(effect.balance, returns);
   return (
-    <Card>
+    <Card flush>
       <ListRow
-        flush
-        icon={changeIcons[change.kind]}
-        tone={change.status === 'pending' ? 'warning' : 'neutral'}
-        title={t(`change.kinds.${change.kind}`)}
+        icon={changeIcons[kind]}
+        tone={status === 'pending' ? 'warning' : 'neutral'}
+        title={t(`change.kinds.${kind}`)}
         subtitle={spanText(partOf(absence, change))}
-        trailing={<StatusPill tone={statusTones[change.status]} label={t(`status.${change.status}`)} />}
+        trailing={<StatusPill tone={statusTones[status]} label={t(`status.${status}`)} />}
       />
-      {count !== null && (
-        <KeyValue
-          label={t('change.returns')}
-          value={effect?.balance === 'vacation' ? t('days', { count }) : formatMinutes(count)}
-        />
+      {!!(comesBack || comment || decisionComment) && (
+        <>
+          <Divider />
+          <Stack padding="md">
+            {!!comesBack && <KeyValue label={t('change.returns')} value={comesBack} />}
+            <Remark label={t('facts.comment')} text={comment} />
+            <Remark label={t('facts.answer')} text={decisionComment} />
+          </Stack>
+        </>
       )}
-      <Remark label={t('facts.comment')} text={change.comment} />
-      <Remark label={t('facts.answer')} text={change.decisionComment} />
     </Card>
   );
 }

@@ -58,8 +58,20 @@ function ApplicationForm({ onStartOver }: { onStartOver(): void }) {
           />
           {values.withTimes && (
             <SideBySide>
-              <FormTextField control={control} name="fromTime" kind="time" label={t('form.fromTime')} />
-              <FormTextField control={control} name="toTime" kind="time" label={t('form.toTime')} />
+              <FormTextField
+                control={control}
+                name="fromTime"
+                kind="time"
+                label={t('form.fromTime')}
+                placeholder={t('form.dayStart')}
+              />
+              <FormTextField
+                control={control}
+                name="toTime"
+                kind="time"
+                label={t('form.toTime')}
+                placeholder={t('form.dayEnd')}
+              />
             </SideBySide>
           )}
           <ApplicationCost preview={preview} drawsBalance={type?.draws !== 'none'} />

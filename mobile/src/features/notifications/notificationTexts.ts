@@ -14,6 +14,7 @@ export const notificationTexts = defineTexts('notifications', {
     },
     task: {
       approve_absence: 'Absence to approve',
+      absence_change: 'Absence change to approve',
       approve_time: 'Time report to approve',
       approve_claim: 'Expense claim to approve',
       approve_shift: 'Shift request to approve',
@@ -23,12 +24,14 @@ export const notificationTexts = defineTexts('notifications', {
     due: 'Due {{deadline}}',
     approved: {
       approve_absence: 'Absence request approved',
+      absence_change: 'Absence change approved',
       approve_time: 'Time report approved',
       approve_claim: 'Expense claim approved',
       approve_shift: 'You got the shift',
     },
     rejected: {
       approve_absence: 'Absence request rejected',
+      absence_change: 'Absence change rejected',
       approve_time: 'Time report rejected',
       approve_claim: 'Expense claim rejected',
       approve_shift: 'You did not get the shift',
@@ -65,6 +68,7 @@ export const notificationTexts = defineTexts('notifications', {
     },
     task: {
       approve_absence: 'Frånvaro att godkänna',
+      absence_change: 'Ändrad frånvaro att godkänna',
       approve_time: 'Tidrapport att godkänna',
       approve_claim: 'Reseräkning att godkänna',
       approve_shift: 'Passförfrågan att godkänna',
@@ -73,13 +77,15 @@ export const notificationTexts = defineTexts('notifications', {
     reminder: 'Påminnelse: {{task}}',
     due: 'Senast {{deadline}}',
     approved: {
-      approve_absence: 'Frånvaroärende godkänt',
+      approve_absence: 'Frånvaro godkänd',
+      absence_change: 'Ändring av frånvaro godkänd',
       approve_time: 'Tidrapport godkänd',
       approve_claim: 'Reseräkning godkänd',
       approve_shift: 'Du fick passet',
     },
     rejected: {
-      approve_absence: 'Frånvaroärende avslaget',
+      approve_absence: 'Frånvaro avslagen',
+      absence_change: 'Ändring av frånvaro avslagen',
       approve_time: 'Tidrapport avslagen',
       approve_claim: 'Reseräkning avslagen',
       approve_shift: 'Du fick inte passet',

@@ -1,6 +1,6 @@
 import { dateAt } from '@hourwell/domain/calendar';
 import type { PushMessage } from '@hourwell/domain/notifications';
-import { isApproval } from '@hourwell/domain/tasks';
+import { isApproval, topicOf } from '@hourwell/domain/tasks';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useProfile } from '../../providers/SessionContext';
@@ -17,10 +17,10 @@ export function useWording() {
       return { title: t('payslip'), lines: [t('payDate', { date: format.date(message.payDate) })] };
     const dates = format.range(message.task.dates);
     if (message.kind === 'decision')
-      return { title: t(`${message.outcome}.${message.task.kind}`), lines: [dates] };
+      return { title: t(`${message.outcome}.${topicOf(message.task)}`), lines: [dates] };
 
     const { kind, employeeName, deadline } = message.task;
-    const task = t(`task.${kind}`);
+    const task = t(`task.${topicOf(message.task)}`);
     return {
       title: message.kind === 'reminder' ? t('reminder', { task }) : task,
       lines: [

@@ -1,5 +1,5 @@
 import { dateAt, type Instant } from '@hourwell/domain/calendar';
-import { isApproval, type Task, type TaskKind, urgencyOf } from '@hourwell/domain/tasks';
+import { isApproval, type Task, type TaskKind, topicOf, urgencyOf } from '@hourwell/domain/tasks';
 import { space } from '@hourwell/theme';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
@@ -23,7 +23,7 @@ export function TaskCard({ task, now, onPress }: { task: Task; now: Instant; onP
   const t = useTexts(taskTexts);
   const format = useFormat();
   const { zone } = useProfile().organisation;
-  const [kind, dates] = [t(`kinds.${task.kind}`), format.range(task.dates)];
+  const [kind, dates] = [t(`kinds.${topicOf(task)}`), format.range(task.dates)];
   const urgency = urgencyOf(task, now);
   const deadline = `${format.date(dateAt(task.deadline, zone))} ${format.time(task.deadline)}`;
 

@@ -12,6 +12,7 @@ export const taskTexts = defineTexts('tasks', {
     urgency: { overdue: 'Overdue', soon: 'Due within 24 hours', later: 'Coming up' },
     kinds: {
       approve_absence: 'Absence',
+      absence_change: 'Absence change',
       approve_time: 'Time report',
       approve_claim: 'Expense claim',
       approve_shift: 'Shift request',
@@ -49,6 +50,7 @@ export const taskTexts = defineTexts('tasks', {
     urgency: { overdue: 'Försenade', soon: 'Inom 24 timmar', later: 'Kommande' },
     kinds: {
       approve_absence: 'Frånvaro',
+      absence_change: 'Ändrad frånvaro',
       approve_time: 'Tidrapport',
       approve_claim: 'Reseräkning',
       approve_shift: 'Passförfrågan',

@@ -95,7 +95,7 @@ describe('applying', () => {
 
   it('refuses 4–6 May on top of 3–5 May, naming the first shared date', () => {
     expect(
-      overlapRefusal(applied('2027-05-04', '2027-05-06'), [approved('2027-05-03', '2027-05-05')]),
+      overlapRefusal(applied('2027-05-04', '2027-05-06'), [approved('2027-05-03', '2027-05-05')], []),
     ).toMatchObject({ code: 'absence/overlap', details: { date: '2027-05-04' } });
   });
 
@@ -104,7 +104,7 @@ describe('applying', () => {
       ...applied('2027-05-03', '2027-05-05'),
       status,
     }));
-    expect(overlapRefusal(applied('2027-05-04', '2027-05-06'), others)).toBeNull();
+    expect(overlapRefusal(applied('2027-05-04', '2027-05-06'), others, [])).toBeNull();
   });
 
   it('finds an overlap exactly when two stretches share a minute', () => {

@@ -14,10 +14,11 @@ import {
 import { idSchema, textSchema } from '../input';
 import type { Person } from '../people';
 import type { Refusal } from '../refusal';
+import type { Shift } from '../schedule';
 import type { Decision } from '../tasks';
 import { type Absence, type AbsenceSpan, holdsDates } from './Absence';
 import { absenceRefusal } from './absenceRefusal';
-import { firstOverlap } from './coverage';
+import { bothCover, firstOverlap } from './coverage';
 import type { AbsenceSettings } from './settings';
 
 const LONGEST_DAYS = 731;
@@ -61,10 +62,20 @@ export function datesRefusal(span: AbsenceSpan, applicable: DateRange): Refusal 
   return span.to > applicable.to ? absenceRefusal('too-late', { date: applicable.to }) : null;
 }
 
-export function overlapRefusal(absence: Absence, others: readonly Absence[]): Refusal | null {
+/** `nightShifts` are the shifts of every `sharedNight`. */
+export function overlapRefusal(
+  absence: Absence,
+  others: readonly Absence[],
+  nightShifts: readonly Shift[],
+): Refusal | null {
   const [date] = others
     .filter((other) => other.id !== absence.id && holdsDates(other))
-    .flatMap((other) => firstOverlap(absence, other) ?? [])
+    .flatMap(
+      (other) =>
+        firstOverlap(absence, other) ??
+        nightShifts.find((shift) => bothCover(absence, other, shift))?.date ??
+        [],
+    )
     .sort();
   return date ? absenceRefusal('overlap', { date }) : null;
 }

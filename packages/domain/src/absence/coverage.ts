@@ -69,3 +69,17 @@ export const partOf = (span: AbsenceSpan, { from, to }: DateRange): AbsenceSpan 
   fromTime: from === span.from ? span.fromTime : null,
   toTime: to === span.to ? span.toTime : null,
 });
+
+/** The work date whose night shift both could claim: one has the whole date, and the other starts the morning after. */
+export function sharedNight(a: AbsenceExtent, b: AbsenceExtent): CalendarDate | null {
+  const [earlier, later] = a.from < b.from ? [a, b] : [b, a];
+  const eve = addDays(later.from, -1);
+  return later.fromTime && coversDate(earlier, eve) ? eve : null;
+}
+
+export function bothCover(a: AbsenceExtent, b: AbsenceExtent, shift: Shift) {
+  const [one, other] = [awaySpan(shift.date, a), awaySpan(shift.date, b)];
+  if (!one || !other) return false;
+  const shared = { from: Math.max(one.from, other.from), to: Math.min(one.to, other.to) };
+  return workingSpans(shift).some((working) => overlapOf(working, shared) > 0);
+}

@@ -5,9 +5,9 @@ export const NOTICE_KINDS = ['task', 'reminder', 'decision', 'payslip'] as const
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** All that a notice knows of a task. It has no title, type, comment or amount to show on a locked screen. */
-export type NoticedTask = Pick<Task, 'kind' | 'refId' | 'employeeName' | 'dates' | 'deadline'>;
+export type NoticedTask = Pick<Task, 'kind' | 'refId' | 'isChange' | 'employeeName' | 'dates' | 'deadline'>;
 
-export type DecidedTask = Pick<Task, 'refId' | 'dates'> & { kind: ApprovalKind };
+export type DecidedTask = Pick<Task, 'refId' | 'isChange' | 'dates'> & { kind: ApprovalKind };
 
 /** What is sent. The app words it in the reader's language. One event always has the same id. */
 export type PushMessage = { id: string } & (

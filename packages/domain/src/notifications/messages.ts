@@ -2,9 +2,10 @@ import type { CalendarDate } from '../calendar';
 import type { Outcome, Task } from '../tasks';
 import type { DecidedTask, NoticedTask, PushMessage } from './Notice';
 
-const noticed = ({ kind, refId, employeeName, dates, deadline }: Task): NoticedTask => ({
+const noticed = ({ kind, refId, isChange, employeeName, dates, deadline }: Task): NoticedTask => ({
   kind,
   refId,
+  isChange,
   employeeName,
   dates,
   deadline,
@@ -23,9 +24,14 @@ export const reminderMessage = (task: Task): PushMessage => ({
 });
 
 export const decisionMessage = (
-  { kind, refId, dates, revision }: DecidedTask & Pick<Task, 'revision'>,
+  { kind, refId, isChange, dates, revision }: DecidedTask & Pick<Task, 'revision'>,
   outcome: Outcome,
-): PushMessage => ({ id: `decision-${revision}`, kind: 'decision', task: { kind, refId, dates }, outcome });
+): PushMessage => ({
+  id: `decision-${revision}`,
+  kind: 'decision',
+  task: { kind, refId, isChange, dates },
+  outcome,
+});
 
 export const payslipMessage = ({ id, payDate }: { id: string; payDate: CalendarDate }): PushMessage => ({
   id: `payslip-${id}`,

@@ -25,10 +25,12 @@ export interface Task extends TaskRef {
   dates: DateRange;
   /** The item's own name, such as a claim's title. It shows in the inbox and never in a notification. */
   title: string | null;
+  /** It asks to change an absence that is already approved. */
+  isChange: boolean;
   openedAt: Instant;
   deadline: Instant;
   done: boolean;
-  /** Null while open, and when it ended without one, as on a withdrawal. */
+  /** Null while open. A task that ends without a decision is deleted. */
   decision: Decision | null;
 }
 
@@ -38,3 +40,7 @@ export const isApproval = (kind: TaskKind): kind is ApprovalKind => kind !== 'su
 
 export const assigneeOf = (kind: TaskKind, employee: Pick<Person, 'id' | 'managerId'>) =>
   isApproval(kind) ? employee.managerId : employee.id;
+
+/** What to call a task. Told as plain absence, an approved cancellation would read as leave granted. */
+export const topicOf = <Kind extends TaskKind>({ kind, isChange }: { kind: Kind; isChange: boolean }) =>
+  isChange ? 'absence_change' : kind;
