@@ -25,6 +25,13 @@ export const tour: Tour = async ({ demo, phoneOf, look }) => {
   await expect(anna.text(/^At the end of/)).toBeVisible();
   await look(anna, 'on-a-date');
 
+  const cia = await phoneOf(await demo(), 'cia');
+  await cia.press(/^Comp time/i);
+  await expect(cia.text('How it adds up')).toBeVisible();
+  await look(cia, 'comp');
+  await cia.press('Show as a table');
+  await look(cia, 'comp-table');
+
   const newcomer = await phoneOf(await createOrganisation(), 'cia');
   await newcomer.press(/^Overtime/i);
   await expect(newcomer.text('Nothing here yet')).toBeVisible();

@@ -41,7 +41,7 @@ export const lotColumns = {
   leaveYear: column
     .custom(
       'a leave year such as 2026 or 2026/27',
-      (text) => Number(/^((?:19|20)\d\d)(?: ?[/–-] ?(?:\d\d){1,2})?$/.exec(text)?.[1]) || null,
+      (text) => Number(/^((?:19|20)\d\d)(?: ?[/–-] ?(?:\d\d){1,2}|[.,]0+)?$/.exec(text)?.[1]) || null,
     )
     .optional()
     .alias('Year', 'Vacation year', 'Semesterår', 'År'),

@@ -33,7 +33,7 @@ export interface VacationSummary {
   /** Null for someone who leaves before it. */
   nextYear: LeaveYearOutlook | null;
   /** The days in hand by leave year, oldest first. Days that have been saved have a last day. */
-  lots: { year: number; left: Amount; lastDay: CalendarDate | null }[];
+  lots: { year: number; left: Amount; unbooked: Amount; lastDay: CalendarDate | null }[];
   unpaidToBook: Amount;
   /** Where days are earned a year ahead: those earned so far, which cannot be spent yet. */
   earnedForNextYear: Amount | null;

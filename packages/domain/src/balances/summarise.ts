@@ -35,6 +35,9 @@ function vacationSummary(book: Ledger): VacationSummary {
   const unpaidAhead = linesOf(forecast, 'unpaid').filter(
     ({ date, reason }) => date <= thisYear.to && reason.kind !== 'lapse',
   );
+  const reservedDays = linesOf(forecast, 'vacation').filter(
+    ({ date, state }) => date <= thisYear.to && state !== 'projected',
+  );
   const earnsAhead = policy.earning === 'previous' && isEmployedOn(person, asOf) && person.left !== asOf;
   return {
     value: totals.vacation,
@@ -45,6 +48,7 @@ function vacationSummary(book: Ledger): VacationSummary {
       .map((lot) => ({
         year: lot.year,
         left: lot.left,
+        unbooked: plus(lot.left, sumLines(reservedDays.filter((line) => line.year === lot.year))),
         lastDay: lot.ends < asOf && numberOf(lot.left) > 0 ? lot.expires : null,
       })),
     unpaidToBook: plus(totals.unpaid, sumLines(unpaidAhead)),

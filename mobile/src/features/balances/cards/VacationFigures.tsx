@@ -14,9 +14,8 @@ export function VacationFigures({
 }) {
   const t = useTexts(balanceTexts);
   const amounts = useAmountFormat();
-  const saved = lots.flatMap(({ year, left, lastDay }) =>
-    lastDay ? { year: leaveYearName(year, policy), left, lastDay } : [],
-  );
+  const unbookedLots = lots.filter(({ unbooked }) => unbooked !== 0);
+  const byYear = unbookedLots.some(({ lastDay }) => lastDay) ? unbookedLots : [];
   return (
     <>
       <Headline
@@ -24,13 +23,20 @@ export function VacationFigures({
         caption={t('vacation.leftIn', { year: leaveYearName(thisYear.year, policy) })}
       />
       <VacationBar year={thisYear} />
-      {(saved.length > 0 || unpaidToBook !== 0) && <Divider />}
-      {saved.map(({ year, left, lastDay }) => (
+      {(byYear.length > 0 || unpaidToBook !== 0) && <Divider />}
+      {byYear.map(({ year, unbooked, lastDay }) => (
         <Row key={year} accessible wrap style={styles.lot}>
-          <Text variant="small">{t('vacation.savedFrom', { days: amounts.dayCount(left), year })}</Text>
-          <Text variant="small" color="muted">
-            {t('vacation.useBy', { date: lastDay })}
+          <Text variant="small">
+            {t(lastDay ? 'vacation.savedFrom' : 'vacation.ofThisYear', {
+              days: amounts.dayCount(unbooked),
+              year: leaveYearName(year, policy),
+            })}
           </Text>
+          {lastDay && (
+            <Text variant="small" color="muted">
+              {t('vacation.useBy', { date: lastDay })}
+            </Text>
+          )}
         </Row>
       ))}
       {unpaidToBook !== 0 && (
