@@ -106,6 +106,23 @@ test('a deviation replaces the scheduled shift', async ({ phoneOf }) => {
   await expect.poll(() => minutesOf(org, 'cia')).toEqual([270]);
 });
 
+test('time missing from an approved day is added as a correction, which the next report carries', async ({
+  phoneOf,
+}) => {
+  const org = await createOrganisation();
+  await reportTime(org, 'anna').submit();
+  await reportTime(org, 'anna').decide();
+  const phone = await phoneOf(org, 'anna');
+  await phone.openTab('Time');
+  await phone.press('Add a correction');
+  await phone.field('Hours worked').fill('2');
+  await phone.press('Save');
+  await expect(phone.text('Correction on a later report')).toBeVisible();
+  await phone.press('Next period');
+  await expect(phone.text('Corrections to earlier periods')).toBeVisible();
+  await expect(phone.button(/Entered by hand.*2:00/)).toBeVisible();
+});
+
 test('an expired sign-in keeps the row that was being typed', async ({ phoneOf }) => {
   const org = await createOrganisation();
   const phone = await timeTabOf(phoneOf, org, 'anna');

@@ -44,6 +44,7 @@ it.each([
   ['nobody,2026-09-29,7,15', 'Employee number', 'not a known employee number'],
   ['rolf,2026-09-29,7,', 'End', 'both a start and an end'],
   ['rolf,2026-09-29,0,0', 'End', 'a day off or 24 hours'],
+  ['rolf,2026-09-29,7,15,1', 'Break', 'hours or minutes'],
   ['rolf,2026-09-29,7,8,60', 'Break', 'as long as the shift'],
   ['rolf,2026-09-29,7,15,30,14:45', 'Break start', 'within the shift'],
   ['rolf,2026-09-29,5,15', 'Start', 'Overlaps the same person’s shift in row 2'],

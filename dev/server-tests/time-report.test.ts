@@ -1,4 +1,5 @@
 import { editTimeReport } from '@hourwell/api/time-report';
+import { balanceSummary } from '@hourwell/backend/features/balances/balanceSummary';
 import { describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
@@ -138,4 +139,21 @@ describe('time that turns up late', () => {
     await september.decide('rejected', 'It is empty');
     expect([(await september.read()).rows.length, (await october.read()).rows.length]).toEqual([1, 0]);
   });
+});
+
+it('settles the flex that the review showed, the same for the same month in all three modes', async () => {
+  const { org } = await afterSeptember('anna');
+  const [day, period, discrepancy] = ['anna', 'bo', 'cia'].map((person) => reportTime(org, person, MON));
+  await day.punch(`${MON} 08:00`, `${MON} 17:40`);
+  await period.edit({ kind: 'cell', date: MON, minutes: 520 });
+  await discrepancy.addRow(MON, { minutes: 40 });
+
+  for (const report of [day, period, discrepancy]) {
+    await report.fill();
+    const { userId, review } = await report.read();
+    await report.submit();
+    await report.decide();
+    const ctx = await org.context(userId);
+    expect([review.flexMinutes, (await balanceSummary(ctx, ctx.caller)).flex.value]).toEqual([40, 40]);
+  }
 });

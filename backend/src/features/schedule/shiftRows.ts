@@ -39,6 +39,11 @@ export function shiftOfRow(row: ShiftRow): ListedShift | null {
     breakStart,
     location: row.location ?? '',
   };
+  if (shift.breakMinutes > 0 && shift.breakMinutes < 5)
+    return refuse(
+      'break',
+      `${shift.breakMinutes} can be hours or minutes; write minutes, such as 60, or 1:00`,
+    );
   const { from, to } = clockSpan(shift);
   if (shift.breakMinutes >= to - from) return refuse('break', 'The break is as long as the shift');
   if (shift.breakMinutes > 0 && breakSpan(shift).to > to)

@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '@hourwell/domain/calendar';
+import type { DateRange } from '@hourwell/domain/calendar';
 import {
   emptyReport,
   NO_PROGRESS,
@@ -10,18 +10,13 @@ import {
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
 /** A report holds its rows, so a period costs one read. It is stored once something is entered or submitted. */
-export const timeReports = defineCollection<TimeReport>('timeReports');
+const timeReports = defineCollection<TimeReport>('timeReports');
 const everyReport = defineQuery(timeReports);
-const byEnd = defineQuery(timeReports, { where: ['userId'], orderBy: 'periodEnd' });
 
 const progresses = defineCollection<ReportProgress>('reportProgress');
 
 export const getReport = async (db: Database, userId: string, period: DateRange) =>
   (await db.get(timeReports, reportIdOf(userId, period.from))) ?? emptyReport(userId, period);
-
-/** The person's stored reports that end on or after the date, oldest first. */
-export const readReportsFrom = (db: Database, userId: string, from: CalendarDate) =>
-  db.list(byEnd({ userId }, { from }));
 
 export const getProgress = async (db: Database, userId: string) =>
   (await db.get(progresses, userId)) ?? NO_PROGRESS;

@@ -1,5 +1,12 @@
 import { getSchedule, type ScheduleDay } from '@hourwell/api/schedule';
-import { addDays, type CalendarDate, isWithin, monthAround, weekAround } from '@hourwell/domain/calendar';
+import {
+  addDays,
+  type CalendarDate,
+  isoWeek,
+  isWithin,
+  monthAround,
+  weekAround,
+} from '@hourwell/domain/calendar';
 import type { ReactNode } from 'react';
 import { ReadScreen } from '../../components/ReadScreen';
 import { useRead } from '../../data/useRead';
@@ -9,6 +16,7 @@ import { useToday } from '../../providers/SessionContext';
 import { EmptyState, Grid, Stepper } from '../../ui';
 import { scheduleTexts } from './scheduleTexts';
 import { scheduledMinutes, ScheduleWeek } from './ScheduleWeek';
+import { dotted } from './shiftWords';
 import { weeksOf } from './weeksOf';
 
 interface MyScheduleProps {
@@ -21,17 +29,33 @@ interface MyScheduleProps {
 
 const hasContent = ({ shifts, holiday }: ScheduleDay) => shifts.length > 0 || holiday !== null;
 
+function Month({ days }: { days: readonly ScheduleDay[] }) {
+  const t = useTexts(scheduleTexts);
+  const weeks = weeksOf(days).filter((week) => week.days.some(hasContent));
+  return (
+    <Grid minWidth={320} gap="md">
+      {weeks.map(({ week, days: all }) => (
+        <ScheduleWeek key={week} title={t('week', { week })} days={all.filter(hasContent)} />
+      ))}
+    </Grid>
+  );
+}
+
 export function MySchedule({ span, date, onDate, onOpenShifts, header }: MyScheduleProps) {
   const t = useTexts(scheduleTexts);
   const format = useFormat();
   const today = useToday();
   const range = span === 'week' ? weekAround(date) : monthAround(date);
   const query = useRead(getSchedule, range);
+  const Days = span === 'week' ? ScheduleWeek : Month;
 
   const stepper = (
     <Stepper
       label={span === 'week' ? format.range(range) : format.month(date)}
-      detail={query.data && t('scheduled', { total: scheduledMinutes(query.data.days) })}
+      detail={dotted(
+        span === 'week' && t('week', { week: isoWeek(date) }),
+        query.data && t('scheduled', { total: scheduledMinutes(query.data.days) }),
+      )}
       previous={{ label: t(`previous.${span}`), onPress: () => onDate(addDays(range.from, -1)) }}
       next={{ label: t(`next.${span}`), onPress: () => onDate(addDays(range.to, 1)) }}
       onPress={isWithin(today, range) ? undefined : () => onDate(null)}
@@ -56,12 +80,7 @@ export function MySchedule({ span, date, onDate, onOpenShifts, header }: MySched
             action={{ label: t('seeOpenShifts'), onPress: onOpenShifts }}
           />
         ) : (
-          <Grid minWidth={320} gap="md">
-            {weeksOf(days).map(({ week, days: all }) => {
-              const shown = span === 'week' ? all : all.filter(hasContent);
-              return shown.length > 0 && <ScheduleWeek key={week} title={t('week', { week })} days={shown} />;
-            })}
-          </Grid>
+          <Days days={days} />
         )
       }
     </ReadScreen>

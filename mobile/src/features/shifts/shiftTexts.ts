@@ -25,7 +25,7 @@ export const shiftTexts = defineTexts('shifts', {
   },
   sv: {
     request: 'Begär',
-    cancel: 'Återkalla',
+    cancel: 'Ångra',
     status: { pending: 'Väntar', denied: 'Avslagen', granted: 'Beviljad' },
     requested: 'Förfrågan är skickad. Din chef beslutar.',
     cancelled: 'Förfrågan är återkallad',

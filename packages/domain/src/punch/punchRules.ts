@@ -4,8 +4,8 @@ import { type Punch, type PunchState, stateAfter } from './Punch';
 
 /** After this long punched in, a plain tap no longer says when the person left. */
 export const FORGOTTEN_AFTER_HOURS = 16;
-export const LONGEST_STAY_HOURS = 24;
-export const OLDEST_PUNCH_DAYS = 365;
+const LONGEST_STAY_HOURS = 24;
+const OLDEST_PUNCH_DAYS = 365;
 const CLOCK_AHEAD_MINUTES = 5;
 
 export const punchRefusal = defineRefusals('punch', [

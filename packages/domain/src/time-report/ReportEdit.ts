@@ -27,7 +27,7 @@ export const rowEntrySchema = z.strictObject({
 /** A row as the employee enters it. */
 export type RowEntry = z.output<typeof rowEntrySchema>;
 
-export const PUNCH_CHOICES = ['replace', 'add', 'dismiss'] as const;
+const PUNCH_CHOICES = ['replace', 'add', 'dismiss'] as const;
 export type PunchChoice = (typeof PUNCH_CHOICES)[number];
 
 export const reportEditSchema = z.discriminatedUnion('kind', [

@@ -41,7 +41,7 @@ export const rowsOn = (sheet: Timesheet, date: CalendarDate) =>
   [...sheet.elsewhere, ...sheet.report.rows].filter((row) => row.date === date);
 
 /** Approval turns the schedule into rows, so from then on a change of schedule adds nothing. */
-export const isSettled = ({ approvedThrough }: Timesheet, date: CalendarDate) =>
+const isSettled = ({ approvedThrough }: Timesheet, date: CalendarDate) =>
   approvedThrough !== null && date <= approvedThrough;
 
 export const isOpen = (sheet: Timesheet) =>

@@ -19,7 +19,7 @@ export interface PunchSuggestion {
 }
 
 /** Typed hours say nothing of when they were worked, so they may be the same time as any pair. */
-export const mayBeSameTime = (row: TimeRow, pairs: readonly TimeRow[]) =>
+const mayBeSameTime = (row: TimeRow, pairs: readonly TimeRow[]) =>
   row.startsAt === null || pairs.some((pair) => pair.id === row.id || rowsOverlap(pair, row));
 
 function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], rowId: string) {

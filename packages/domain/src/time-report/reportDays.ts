@@ -34,7 +34,7 @@ export const absencesOn = (day: PlannedDay, absences: readonly SheetAbsence[]): 
     return covered > 0 ? { id, name, draws, pending, minutes: covered } : [];
   });
 
-export function reportDay(sheet: Timesheet, day: PlannedDay): ReportDay {
+function reportDay(sheet: Timesheet, day: PlannedDay): ReportDay {
   const rows = inClockOrder(workedOn(sheet, day.date));
   const absences = absencesOn(day, sheet.absences);
   const ordinary = rows.filter((row) =>

@@ -6,7 +6,7 @@ export const ORDINARY = 'ordinary';
 
 const nameSchema = textSchema(60).min(1);
 
-export const timeCodeSchema = z
+const timeCodeSchema = z
   .strictObject({
     id: idSchema,
     /** One name for both languages, or one for each. */

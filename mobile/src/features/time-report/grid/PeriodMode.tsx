@@ -9,7 +9,7 @@ import { useErrorText } from '../../../i18n/useErrorText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useProfile, useSession } from '../../../providers/SessionContext';
-import { Banner, Button, Row, Text } from '../../../ui';
+import { Banner, Button, Section } from '../../../ui';
 import { timeReportTexts } from '../timeReportTexts';
 import type { Report } from '../useReport';
 import { HoursGrid } from './HoursGrid';
@@ -58,26 +58,19 @@ export function PeriodMode({ report }: { report: Report }) {
     return save;
   }, [session, periodStart, open, inView]);
 
+  const canAdd = open && dimensionKinds.length + sheet.timeCodes.length > 1;
   return (
     <>
-      {open && (
-        <Row gap="ms">
-          <Text variant="small" color="muted" grow>
-            {t('grid.hint')}
-          </Text>
-          {dimensionKinds.length + sheet.timeCodes.length > 1 && (
-            <Button
-              size="small"
-              variant="tinted"
-              icon="plus"
-              label={t('grid.addColumn')}
-              onPress={() => setAdding(true)}
-            />
-          )}
-        </Row>
-      )}
       {open && <RefusedCell periodStart={periodStart} />}
-      <HoursGrid report={report} lines={grid.lines} />
+      <Section
+        title={t('row.hours')}
+        action={
+          canAdd ? { label: t('grid.addColumn'), icon: 'plus', onPress: () => setAdding(true) } : undefined
+        }
+        note={open ? t('grid.hint') : undefined}
+      >
+        <HoursGrid report={report} lines={grid.lines} />
+      </Section>
       {grid.hasEmpty && <Button variant="bare" label={t('grid.hideEmpty')} onPress={grid.hideEmpty} />}
       {adding && <NewLineSheet onAdd={grid.add} onClose={() => setAdding(false)} />}
     </>
