@@ -149,7 +149,8 @@ describe('receipts', () => {
     await anna.addExpense(id, { receiptId });
     await anna.call(deleteClaim, { id });
     await anna.call(deleteClaim, { id });
-    expect(await anna.call(listClaims, {})).toMatchObject({ items: [], waiting: { receipts: 1 } });
+    expect((await anna.call(listClaims, {})).items).toEqual([]);
+    expect(await inbox()).toEqual([receiptId]);
   });
 
   test('a receipt serves one expense, and only its owner’s', async () => {

@@ -21,9 +21,6 @@ export const pageUnmatched = (db: Database, userId: string, cursor: string | nul
 export const listUnmatchedIn = (db: Database, userId: string, { from, to }: DateRange) =>
   db.list(newest({ userId, matchedExpenseId: null }, { from, to }));
 
-export const countUnmatched = (db: Database, userId: string) =>
-  db.count(newest({ userId, matchedExpenseId: null }));
-
 /** Makes a transaction unmatched again. */
 export async function releaseCardTransaction(tx: Transaction, id: string) {
   const transaction = await findCardTransaction(tx, id);

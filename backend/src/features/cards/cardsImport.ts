@@ -93,7 +93,9 @@ async function storeAlike(db: Transaction, fingerprint: string, lines: Line[]) {
 
 async function warnOfLookalikes(ctx: ImportContext, added: Map<string, Line>) {
   const transactions = [...added].map(([id, line]) => ({ ...line.transaction, id }));
-  for (const { id, lookalike } of await flagLookalikes(ctx, transactions)) {
+  const byHolder = Object.entries(groupBy(transactions, ({ userId }) => userId));
+  const flagged = await Promise.all(byHolder.map(([userId, own]) => flagLookalikes(ctx, userId, own)));
+  for (const { id, lookalike } of flagged.flat()) {
     if (!lookalike) continue;
     const { merchant, date, claim } = lookalike;
     added

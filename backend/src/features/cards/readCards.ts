@@ -1,7 +1,6 @@
 import type { CardTransactionView, FlaggedTransaction } from '@hourwell/api/cards';
 import { bookingWindow, type CardTransaction, resembles } from '@hourwell/domain/cards';
 import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell/domain/claims';
-import { uniq } from 'es-toolkit';
 import type { CallContext, Context } from '../../server';
 import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
 import { monthsIn } from '../claims/monthsOf';
@@ -11,29 +10,23 @@ import { pageUnmatched } from './cardRepository';
 
 const MOST_CANDIDATES = 30;
 
-/** Worked out on each reading, so the flag is right whether the transaction or the claim came first. */
+/** One person's transactions. The flag is worked out on each reading, so it holds whichever came first. */
 export async function flagLookalikes(
   { db, organisation }: Context,
+  userId: string,
   transactions: CardTransaction[],
 ): Promise<FlaggedTransaction[]> {
-  const userIds = uniq(transactions.map(({ userId }) => userId));
-  const windows = uniq(transactions.map(({ date }) => date)).map((date) =>
-    bookingWindow({ from: date, to: date }),
-  );
-  const claims = await listClaimsInMonths(db, userIds, monthsIn(windows));
-  const claimsOf = (userId: string) => claims.filter((claim) => claim.userId === userId);
-  const expenses = new Map(
-    userIds.map((userId) => [userId, claimedExpenses(claimsOf(userId), {}, organisation)]),
-  );
+  const months = monthsIn(transactions.map(({ date }) => bookingWindow({ from: date, to: date })));
+  const expenses = claimedExpenses(await listClaimsInMonths(db, userId, months), {}, organisation);
   return transactions.map((transaction) => ({
     ...transaction,
-    lookalike: reimbursedLookalike(transaction, expenses.get(transaction.userId) ?? []),
+    lookalike: reimbursedLookalike(transaction, expenses),
   }));
 }
 
 export async function readUnmatched(ctx: CallContext, { cursor }: { cursor: string | null }) {
   const { items, next } = await pageUnmatched(ctx.db, ctx.caller.id, cursor);
-  return { items: await flagLookalikes(ctx, items), next };
+  return { items: await flagLookalikes(ctx, ctx.caller.id, items), next };
 }
 
 export async function readTransaction(
@@ -45,7 +38,7 @@ export async function readTransaction(
     listNewestOpenClaims(ctx.db, ctx.caller.id),
   ]);
   const [[flagged], rates] = await Promise.all([
-    flagLookalikes(ctx, [transaction]),
+    flagLookalikes(ctx, ctx.caller.id, [transaction]),
     ratesFor(ctx, openClaims),
   ]);
   const unmatched = transaction.matchedExpenseId ? [] : claimedExpenses(openClaims, rates, ctx.organisation);

@@ -4,7 +4,7 @@ import { taskRefusal } from '@hourwell/domain/tasks';
 import { unlockTrip } from '@hourwell/domain/trips';
 import type { Database } from '../../server';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
-import { listTripsInClaims, putTrip } from '../trips/tripRepository';
+import { findTrips, putTrip } from '../trips/tripRepository';
 import { gatherFacts } from './claimFacts';
 import { findClaim, putClaim } from './claimRepository';
 
@@ -18,11 +18,8 @@ export const claimApproval: ApprovalHandler<ClaimStatement> = {
   kind: 'approve_claim',
 
   async describe(ctx, { task: { refId } }) {
-    const [claim, trips] = await Promise.all([
-      awaitingDecision(ctx.db, refId),
-      listTripsInClaims(ctx.db, [refId]),
-    ]);
-    const facts = await gatherFacts(ctx, claim, trips);
+    const claim = await awaitingDecision(ctx.db, refId);
+    const facts = await gatherFacts(ctx, claim);
     return {
       claim,
       totals: facts.totals,
@@ -32,11 +29,9 @@ export const claimApproval: ApprovalHandler<ClaimStatement> = {
   },
 
   async decide(_ctx, tx, { task: { refId }, decision }) {
-    const [claim, tripsToUnlock] = await Promise.all([
-      awaitingDecision(tx, refId),
-      decision.outcome === 'rejected' ? listTripsInClaims(tx, [refId]) : [],
-    ]);
+    const claim = await awaitingDecision(tx, refId);
     putClaim(tx, decidedClaim(claim, decision));
-    for (const trip of tripsToUnlock) putTrip(tx, unlockTrip(trip));
+    if (decision.outcome === 'rejected')
+      for (const trip of await findTrips(tx, claim.tripIds)) putTrip(tx, unlockTrip(trip));
   },
 };

@@ -10,6 +10,7 @@ import {
 import { byTimeDriven, mileageTerms, type PricedTrip, priceTrip, type Trip } from '@hourwell/domain/trips';
 import type { Context } from '../../server';
 import { listUnmatchedIn } from '../cards/cardRepository';
+import { findTrips } from '../trips/tripRepository';
 import { listClaimsInMonths } from './claimRepository';
 import { monthsOf } from './monthsOf';
 import { ratesFor } from './rateRepository';
@@ -21,18 +22,15 @@ export const pricedInOrder = ({ organisation }: Context, trips: Trip[]) =>
 export const totalsOf = (ctx: Context, claim: ExpenseClaim, trips: PricedTrip[], rates: RateTable) =>
   claim.submission?.totals ?? claimTotals({ expenses: claim.expenses, trips, rates }, ctx.organisation);
 
-/** Everything that a review looks at, in one round trip. */
-export async function gatherFacts(
-  ctx: Context,
-  claim: ExpenseClaim,
-  linkedTrips: Trip[],
-): Promise<ClaimFacts> {
+/** Everything that a review looks at. */
+export async function gatherFacts(ctx: Context, claim: ExpenseClaim): Promise<ClaimFacts> {
   const dates = claim.expenses.map(({ date }) => date);
   const span = { from: dates.reduce(earlierDate, claim.from), to: dates.reduce(laterDate, claim.to) };
-  const [rates, unmatched, neighbours] = await Promise.all([
+  const [linkedTrips, rates, unmatched, neighbours] = await Promise.all([
+    findTrips(ctx.db, claim.tripIds),
     ratesFor(ctx, [claim]),
     listUnmatchedIn(ctx.db, claim.userId, bookingWindow(span)),
-    listClaimsInMonths(ctx.db, claim.userId, monthsOf(dates)),
+    listClaimsInMonths(ctx.db, claim.userId, monthsOf(dates), claim.id),
   ]);
   const trips = pricedInOrder(ctx, linkedTrips);
   return {
@@ -40,6 +38,6 @@ export async function gatherFacts(
     trips,
     unmatched,
     totals: totalsOf(ctx, claim, trips, rates),
-    claimed: claimedExpenses(neighbours, rates, ctx.organisation),
+    claimed: claimedExpenses([claim, ...neighbours], rates, ctx.organisation),
   };
 }

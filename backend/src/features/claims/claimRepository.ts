@@ -1,26 +1,27 @@
 import { type ExpenseClaim, isClaimOpen } from '@hourwell/domain/claims';
 import type { Page } from '@hourwell/domain/input';
+import { uniq } from 'es-toolkit';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
-import { monthsOf } from './monthsOf';
 
-/** A claim holds its expenses, so that the two always change together. The added fields serve queries. */
+/** A claim holds its expenses, so that the two always change together. */
 interface StoredClaim extends ExpenseClaim {
   open: boolean;
-  expenseMonths: string[];
 }
 
 const MOST_OPEN_CLAIMS = 30;
 
 const claims = defineCollection<StoredClaim>('claims');
+const months = defineCollection<{ userId: string; claimIds: string[] }>('expenseMonths');
+
+const monthId = (userId: string, month: string) => `${userId}:${month}`;
 
 const newest = defineQuery(claims, { where: ['userId'], orderBy: 'createdAt', descending: true });
 const newestOpen = defineQuery(claims, { where: ['userId', 'open'], orderBy: 'createdAt', descending: true });
-const byMonth = defineQuery(claims, { where: ['userId'], contains: 'expenseMonths' });
 const all = defineQuery(claims);
 const byStatus = defineQuery(claims, { where: ['status'] });
 const byExport = defineQuery(claims, { where: ['payrollExportId'] });
 
-const claimOf = ({ open, expenseMonths, ...claim }: StoredClaim): ExpenseClaim => claim;
+const claimOf = ({ open, ...claim }: StoredClaim): ExpenseClaim => claim;
 
 export async function findClaim(db: Database, id: string) {
   const stored = await db.get(claims, id);
@@ -28,11 +29,7 @@ export async function findClaim(db: Database, id: string) {
 }
 
 export const putClaim = (tx: Transaction, claim: ExpenseClaim) =>
-  tx.put(claims, claim.id, {
-    ...claim,
-    open: isClaimOpen(claim),
-    expenseMonths: monthsOf(claim.expenses.map(({ date }) => date)),
-  });
+  tx.put(claims, claim.id, { ...claim, open: isClaimOpen(claim) });
 
 export const dropClaim = (tx: Transaction, id: string) => tx.delete(claims, id);
 
@@ -48,10 +45,21 @@ export async function pageClaims(
 export const listNewestOpenClaims = async (db: Database, userId: string) =>
   (await db.list(newestOpen({ userId, open: true }), MOST_OPEN_CLAIMS)).map(claimOf);
 
-/** These people's claims that have an expense in any of the months. */
-export async function listClaimsInMonths(db: Database, userId: string | string[], months: string[]) {
-  const found = await Promise.all(months.map((month) => db.list(byMonth({ userId, expenseMonths: month }))));
-  return [...new Map(found.flat().map((stored) => [stored.id, claimOf(stored)])).values()];
+/** Files a claim under the month of one of its expenses. It stays there if the expense goes, which costs one read. */
+export async function fileClaimUnder(tx: Transaction, { id, userId }: ExpenseClaim, month: string) {
+  const key = monthId(userId, month);
+  const { claimIds = [] } = (await tx.get(months, key)) ?? {};
+  if (!claimIds.includes(id)) tx.put(months, key, { userId, claimIds: [...claimIds, id] });
+}
+
+/** Every claim of this person that has an expense in any of the months, and maybe some more. */
+export async function listClaimsInMonths(db: Database, userId: string, wanted: string[], exceptId?: string) {
+  const filed = await db.getMany(
+    months,
+    wanted.map((month) => monthId(userId, month)),
+  );
+  const ids = uniq(filed.flatMap(({ claimIds }) => claimIds)).filter((id) => id !== exceptId);
+  return (await db.getMany(claims, ids)).map(claimOf);
 }
 
 export const hasAnyClaim = async (db: Database) => (await db.first(all({}))) !== null;

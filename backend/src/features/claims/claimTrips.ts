@@ -3,8 +3,9 @@ import type { addClaimTrips, removeClaimTrip } from '@hourwell/api/claims';
 import { claimRefusal, MAX_CLAIM_TRIPS } from '@hourwell/domain/claims';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { linkTrip, unlinkTrip } from '@hourwell/domain/trips';
+import { union, without } from 'es-toolkit';
 import type { CallContext } from '../../server';
-import { findTrip, findTrips, listTripsInClaims, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
+import { findTrip, findTrips, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
 import { changeClaim, ownClaim } from './claimAccess';
 import { pricedInOrder } from './claimFacts';
 
@@ -15,12 +16,12 @@ export async function readClaimableTrips(ctx: CallContext, { id }: { id: string 
 
 export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof addClaimTrips>) {
   await changeClaim(ctx, id, async ({ db }, claim) => {
-    const [added, linked] = await Promise.all([findTrips(db, tripIds), listTripsInClaims(db, [id])]);
+    const all = union(claim.tripIds, tripIds);
+    if (all.length > MAX_CLAIM_TRIPS) throw claimRefusal('too-many-trips', { limit: MAX_CLAIM_TRIPS });
+    const added = await findTrips(db, tripIds);
     if (added.length < tripIds.length) throw commonRefusal('not-found');
-    if (new Set([...added, ...linked].map((trip) => trip.id)).size > MAX_CLAIM_TRIPS)
-      throw claimRefusal('too-many-trips', { limit: MAX_CLAIM_TRIPS });
     for (const trip of added) putTrip(db, linkTrip(trip, claim));
-    return claim;
+    return { ...claim, tripIds: all };
   });
   return { id };
 }
@@ -29,7 +30,7 @@ export async function takeOffTrip(ctx: CallContext, { id, tripId }: InputOf<type
   await changeClaim(ctx, id, async ({ db }, claim) => {
     const trip = await findTrip(db, tripId);
     if (trip?.claimId === id) putTrip(db, unlinkTrip(trip));
-    return claim;
+    return { ...claim, tripIds: without(claim.tripIds, tripId) };
   });
   return { id };
 }

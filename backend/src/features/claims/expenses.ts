@@ -17,8 +17,8 @@ import { requireDimensions } from '../dimensions/requireDimensions';
 import { linkReceipt } from '../receipts/linkReceipt';
 import { findUsualCategory, rememberCategory } from './categoryRepository';
 import { changeClaim, type ChangeContext } from './claimAccess';
-import { listClaimsInMonths } from './claimRepository';
-import { monthsOf } from './monthsOf';
+import { fileClaimUnder, listClaimsInMonths } from './claimRepository';
+import { monthKey } from './monthsOf';
 
 export async function storeExpense(
   call: CallContext,
@@ -35,6 +35,7 @@ export async function storeExpense(
         claimId,
         expenseId: id,
       }),
+      fileClaimUnder(ctx.db, claim, monthKey(entry.date)),
       isEqual(entry.dimensions, before?.dimensions) || requireDimensions(ctx, [entry.dimensions]),
     ]);
     rememberCategory(ctx.db, claim.userId, entry.merchant, entry.category);
@@ -65,7 +66,7 @@ export async function readExpenseHints(
 ) {
   const [category, neighbours] = await Promise.all([
     findUsualCategory(db, caller.id, entered.merchant),
-    date && amount ? listClaimsInMonths(db, caller.id, monthsOf([date])) : [],
+    date && amount ? listClaimsInMonths(db, caller.id, [monthKey(date)]) : [],
   ]);
   const claimed = claimedExpenses(neighbours, {}, organisation);
   return {

@@ -1,4 +1,4 @@
-import type { ClaimLabel, ClaimPage, ClaimView } from '@hourwell/api/claims';
+import type { ClaimLabel, ClaimSummary, ClaimView } from '@hourwell/api/claims';
 import {
   blocksSubmission,
   type ExpenseClaim,
@@ -6,10 +6,9 @@ import {
   reviewClaim,
   unmatchedTransactions,
 } from '@hourwell/domain/claims';
+import type { Page } from '@hourwell/domain/input';
 import type { CallContext } from '../../server';
-import { countUnmatched } from '../cards/cardRepository';
-import { countInboxReceipts } from '../receipts/receiptRepository';
-import { listTripsInClaims } from '../trips/tripRepository';
+import { findTrips } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts, pricedInOrder, totalsOf } from './claimFacts';
 import { listNewestOpenClaims, pageClaims } from './claimRepository';
@@ -27,22 +26,17 @@ const labelOf = ({ id, title, from, to, destination, status }: ExpenseClaim): Cl
 export async function readClaimPage(
   ctx: CallContext,
   { cursor }: { cursor: string | null },
-): Promise<ClaimPage> {
-  const { db, caller } = ctx;
-  const [page, receipts, cardTransactions] = await Promise.all([
-    pageClaims(db, caller.id, cursor),
-    countInboxReceipts(db, caller.id),
-    countUnmatched(db, caller.id),
-  ]);
-  const openIds = page.items.filter(isClaimOpen).map(({ id }) => id);
-  const [rates, openTrips] = await Promise.all([ratesFor(ctx, page.items), listTripsInClaims(db, openIds)]);
+): Promise<Page<ClaimSummary>> {
+  const page = await pageClaims(ctx.db, ctx.caller.id, cursor);
+  const openTripIds = page.items.filter(isClaimOpen).flatMap(({ tripIds }) => tripIds);
+  const [rates, openTrips] = await Promise.all([ratesFor(ctx, page.items), findTrips(ctx.db, openTripIds)]);
 
   const items = page.items.map((claim) => {
     const trips = openTrips.filter(({ claimId }) => claimId === claim.id);
     const { total, toBePaid, complete, tripCount } = totalsOf(ctx, claim, pricedInOrder(ctx, trips), rates);
     return { ...labelOf(claim), total, toBePaid, complete, tripCount, expenseCount: claim.expenses.length };
   });
-  return { items, next: page.next, waiting: { receipts, cardTransactions } };
+  return { items, next: page.next };
 }
 
 export const readOpenClaims = async ({ db, caller }: CallContext) => ({
@@ -50,8 +44,8 @@ export const readOpenClaims = async ({ db, caller }: CallContext) => ({
 });
 
 export async function readClaim(ctx: CallContext, { id }: { id: string }): Promise<ClaimView> {
-  const [claim, trips] = await Promise.all([ownClaim(ctx, id), listTripsInClaims(ctx.db, [id])]);
-  const facts = await gatherFacts(ctx, claim, trips);
+  const claim = await ownClaim(ctx, id);
+  const facts = await gatherFacts(ctx, claim);
   const warnings = reviewClaim(facts, ctx.organisation);
   const edit = isClaimOpen(claim);
   return {

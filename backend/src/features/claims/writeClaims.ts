@@ -5,7 +5,7 @@ import { lockTrip, mileageTerms, unlinkTrip } from '@hourwell/domain/trips';
 import { isEqual } from 'es-toolkit';
 import type { CallContext } from '../../server';
 import { closeTask, openTask } from '../tasks/taskWrites';
-import { listTripsInClaims, putTrip } from '../trips/tripRepository';
+import { findTrips, putTrip } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts } from './claimFacts';
 import { dropClaim, findClaim, putClaim } from './claimRepository';
@@ -22,10 +22,12 @@ export const storeClaim = (ctx: CallContext, { id, heading }: InputOf<typeof sav
 
 export const removeClaim = (ctx: CallContext, { id }: { id: string }) =>
   ctx.db.transaction(async (db) => {
-    const [found, trips] = await Promise.all([findClaim(db, id), listTripsInClaims(db, [id])]);
-    if (!found) return { id };
+    if (!(await findClaim(db, id))) return { id };
     const claim = requireOpen(await ownClaim({ ...ctx, db }, id));
-    await Promise.all(claim.expenses.map((expense) => releaseExpense({ ...ctx, db }, expense)));
+    const [trips] = await Promise.all([
+      findTrips(db, claim.tripIds),
+      ...claim.expenses.map((expense) => releaseExpense({ ...ctx, db }, expense)),
+    ]);
     for (const trip of trips) putTrip(db, unlinkTrip(trip));
     closeTask(ctx, db, { kind: 'approve_claim', refId: id });
     dropClaim(db, id);
@@ -34,15 +36,16 @@ export const removeClaim = (ctx: CallContext, { id }: { id: string }) =>
 
 export const handInClaim = (ctx: CallContext, { id, reviewedTotal }: InputOf<typeof submitClaim>) =>
   ctx.db.transaction(async (db) => {
-    const [claim, trips] = await Promise.all([ownClaim({ ...ctx, db }, id), listTripsInClaims(db, [id])]);
+    const claim = await ownClaim({ ...ctx, db }, id);
     if (!isClaimOpen(claim)) return { id };
 
-    const facts = await gatherFacts({ ...ctx, db }, claim, trips);
+    const facts = await gatherFacts({ ...ctx, db }, claim);
     const submitted = submittedClaim(facts, ctx.organisation, ctx.now);
     if (reviewedTotal && !isEqual(reviewedTotal, facts.totals.total)) throw claimRefusal('total-changed');
 
     putClaim(db, submitted);
-    for (const trip of trips) putTrip(db, lockTrip(trip, mileageTerms(ctx.organisation)));
+    for (const { allowance, ...trip } of facts.trips)
+      putTrip(db, lockTrip(trip, mileageTerms(ctx.organisation)));
     openTask(ctx, db, {
       kind: 'approve_claim',
       refId: id,

@@ -1,39 +1,55 @@
-import type { ClaimPage } from '@hourwell/api/claims';
+import { listUnmatchedTransactions } from '@hourwell/api/cards';
+import { listReceiptInbox } from '@hourwell/api/receipts';
+import { usePagedRead } from '../../data/usePagedRead';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOutboxItems } from '../../outbox/useOutboxItems';
-import { Badge, Card, Grid, type IconName, IconTile, Row, Text } from '../../ui';
+import { Card, Grid, type IconName, IconTile, Row, Text } from '../../ui';
 import { receiptOutbox } from '../receipts/receiptOutbox';
 import { claimTexts } from './claimTexts';
 
-type Destination = 'ReceiptCapture' | 'ReceiptInbox' | 'Cards' | 'Trips';
+interface ShortcutProps {
+  to: 'ReceiptCapture' | 'ReceiptInbox' | 'Cards' | 'Trips';
+  icon: IconName;
+  /** How many wait there, of the pages that are loaded. */
+  waiting?: number;
+  hasMore?: boolean;
+}
 
-function Shortcut({ to, icon, count = 0 }: { to: Destination; icon: IconName; count?: number }) {
+function Shortcut({ to, icon, waiting, hasMore }: ShortcutProps) {
   const t = useTexts(claimTexts);
   const navigation = useAppNavigation();
   const label = t(`shortcuts.${to}`);
+  const number = waiting ? `${waiting}${hasMore ? '+' : ''}` : null;
   return (
     <Card
-      aria-label={count > 0 ? t('waiting', { label, count }) : label}
+      aria-label={number ? t('waiting', { label, number }) : label}
       onPress={() => navigation.navigate(to)}
     >
-      <Row justify="space-between" align="flex-start">
+      <Row justify="space-between">
         <IconTile icon={icon} size={32} />
-        <Badge count={count} tone="accent" />
+        {number !== null && <Text variant="figure">{number}</Text>}
       </Row>
       <Text variant="strong">{label}</Text>
     </Card>
   );
 }
 
-/** Where the things come from that claims are made of. */
-export function ExpenseShortcuts({ waiting }: { waiting?: ClaimPage['waiting'] }) {
+/** Where the things come from that claims are made of. Their lists are read here, so they open at once. */
+export function ExpenseShortcuts() {
   const unsent = useOutboxItems(receiptOutbox).length;
+  const inbox = usePagedRead(listReceiptInbox, {});
+  const cards = usePagedRead(listUnmatchedTransactions, {});
   return (
     <Grid>
       <Shortcut to="ReceiptCapture" icon="camera" />
-      <Shortcut to="ReceiptInbox" icon="inbox" count={(waiting?.receipts ?? 0) + unsent} />
-      <Shortcut to="Cards" icon="credit-card" count={waiting?.cardTransactions} />
+      <Shortcut
+        to="ReceiptInbox"
+        icon="inbox"
+        waiting={unsent + (inbox.data?.items.length ?? 0)}
+        hasMore={inbox.hasMore}
+      />
+      <Shortcut to="Cards" icon="credit-card" waiting={cards.data?.items.length} hasMore={cards.hasMore} />
       <Shortcut to="Trips" icon="car" />
     </Grid>
   );

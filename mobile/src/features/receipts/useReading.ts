@@ -16,6 +16,7 @@ export function useReading(receipt: Receipt | undefined) {
     {
       enabled: isPending(receipt),
       offline: false,
+      changedByWrites: false,
       refetchInterval: ({ state }) => {
         if (state.data && !isPending(state.data)) return false;
         return state.error instanceof Refusal ? AFTER_REFUSAL_MS : ASK_AGAIN_MS;

@@ -20,7 +20,7 @@ export const receiptImageQuery = (session: Session, id: string) =>
     },
     staleTime: ({ state }) => (state.data?.startsWith('data:') ? 'static' : KEPT_MS),
     gcTime: KEPT_MS,
-    meta: { offline: false },
+    meta: { offline: false, changedByWrites: false },
   });
 
 export const useReceiptImage = (id: string) => useQuery(receiptImageQuery(useSession(), id));

@@ -42,16 +42,10 @@ export interface ClaimView extends ClaimStatement {
   allowed: { edit: boolean; submit: boolean };
 }
 
-export interface ClaimPage extends Page<ClaimSummary> {
-  /** What is on no claim yet. */
-  waiting: { receipts: number; cardTransactions: number };
-}
-
 /** The caller's claims, newest first. */
-export const listClaims = defineRead(
-  'claims/list',
-  z.strictObject({ cursor: cursorSchema }),
-).returns<ClaimPage>();
+export const listClaims = defineRead('claims/list', z.strictObject({ cursor: cursorSchema })).returns<
+  Page<ClaimSummary>
+>();
 
 /** The caller's newest claims that can take another expense. */
 export const listOpenClaims = defineRead('claims/open', z.strictObject({})).returns<{

@@ -66,6 +66,7 @@ export interface ExpenseClaim extends ClaimHeading {
   status: ClaimStatus;
   createdAt: Instant;
   expenses: Expense[];
+  tripIds: string[];
   /** Card transactions within the dates that the employee took off the claim. */
   takenOffCardTxIds: string[];
   /** Null while the claim can be changed; its totals are then worked out on each reading. */

@@ -14,6 +14,7 @@ export const newClaim = (
   ...start,
   status: 'draft',
   expenses: [],
+  tripIds: [],
   takenOffCardTxIds: [],
   submission: null,
   decision: null,
