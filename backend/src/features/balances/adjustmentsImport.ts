@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
   byDate,
+  type Facts,
   ledger,
   linesOf,
   minus,
@@ -10,6 +11,7 @@ import {
   sumLines,
   unitOf,
 } from '@hourwell/domain/balances';
+import type { Person } from '@hourwell/domain/people';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
 import { BALANCE_NAMES, balanceNamed, checkLot, lotColumns, readAmount } from './balanceColumns';
 import {
@@ -42,6 +44,8 @@ const columns = {
 };
 
 type AdjustmentRow = Row<typeof columns>;
+
+const isFigure = ({ kind }: AdjustmentRow) => kind === 'reconciliation';
 
 // Neither amount nor reason is part of it, so an edited row can never be booked beside its first version.
 const idOf = ({ person, date, balance, kind, leaveYear, reference }: AdjustmentRow) =>
@@ -86,38 +90,67 @@ function adjustmentOf(ctx: ImportContext, row: AdjustmentRow): StoredAdjustment 
   };
 }
 
-/** What must be added for the balance to end the row's date at payroll's figure. */
-async function differenceTo(figure: StoredAdjustment, ctx: ImportContext, row: AdjustmentRow) {
-  const { person, date, balance } = row;
-  const facts = await loadFacts(ctx, person, { changedDates: [date] });
+/** What must be added for the balance to end the reconciliation's date at payroll's figure. */
+function differenceTo(
+  { date, balance, given }: StoredAdjustment,
+  facts: Facts,
+  { organisation, now }: ImportContext,
+) {
   const absences = facts.absences.filter(({ status }) => status === 'approved');
-  const { course, settledThrough } = ledger({ ...facts, absences }, ctx.organisation, ctx.now, date);
-  if (!settledThrough || date > settledThrough)
-    row.warn('date', 'Its time report is not approved yet, so the balance for that date can still change');
+  const { course } = ledger({ ...facts, absences }, organisation, now, date);
   const lines = linesOf(course.lines, balance).filter(
     (line) => line.date <= date && line.reason.kind !== 'leaving',
   );
-  return minus(figure.given, plus(course.opening[balance], sumLines(lines)));
+  return minus(given, plus(course.opening[balance], sumLines(lines)));
 }
 
-async function book(ctx: ImportContext, row: AdjustmentRow) {
-  const adjustment = adjustmentOf(ctx, row);
-  if (!adjustment) return;
-  const [earlier, figures] = await Promise.all([
-    findAdjustment(ctx.db, adjustment.id),
-    getPayrollFigures(ctx.db, row.person.id),
-  ]);
-  if (earlier && earlier.given !== adjustment.given)
-    row.error(
-      'amount',
-      `A ${row.kind} for this date was booked with another amount; add a row with its own Reference to change it`,
-    );
-  if (earlier) return;
-  const amount = row.kind === 'reconciliation' ? await differenceTo(adjustment, ctx, row) : adjustment.amount;
-  putAdjustment(ctx.db, { ...adjustment, amount });
-  putPayrollFigures(ctx.db, row.person.id, {
+/** The rows that have not been booked before, in the order in which the ledger takes them. */
+async function newAmong(ctx: ImportContext, rows: readonly AdjustmentRow[]) {
+  const found = await Promise.all(
+    rows.map(async (row) => {
+      const adjustment = adjustmentOf(ctx, row);
+      const earlier = adjustment && (await findAdjustment(ctx.db, adjustment.id));
+      if (earlier && earlier.given !== adjustment.given)
+        row.error(
+          'amount',
+          `A ${row.kind} for this date was booked with another amount; add a row with its own Reference to change it`,
+        );
+      return adjustment && !earlier ? [{ row, adjustment }] : [];
+    }),
+  );
+  return found
+    .flat()
+    .sort((a, b) => byDate(a.row, b.row) || Number(isFigure(a.row)) - Number(isFigure(b.row)));
+}
+
+async function book(ctx: ImportContext, person: Person, rows: readonly AdjustmentRow[]) {
+  const [added, figures] = await Promise.all([newAmong(ctx, rows), getPayrollFigures(ctx.db, person.id)]);
+  if (added.length === 0) return;
+  const changedDates = [...new Set(added.map(({ row }) => row.date))];
+  const facts = added.some(({ row }) => isFigure(row))
+    ? await loadFacts(ctx, person, { changedDates })
+    : null;
+
+  const booked: StoredAdjustment[] = [];
+  for (const { row, adjustment } of added) {
+    if (facts && isFigure(row)) {
+      adjustment.amount = differenceTo(
+        adjustment,
+        { ...facts, adjustments: [...facts.adjustments, ...booked] },
+        ctx,
+      );
+      if (!facts.settled.some(({ through }) => row.date <= through))
+        row.warn(
+          'date',
+          'Its time report is not approved yet, so the balance for that date can still change',
+        );
+    }
+    booked.push(adjustment);
+    putAdjustment(ctx.db, adjustment);
+  }
+  putPayrollFigures(ctx.db, person.id, {
     ...figures,
-    importedDates: [...figures.importedDates, row.date],
+    importedDates: [...figures.importedDates, ...changedDates],
   });
 }
 
@@ -126,9 +159,5 @@ export const adjustmentsImport = defineImport({
   kind: 'adjustments',
   columns,
   apply: (ctx, rows) =>
-    forEachPerson(refuseRepeats(rows, 'reference', idOf), async (_person, ownRows) => {
-      const isFigure = ({ kind }: AdjustmentRow) => Number(kind === 'reconciliation');
-      for (const row of ownRows.sort((a, b) => byDate(a, b) || isFigure(a) - isFigure(b)))
-        await book(ctx, row);
-    }),
+    forEachPerson(refuseRepeats(rows, 'reference', idOf), (person, own) => book(ctx, person, own)),
 });
