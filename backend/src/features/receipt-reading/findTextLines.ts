@@ -1,21 +1,19 @@
-import { findPatches } from './findPatches';
-import { cornersOf, type Frame, frameAround, grown, type Point, turn } from './Frame';
-import { cutOut, type GreyImage, resized, stretched } from './GreyImage';
+import { detectLines } from './detectLines';
+import { cornersOf, type Frame, frameAround, grown } from './Frame';
+import type { GreyImage } from './GreyImage';
+import { joinTouching } from './joinTouching';
 import type { Models } from './loadModels';
 
 /** The first look is at this many pixels, which is enough for most receipts. */
 const GLANCE_PIXELS = 400_000;
-/** Bounds the time and the memory of the second look. */
+/** Bounds the time and the memory of a closer look. */
 const MOST_PIXELS = 1_300_000;
 /** Lines lower than this many pixels run together or are missed. */
 const LOWEST_LINE = 13;
 const GOOD_LINE = 19;
+/** Print that fills less of the photo than this may be too small for a glance to have found it all. */
+const LEAST_SHARE = 0.25;
 const MOST_TILT = (6 * Math.PI) / 180;
-
-/** The detector marks only the core of a line; this says how far to grow it back. */
-const UNCLIP = 1.5;
-const LIKELY_PIXEL = 0.3;
-const LIKELY_LINE = 0.5;
 
 export interface TextLines {
   lines: Frame[];
@@ -24,54 +22,6 @@ export interface TextLines {
 }
 
 const isLong = (line: Frame) => line.width > 3 * line.height;
-
-/** The direction in which the points spread the most. */
-function directionOf(points: readonly Point[]): number {
-  let [sumX, sumY, xx, yy, xy] = [0, 0, 0, 0, 0];
-  for (const { x, y } of points) {
-    sumX += x;
-    sumY += y;
-    xx += x * x;
-    yy += y * y;
-    xy += x * y;
-  }
-  const count = points.length;
-  return Math.atan2(2 * (xy - (sumX * sumY) / count), xx - yy - (sumX ** 2 - sumY ** 2) / count) / 2;
-}
-
-function lineAround(core: readonly Point[]): Frame {
-  const slanted = frameAround(core, directionOf(core));
-  // A word of two or three letters has no direction of its own.
-  const frame = grown(slanted.width > 4 * slanted.height ? slanted : frameAround(core, 0), 0.5);
-  const line = grown(frame, (UNCLIP * frame.width * frame.height) / (2 * (frame.width + frame.height)));
-  // A clipped first or last character is misread, while paper beside it does no harm.
-  return { ...line, width: line.width + 0.25 * line.height };
-}
-
-/** Finds the lines within `view` at about `scale`, and gives them in the image's own coordinates. */
-async function look(models: Models, image: GreyImage, view: Frame, scale: number): Promise<Frame[]> {
-  const inBlocks = (size: number) => Math.ceil((size * scale) / 32) * 32;
-  const [width, height] = [inBlocks(view.width), inBlocks(view.height)];
-  const scaled = await resized(image, image.width * scale, image.height * scale);
-  const window = { x: view.x * scale, y: view.y * scale, width, height, angle: view.angle };
-  const likelihood = await models.detect([stretched(cutOut(scaled, window, width, height))]);
-  const meanOver = (core: Point[]) =>
-    core.reduce((sum, { x, y }) => sum + (likelihood[y * width + x] ?? 0), 0) / core.length;
-
-  return findPatches(width, height, (at) => (likelihood[at] ?? 0) > LIKELY_PIXEL)
-    .filter((core) => core.length >= 12 && meanOver(core) > LIKELY_LINE)
-    .map(lineAround)
-    .map((line) => {
-      const offset = turn({ x: line.x + 0.5 - width / 2, y: line.y + 0.5 - height / 2 }, view.angle);
-      return {
-        x: view.x + offset.x / scale,
-        y: view.y + offset.y / scale,
-        width: line.width / scale,
-        height: line.height / scale,
-        angle: line.angle + view.angle,
-      };
-    });
-}
 
 /** The mean direction by length. Angles are doubled, since a line and its opposite are the same line. */
 function commonAngle(lines: readonly Frame[]): number {
@@ -83,23 +33,45 @@ function commonAngle(lines: readonly Frame[]): number {
 const along = (angle: number, lines: readonly Frame[]) =>
   lines.filter((line) => Math.abs(Math.cos(line.angle - angle)) > 0.9);
 
-/** Takes a quick look, and a second one straight at the print only if that is tilted, sideways or small. */
-export async function findTextLines(models: Models, image: GreyImage): Promise<TextLines> {
+const areaOf = ({ width, height }: Pick<Frame, 'width' | 'height'>) => width * height;
+
+/** Looks at the whole image in this many pixels, for where the print lies and how. */
+async function survey(models: Models, image: GreyImage, pixels: number) {
   const { width, height } = image;
-  const scale = Math.min(2, Math.sqrt(GLANCE_PIXELS / (width * height)));
-  const glanced = await look(models, image, { x: width / 2, y: height / 2, width, height, angle: 0 }, scale);
-  const long = along(commonAngle(glanced.filter(isLong)), glanced.filter(isLong));
+  const scale = Math.min(2, Math.sqrt(pixels / areaOf(image)));
+  const lines = await detectLines(
+    models,
+    image,
+    { x: width / 2, y: height / 2, width, height, angle: 0 },
+    scale,
+  );
+  const long = along(commonAngle(lines.filter(isLong)), lines.filter(isLong));
   const angle = commonAngle(long);
   const lineHeight = long.map((line) => line.height).sort((a, b) => a - b)[long.length >> 1];
-  if (!lineHeight || (Math.abs(angle) < MOST_TILT && lineHeight * scale >= LOWEST_LINE)) {
-    return { lines: along(angle, glanced), angle };
-  }
+  if (!lineHeight) return null;
+  return {
+    lines,
+    angle,
+    scale,
+    lineHeight,
+    print: grown(frameAround(lines.flatMap(cornersOf), angle), 2 * lineHeight),
+  };
+}
 
-  const print = grown(frameAround(glanced.flatMap(cornersOf), angle), 2 * lineHeight);
+/** Takes a quick look, and closer ones only if the print is small, tilted or sideways. */
+export async function findTextLines(models: Models, image: GreyImage): Promise<TextLines> {
+  const glance = await survey(models, image, GLANCE_PIXELS);
+  const isEnough = glance && areaOf(glance.print) >= LEAST_SHARE * areaOf(image);
+  const seen = isEnough ? glance : ((await survey(models, image, MOST_PIXELS)) ?? glance);
+  if (!seen) return { lines: [], angle: 0 };
+
+  const { angle, scale, lineHeight, print } = seen;
   const closer = Math.min(
     Math.max(scale, GOOD_LINE / lineHeight),
-    Math.sqrt(MOST_PIXELS / (print.width * print.height)),
+    Math.sqrt(MOST_PIXELS / areaOf(print)),
     2.5,
   );
-  return { lines: along(angle, await look(models, image, print, closer)), angle };
+  const isPlain = Math.abs(angle) < MOST_TILT && lineHeight * scale >= LOWEST_LINE;
+  const lines = isPlain ? seen.lines : await detectLines(models, image, print, closer);
+  return { lines: joinTouching(along(angle, lines), angle), angle };
 }

@@ -145,6 +145,7 @@ describe('the currency', () => {
     ['CHF', 'CHE-100.000.000 MWST / Summe  9.00 / Vielen Dank'],
     ['GBP', 'Total  £9.00 / Card  £9.00'],
     ['AUD', 'ABN 10 000 000 000 / Total  $9.00'],
+    ['GBP', 'VAT No GB999000000 / CAD 45G BAR  1.00 / CAD 110G BAR  2.00 / Total  3.00'],
     ['ZAR', 'Total  ZAR 90.00'],
   ])('is %s on: %s', (currency, rows) => {
     for (const home of ['SEK', 'DKK', 'EUR']) expect(read(rows, home).fields.currency).toBe(currency);

@@ -83,9 +83,12 @@ describe('the merchant', () => {
     expect(read(...head, SWEDEN, 'Totalt  90,00').fields.merchant).toBe('Bistro Linden');
   });
 
-  test.each(['Netto', '7-Eleven', 'H&M', 'OKQ8', 'Bar Central'])('may be called %s', (name) => {
-    expect(read(name, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
-  });
+  test.each(['Netto', '7-Eleven', 'H&M', 'OKQ8', 'Bar Central', 'Mill Lane Bakery'])(
+    'may be called %s',
+    (name) => {
+      expect(read(name, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
+    },
+  );
 
   test('may run over two rows', () => {
     expect(read('Lindqvist Färg &', 'Tapet', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(

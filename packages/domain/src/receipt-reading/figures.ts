@@ -1,3 +1,4 @@
+import { fold } from './fold';
 import { confidenceOf, type Row } from './Row';
 
 export interface Amount {
@@ -50,6 +51,15 @@ export const withDigitsRepaired = (folded: string) =>
 
 export const percentagesIn = (row: Row) =>
   [...row.folded.matchAll(PERCENTAGE)].map(([, rate = '']) => Number(rate.replace(',', '.')));
+
+/** Finds a currency's code or sign just before or after an amount, or in a column heading's brackets. */
+export function besideAmount(sign: string): RegExp {
+  const mark = fold(sign).replace('$', '\\$');
+  const amount = String.raw`(\d+[.,] ?\d{2,3}|\d{3,6})`;
+  const before = String.raw`${/^[a-z]/.test(mark) ? '(?<![a-z])' : ''}${mark}[.:\t -]{0,4}(\d{1,3}[ '])?${amount}(?![a-z\d])`;
+  const after = String.raw`(?<![a-z\d])${amount}[\t ]?${mark}(?![a-z\d])`;
+  return new RegExp(String.raw`${before}|${after}|\(${mark}\)`, 'g');
+}
 
 /** The amounts of a row, from left to right. */
 export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Amount[] {

@@ -21,7 +21,11 @@ const withLettersRepaired = (name: string) =>
     .replace(/(?<=\p{Lu})1(?=\p{Lu})|(?<!\d)0(?=\p{Lu}{2})/gu, (digit) => (digit === '0' ? 'O' : 'I'));
 
 /** Cuts greetings, numbers and the street away. Null when no name is left. */
-export function nameIn(row: Row, languages: readonly Language[]): Name | null {
+export function nameIn(
+  row: Row,
+  languages: readonly Language[],
+  { cutStreet }: { cutStreet: boolean },
+): Name | null {
   const clearest = Math.max(...row.phrases.map(({ confidences }) => meanOf(confidences)));
   const phrases = row.phrases.filter(({ confidences }) => meanOf(confidences) > clearest - 0.2);
   const printed = phrases
@@ -33,9 +37,8 @@ export function nameIn(row: Row, languages: readonly Language[]): Name | null {
 
   const greetings = languages.flatMap(({ words }) => entriesOf(words.welcome));
   const greeting = new RegExp(`^\\W*(${greetings.join('|').replaceAll(' ', ' ?')})\\b`).exec(folded);
-  const ends = [NUMBER_ONWARDS, ...languages.flatMap(({ street }) => street ?? [])].map((pattern) =>
-    folded.search(pattern),
-  );
+  const streets = cutStreet ? languages.flatMap(({ street }) => street ?? []) : [];
+  const ends = [NUMBER_ONWARDS, ...streets].map((pattern) => folded.search(pattern));
   const text = printed
     .slice(greeting?.[0].length, Math.min(printed.length, ...ends.filter((index) => index >= 0)))
     .replace(/^[^\p{L}\d&(]+|[^\p{L}\d.)&+]+$/gu, '');
