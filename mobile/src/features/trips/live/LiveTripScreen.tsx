@@ -34,7 +34,7 @@ export function LiveTripScreen({ navigation }: ScreenProps<'LiveTrip'>) {
         variant="tinted"
         icon={pause === 'pause' ? 'pause' : 'play'}
         label={t(pause)}
-        disabled={stop.isPending}
+        disabled={drive.stopped}
         onPress={() => void recorder[pause]().catch(showError)}
       />
       <Button

@@ -86,9 +86,9 @@ export class Recorder {
 
   resume() {
     return this.change((drive) =>
-      isRunning(drive)
+      isRunning(drive) || drive.stopped
         ? drive
-        : { ...drive, stopped: false, segments: [...drive.segments, { start: this.now(), end: null }] },
+        : { ...drive, segments: [...drive.segments, { start: this.now(), end: null }] },
     );
   }
 
