@@ -5,6 +5,7 @@ import { cardsDemo } from './cards';
 import { claimsDemo } from './claims';
 import { colleaguesDemo } from './colleagues';
 import { dimensionsDemo } from './dimensions';
+import { payrollDemo } from './payroll';
 import { payslipsDemo } from './payslips';
 import { punchDemo } from './punch';
 import { receiptsDemo } from './receipts';
@@ -25,6 +26,7 @@ export const demoFeatures: DemoFeature[] = [
   receiptsDemo,
   cardsDemo,
   claimsDemo,
+  payrollDemo,
   payslipsDemo,
   colleaguesDemo,
 ];

@@ -1,6 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import Provider from 'oidc-provider';
 import type { Stack } from '../stack/Stack';
+import { memoryAdapter } from './memoryAdapter';
 
 const PHONE_REDIRECT = 'com.hourwell.app:/signed-in';
 const TEN_MINUTES = 600;
@@ -12,9 +13,9 @@ export function createProvider(company: string, { providersUrl, appUrl }: Stack)
   const issuer = `${providersUrl}/${company}`;
   const path = new URL(issuer).pathname;
   return new Provider(issuer, {
+    adapter: memoryAdapter,
     clients: [
       {
-        // The providers share one store of codes, so the client id is what ties a code to its own.
         client_id: `hourwell-${company}`,
         application_type: 'native',
         token_endpoint_auth_method: 'none',

@@ -253,6 +253,20 @@ test('a leaver’s last hours go out after they are locked out, and nobody owes 
   expect(lines('unreported', 'anna')).toHaveLength(2);
 });
 
+test('someone is hired again only once their earlier time is exported, and the gap exports nothing', async () => {
+  const org = await setUp({ cia: { left: '2027-02-05' } });
+  org.setTime('2027-05-03 09:00');
+  await approvedReport(org, 'cia');
+  const hiredAgain = { people: { cia: { hired: '2027-04-26', left: undefined } } };
+  await expect(org.import(hiredAgain)).rejects.toThrow('export the approved time first');
+  expect((await exportBatch(org)).hours('cia', '100')).toBe(40);
+
+  await org.import(hiredAgain);
+  await approvedReport(org, 'cia', '2027-04-01');
+  const { hours, lines } = await exportBatch(org, '2027-04-01');
+  expect([hours('cia', '100'), lines('unreported', 'cia')]).toEqual([40, []]);
+});
+
 test('an interrupted export is finished by the next, and two at once export nothing twice', async () => {
   const org = await setUp();
   org.setTime('2027-03-01 09:00');

@@ -22,65 +22,58 @@ function logFailure({ issuer }: Provider, error: unknown) {
   logger.warn(`Sign-in at ${issuer} failed: ${message}`, { said });
 }
 
-/** `extensions` are applied to each provider's configuration, as openid-client's `execute` option does. */
-export function openIdProviders(
-  extensions: ((config: openId.Configuration) => void)[] = [],
-): IdentityProviders {
-  const discovered = new Map<string, { metadata: openId.ServerMetadata; until: number }>();
+type Extension = (config: openId.Configuration) => void;
 
-  async function metadataOf(provider: Provider) {
-    const known = discovered.get(provider.issuer);
-    if (known && known.until > Date.now()) return known.metadata;
-    try {
-      const options = { execute: extensions, timeout: TIMEOUT_SECONDS };
-      const config = await openId.discovery(
-        new URL(provider.issuer),
-        provider.clientId,
-        undefined,
-        undefined,
-        options,
-      );
-      discovered.set(provider.issuer, { metadata: config.serverMetadata(), until: Date.now() + MS_PER_HOUR });
-      return config.serverMetadata();
-    } catch (error) {
+async function discover({ issuer, clientId, clientSecret }: Provider, extensions: Extension[]) {
+  const options = { execute: extensions, timeout: TIMEOUT_SECONDS };
+  const metadata = (
+    await openId.discovery(new URL(issuer), clientId, undefined, undefined, options)
+  ).serverMetadata();
+  const withSecret = metadata.token_endpoint_auth_methods_supported?.includes('client_secret_post')
+    ? openId.ClientSecretPost
+    : openId.ClientSecretBasic;
+  const config = new openId.Configuration(
+    metadata,
+    clientId,
+    undefined,
+    clientSecret ? withSecret(clientSecret) : openId.None(),
+  );
+  config.timeout = TIMEOUT_SECONDS;
+  // Without these checks the library relies on TLS, and leaves the ID token's signature unchecked.
+  for (const extend of [openId.enableNonRepudiationChecks, ...extensions]) extend(config);
+  return config;
+}
+
+/** `extensions` are applied to each provider's configuration, as openid-client's `execute` option does. */
+export function openIdProviders(extensions: Extension[] = []): IdentityProviders {
+  const discovered = new Map<string, { config: openId.Configuration; until: number }>();
+
+  async function configOf(provider: Provider) {
+    const key = JSON.stringify([provider.issuer, provider.clientId, provider.clientSecret]);
+    const known = discovered.get(key);
+    if (known && known.until > Date.now()) return known.config;
+    const config = await discover(provider, extensions).catch((error: unknown) => {
       logFailure(provider, error);
       throw signInRefusal('provider-unavailable');
-    }
-  }
-
-  function configure({ clientId, clientSecret }: Provider, metadata: openId.ServerMetadata) {
-    const withSecret = metadata.token_endpoint_auth_methods_supported?.includes('client_secret_post')
-      ? openId.ClientSecretPost
-      : openId.ClientSecretBasic;
-    const config = new openId.Configuration(
-      metadata,
-      clientId,
-      undefined,
-      clientSecret ? withSecret(clientSecret) : openId.None(),
-    );
-    config.timeout = TIMEOUT_SECONDS;
-    // Without this the library relies on TLS, and leaves the ID token's signature unchecked.
-    for (const extend of [openId.enableNonRepudiationChecks, ...extensions]) extend(config);
+    });
+    discovered.set(key, { config, until: Date.now() + MS_PER_HOUR });
     return config;
   }
 
   return {
     async endpointsOf(provider) {
-      const { authorization_endpoint: authorizationEndpoint, token_endpoint: tokenEndpoint } =
-        await metadataOf(provider);
+      const metadata = (await configOf(provider)).serverMetadata();
+      const { authorization_endpoint: authorizationEndpoint, token_endpoint: tokenEndpoint } = metadata;
       if (!authorizationEndpoint || !tokenEndpoint) throw signInRefusal('provider-unavailable');
       return { authorizationEndpoint, tokenEndpoint };
     },
 
     async redeem(provider, { code, codeVerifier, nonce, redirectUri }) {
-      const metadata = await metadataOf(provider);
+      const config = await configOf(provider);
       const answer = new URL(redirectUri);
-      answer.search = new URLSearchParams({ code, iss: metadata.issuer }).toString();
+      answer.search = new URLSearchParams({ code, iss: config.serverMetadata().issuer }).toString();
       const tokens = await openId
-        .authorizationCodeGrant(configure(provider, metadata), answer, {
-          pkceCodeVerifier: codeVerifier,
-          expectedNonce: nonce,
-        })
+        .authorizationCodeGrant(config, answer, { pkceCodeVerifier: codeVerifier, expectedNonce: nonce })
         .catch((error: unknown) => {
           logFailure(provider, error);
           throw signInRefusal(isOutage(error) ? 'provider-unavailable' : 'not-verified');

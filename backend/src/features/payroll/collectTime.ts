@@ -45,9 +45,9 @@ export async function collectTime(
     from: before ? addDays(before, 1) : person.balancesFrom,
     to: earlierDate(limit, progress.approvedThrough),
   };
-  const reports = await Promise.all(
-    periodsIn(due, periods).map((period) => getReport(db, person.id, period)),
-  );
+  const found = await Promise.all(periodsIn(due, periods).map((period) => getReport(db, person.id, period)));
+  // The periods between two employments are never approved.
+  const reports = found.filter(({ status }) => status === 'approved');
   const through = reports.at(-1)?.periodEnd ?? before;
   if (through && through !== before) putExportedThrough(db, person.id, through);
 
