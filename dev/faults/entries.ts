@@ -3,7 +3,7 @@ import { exportTrips } from '@hourwell/api/trips';
 import { addDays, type Instant } from '@hourwell/domain/calendar';
 import type { Page } from '@hourwell/domain/input';
 import { nextPunchType, type PunchState, stateWithQueued } from '@hourwell/domain/punch';
-import { draftTrip, measureRecording } from '@hourwell/domain/trips';
+import { draftTrip, measureRecording, tripEntrySchema } from '@hourwell/domain/trips';
 import { punchOutbox, SYNCED_PUNCH } from '@hourwell/mobile/src/features/punch/punchOutbox';
 import { newPunch, recordPunch } from '@hourwell/mobile/src/features/punch/recordPunch';
 import { keepPhoto } from '@hourwell/mobile/src/features/receipts/keptPhotos';
@@ -50,7 +50,7 @@ export const entries: Record<'punch' | 'trip' | 'receipt', Entry> = {
     },
   },
   trip: {
-    save(session, at) {
+    async save(session, at) {
       const recording = recordingOf(simulateDrive({ km: 1, start: at, seed: at % 9973 }));
       const trip = draftTrip(
         { id: crypto.randomUUID(), userId: session.accountId },
@@ -58,7 +58,14 @@ export const entries: Record<'punch' | 'trip' | 'receipt', Entry> = {
         measureRecording(recording).measured,
         'Europe/Stockholm',
       );
-      return queueTrip(session, trip, { recording });
+      await queueTrip(session, trip, { recording });
+      const entry = tripEntrySchema.parse({
+        from: 'Office',
+        to: 'Site',
+        purpose: 'Service',
+        vehicle: 'private_car',
+      });
+      await queueTrip(session, trip, { entry });
     },
     onPhone: ({ outbox }) => outbox.itemsOf(tripOutbox).map(({ payload }) => payload.trip.start),
     async onServer(org, person) {
