@@ -43,7 +43,7 @@ export const lightPalette: Palette = {
   tones: {
     accent: { solid: '#08736F', tint: '#DFF3F1', text: '#08736F' },
     success: { solid: '#059669', tint: '#D9F7E8', text: '#046C4E' },
-    warning: { solid: '#C96A05', tint: '#FEF3C7', text: '#9A4708' },
+    warning: { solid: '#C96A05', tint: '#FDF3D8', text: '#9A4708' },
     danger: { solid: '#DC2626', tint: '#FEE6E6', text: '#B91C1C' },
     info: { solid: '#6366F1', tint: '#E6EBFF', text: '#4338CA' },
     neutral: { solid: '#748399', tint: '#EBF0F3', text: '#475569' },

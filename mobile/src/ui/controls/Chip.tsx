@@ -33,7 +33,13 @@ export function Chip({ label, icon, count, selected, onPress, ...rest }: ChipPro
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: 280,
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

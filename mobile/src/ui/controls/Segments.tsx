@@ -44,7 +44,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.lg, backgroundColor: colors.recess },
-  target: { flexGrow: 1, maxWidth: '100%', minHeight: size.touch, padding: 3 },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: size.touch, padding: 3, borderRadius: radius.lg },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -51,6 +51,13 @@ export function Stepper({ label, detail, previous, next, onPress }: StepperProps
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stepper: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   words: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
 }));

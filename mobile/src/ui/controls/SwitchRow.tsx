@@ -1,15 +1,18 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { RowContent, rowStyles } from '../display/RowContent';
 import { makeStyles } from '../foundation/makeStyles';
 import { useTheme } from '../foundation/useTheme';
 import type { ToggleProps } from './ToggleRow';
 
-const whiteThumb = { thumbColor: 'white', activeThumbColor: 'white' };
-
 /** The platform's switch. Its words toggle it too, but a screen reader meets only the switch. */
 export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush }: ToggleProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const materialOn = {
+    thumbColor: colors.accent,
+    activeThumbColor: colors.accent,
+    trackColor: { true: `${colors.accent}66` },
+  };
   return (
     <View style={[styles.row, !flush && styles.inset]}>
       <Pressable
@@ -31,7 +34,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush 
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.accent }}
           ios_backgroundColor={colors.outline}
-          {...whiteThumb}
+          {...(Platform.OS !== 'ios' && value && materialOn)}
         />
       </View>
     </View>

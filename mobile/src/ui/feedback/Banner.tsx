@@ -27,8 +27,13 @@ export function Banner({ tone = 'info', icon, title, message, action, secondaryA
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon ?? toneIcons[tone]} color={tone} size={18} bold />
-      <Stack gap="none" grow>
-        <Stack accessible role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'} gap="xxs">
+      <View style={styles.body}>
+        <Stack
+          accessible
+          role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
+          gap="xxs"
+          style={styles.words}
+        >
           {!!title && (
             <Text variant="smallStrong" color={tone}>
               {title}
@@ -47,19 +52,29 @@ export function Banner({ tone = 'info', icon, title, message, action, secondaryA
             ))}
           </View>
         )}
-      </Stack>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: space.ms, borderRadius: radius.lg },
+  // The actions stand beside the words where there is room, and otherwise under them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.lg,
+    rowGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   actions: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.lg,
-    marginTop: -space.xs,
-    marginBottom: -10,
+    marginVertical: -13,
   },
   action: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },

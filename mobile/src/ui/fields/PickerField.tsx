@@ -1,4 +1,4 @@
-import { size, space } from '@hourwell/theme';
+import { radius, size, space } from '@hourwell/theme';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, type View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: space.ms,
     paddingVertical: space.sm,
+    borderRadius: radius.lg,
     // A value that cannot be changed must still be read.
     opacity: 1,
   },

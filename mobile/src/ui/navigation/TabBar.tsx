@@ -18,7 +18,8 @@ export function TabBar({ tabs, disc }: TabBarProps) {
   const buttons = tabs.map(({ key, ...tab }) => <TabButton key={key} {...tab} />);
   const half = Math.ceil(tabs.length / 2);
   return (
-    <View style={[styles.dock, { bottom: barBottom(insets.bottom) }]}>
+    <View style={[styles.dock, { paddingBottom: barBottom(insets.bottom) }]}>
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
         {buttons.slice(0, half)}
         <View style={styles.notch} />
@@ -34,11 +35,22 @@ export function TabBar({ tabs, disc }: TabBarProps) {
 const useStyles = makeStyles(({ colors, shadow, space }) => ({
   dock: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
     paddingTop: discRise,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // Hides what has scrolled past the bar, which would show as a sliver under it.
+  ground: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: discRise + barHeight / 2,
+    backgroundColor: colors.page,
   },
   bar: {
     width: '100%',

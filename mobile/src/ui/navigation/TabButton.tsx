@@ -43,7 +43,14 @@ export function TabButton({ label, icon, selected, badge, onPress }: Omit<Tab, '
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs, paddingTop: space.xs },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    paddingTop: space.xs,
+    borderRadius: radius.xl,
+  },
   dash: { width: 14, height: 3, borderRadius: radius.pill },
   selectedDash: { backgroundColor: colors.accent },
   badge: { position: 'absolute', top: space.xs, left: '55%' },

@@ -41,10 +41,8 @@ function ToastCard({ toast }: { toast: Toast }) {
   }, [toast, dismiss, haptic]);
   return (
     <Animated.View accessible role="alert" style={[styles.toast, entrance.style]}>
-      <IconTile icon={toneIcons[toast.tone]} tone={toast.tone} size={36} />
-      <Text variant="smallStrong" grow>
-        {toast.message}
-      </Text>
+      <IconTile icon={toneIcons[toast.tone]} tone={toast.tone} size={28} />
+      <Text variant="smallStrong">{toast.message}</Text>
     </Animated.View>
   );
 }
@@ -60,13 +58,13 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
-    maxWidth: 440,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.ms,
-    padding: space.ms,
-    borderRadius: radius.xl,
+    gap: space.sm,
+    padding: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
