@@ -116,6 +116,25 @@ test('the inbox delivers a message once, though the server offers it again after
   expect(calls.find(({ path }) => path === 'notifications/collect').input).toEqual({ token: '7' });
 });
 
+test('a reconnect while a collection hangs still brings what is new', async () => {
+  const reconnects = [];
+  const pending = [];
+  const { tray } = await openApp({
+    answers: { 'notifications/collect': () => new Promise((resolve) => pending.push(resolve)) },
+    services: {
+      createPushService: createInboxPushService,
+      onReconnect(listener) {
+        reconnects.push(listener);
+        return () => undefined;
+      },
+    },
+  });
+  await settled(() => reconnects.forEach((listener) => listener()));
+  await settled(() => pending[0]({ token: '1', messages: [] }));
+  await settled(() => pending[1]({ token: '2', messages: [taskMessage(task)] }));
+  expect(tray().shown).toHaveLength(1);
+});
+
 test('the next person on the phone finds none of the last one’s notifications', async () => {
   const reminders = [reminder];
   const { emit, tray, services } = await openApp({ reminders });

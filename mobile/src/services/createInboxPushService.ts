@@ -17,7 +17,7 @@ interface Place {
 export function createInboxPushService({ client, shelf, services }: Session): PushService {
   const listeners = new Set<(message: PushMessage) => void>();
   let place: Place | null = null;
-  let underWay: Promise<string> | null = null;
+  let lastCollection = Promise.resolve('');
 
   async function deliverNew() {
     const last = place ?? (await shelf.read<Place>(PLACE));
@@ -30,7 +30,8 @@ export function createInboxPushService({ client, shelf, services }: Session): Pu
     return token;
   }
 
-  const collect = () => (underWay ??= deliverNew().finally(() => (underWay = null)));
+  // One that is under way may have missed what has just arrived, so each waits its turn.
+  const collect = () => (lastCollection = lastCollection.then(deliverNew, deliverNew));
 
   function collectWhileOpen() {
     // A failed collection loses nothing: the next one starts from the same place.

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useLanguage, useTexts } from '../../i18n/useTexts';
 import { useSession } from '../../providers/SessionContext';
 import type { LocalNotification } from '../../services/notifications';
+import { refreshAfterWrite } from '../../store/lastLists';
 import { createAlarms } from './createAlarms';
 import { notificationTexts } from './notificationTexts';
 import { useMutedKinds } from './useMutedKinds';
@@ -21,7 +22,7 @@ interface Payload {
 /** Shows what the server pushes, schedules known deadlines, and follows a press. */
 export function NotificationLifecycle() {
   const session = useSession();
-  const { accountId, queryClient } = session;
+  const { accountId } = session;
   const { notifier, createPushService } = session.services;
   const t = useTexts(notificationTexts);
   const language = useLanguage();
@@ -43,13 +44,18 @@ export function NotificationLifecycle() {
     };
   }
 
-  const onMessage = useEffectEvent((message: PushMessage) => {
-    void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  const show = useEffectEvent((message: PushMessage) => {
     if (!muted.includes(message.kind) && !alarms.has(message.id)) void notifier.show(notificationOf(message));
   });
   useEffect(() => {
     const push = createPushService(session);
-    const stop = push.onMessage((message) => onMessage(message));
+    let refresh: ReturnType<typeof setTimeout>;
+    const stop = push.onMessage((message) => {
+      show(message);
+      // Messages that arrive together share one refresh.
+      clearTimeout(refresh);
+      refresh = setTimeout(() => refreshAfterWrite(session.queryClient), 0);
+    });
     // Offline, the service registers by itself once it gets through.
     push.register().catch(() => undefined);
     return stop;

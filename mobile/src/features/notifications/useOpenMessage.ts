@@ -18,7 +18,7 @@ function goToSubject(navigation: Navigation, message: PushMessage) {
     case 'approve_time':
       return openTab(navigation, 'TimeReport', { date: dates.from });
     case 'approve_shift':
-      return openTab(navigation, 'Schedule');
+      return openTab(navigation, 'Schedule', { view: 'week', date: dates.from });
   }
 }
 

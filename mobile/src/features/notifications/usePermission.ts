@@ -13,7 +13,7 @@ export function usePermission() {
       return services.notifier.isAllowed();
     },
     staleTime: 0,
-    meta: { offline: false },
+    meta: { offline: false, changedByWrites: false },
   });
   return allowed;
 }
