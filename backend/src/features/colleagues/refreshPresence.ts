@@ -2,6 +2,7 @@ import { addDays } from '@hourwell/domain/calendar';
 import { expectedAt } from '@hourwell/domain/colleagues';
 import { isEmployedOn } from '@hourwell/domain/people';
 import { planDays } from '@hourwell/domain/schedule';
+import { chunk } from 'es-toolkit';
 import type { Context, ImportChanges, Transaction } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
 import { loadHolidays } from '../holidays/loadHolidays';
@@ -41,14 +42,18 @@ async function refreshTogether(ctx: Context, tx: Transaction, userIds: string[])
 
 /** Works out where each person is now, and notes when that must be done again. */
 export async function refreshPresence(ctx: Context, userIds: string[]) {
-  for (let start = 0; start < userIds.length; start += PEOPLE_AT_ONCE) {
-    await ctx.db.transaction((tx) => refreshTogether(ctx, tx, userIds.slice(start, start + PEOPLE_AT_ONCE)));
+  for (const some of chunk(userIds, PEOPLE_AT_ONCE)) {
+    await ctx.db.transaction((tx) => refreshTogether(ctx, tx, some));
   }
 }
 
-export const refreshDuePresence = async (ctx: Context) => refreshPresence(ctx, await listDueUserIds(ctx.db, ctx.now));
+export const refreshDuePresence = async (ctx: Context) =>
+  refreshPresence(ctx, await listDueUserIds(ctx.db, ctx.now));
 
 export async function refreshAfterImport(ctx: Context, changes: ImportChanges) {
-  const [due, everyone] = await Promise.all([listDueUserIds(ctx.db, ctx.now), changes.settings ? listActivePeople(ctx.db) : []]);
+  const [due, everyone] = await Promise.all([
+    listDueUserIds(ctx.db, ctx.now),
+    changes.settings ? listActivePeople(ctx.db) : [],
+  ]);
   await refreshPresence(ctx, [...new Set([...due, ...[...changes.people, ...everyone].map(({ id }) => id)])]);
 }

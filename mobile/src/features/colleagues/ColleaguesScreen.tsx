@@ -16,7 +16,8 @@ export function ColleaguesScreen() {
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<ColleagueStatus | 'all'>('all');
   const search = useDebounced(typed.trim());
-  const query = usePagedRead(listColleagues, { search, status: filter === 'all' ? null : filter });
+  const input = { search, status: filter === 'all' ? null : filter };
+  const query = usePagedRead(listColleagues, input, { offline: search === '' });
 
   const statuses = COLLEAGUE_STATUSES.filter((status) => status !== 'sick' || !sickAsOtherAbsence);
   const filters = [

@@ -1,8 +1,8 @@
+import { payslipRefusal } from '@hourwell/domain/payslips';
 import { useCallback, useEffect, useState } from 'react';
 import { useSession } from '../../providers/SessionContext';
 import { type OpenedPayslip, openPayslip, type PayslipRequest } from './openPayslip';
 import { payslipCacheOf } from './PayslipCache';
-import { payslipRefusal } from '@hourwell/domain/payslips';
 
 interface Outcome {
   opened: OpenedPayslip | null;

@@ -6,7 +6,8 @@ export const settingsTexts = defineTexts('settings', {
     language: 'Language',
     signOut: 'Sign out',
     question: 'Sign out?',
-    consequence: 'Opened payslips are removed from this device, and a trip that is being recorded stops.',
+    consequence:
+      'Opened payslips are removed from this device, and a trip that is being recorded stops. Your drafts are kept.',
     unsent: {
       title_one: '1 item has not been sent',
       title_other: '{{count}} items have not been sent',
@@ -21,7 +22,8 @@ export const settingsTexts = defineTexts('settings', {
     language: 'Språk',
     signOut: 'Logga ut',
     question: 'Logga ut?',
-    consequence: 'Öppnade lönebesked tas bort från enheten och en resa som spelas in avslutas.',
+    consequence:
+      'Öppnade lönebesked tas bort från enheten och en pågående resa avslutas. Dina utkast finns kvar.',
     unsent: {
       title_one: '1 post har inte skickats',
       title_other: '{{count}} poster har inte skickats',

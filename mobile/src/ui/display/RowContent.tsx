@@ -6,6 +6,7 @@ import type { Ink } from '../foundation/ink';
 import { Text } from '../foundation/Text';
 import { useLayout } from '../foundation/useLayout';
 import { IconTile } from './IconTile';
+import { StatusPill } from './StatusPill';
 
 export interface RowContentProps {
   title: string;
@@ -19,13 +20,16 @@ export interface RowContentProps {
   value?: string | null;
   valueColor?: Ink;
   valueHint?: string | null;
+  /** A pill at the end of the row. Like the value, it moves under the title when text is large. */
+  status?: { label: string; tone: Tone };
   trailing?: ReactNode;
   /** Under the subtitle: pills or a warning. */
   children?: ReactNode;
 }
 
 export function RowContent(props: RowContentProps) {
-  const { title, subtitle, icon, tone, leading, value, valueColor, valueHint, trailing, children } = props;
+  const { title, subtitle, icon, tone, leading, value, valueColor, valueHint, status, trailing, children } =
+    props;
   const { hasLargeText, isTablet } = useLayout();
   const inline = isTablet || !hasLargeText;
   const align = inline ? 'right' : 'left';
@@ -54,6 +58,11 @@ export function RowContent(props: RowContentProps) {
             )}
           </View>
         )}
+        {status && (
+          <View style={inline ? styles.figures : styles.under}>
+            <StatusPill {...status} />
+          </View>
+        )}
       </View>
       {!!trailing && <View style={styles.figures}>{trailing}</View>}
     </>
@@ -76,5 +85,6 @@ const styles = StyleSheet.create({
   middle: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
   words: { gap: space.xxs },
+  under: { marginTop: space.xs },
   figures: { maxWidth: '55%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { SkeletonList } from '../feedback/SkeletonList';
 import { Spinner } from '../feedback/Spinner';
 import { makeStyles } from '../foundation/makeStyles';
@@ -84,7 +84,9 @@ export function List<Item>(props: ListProps<Item>) {
         initialNumToRender={16}
         windowSize={9}
         keyboardShouldPersistTaps="handled"
+        // iOS makes room for the keyboard; on Android it would cover the last rows.
         automaticallyAdjustKeyboardInsets
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         refreshControl={frame.refreshControl}
         contentContainerStyle={frame.content}
       />
