@@ -1,4 +1,5 @@
-import { type Database, inChunks, type Transaction } from '../../server';
+import { chunk } from 'es-toolkit';
+import type { Database, Transaction } from '../../server';
 
 const ITEMS_PER_TRANSACTION = 100;
 
@@ -8,6 +9,6 @@ export async function inTransactions<Item>(
   items: readonly Item[],
   work: (tx: Transaction, item: Item) => Promise<void>,
 ) {
-  for (const part of inChunks(items, ITEMS_PER_TRANSACTION))
+  for (const part of chunk(items, ITEMS_PER_TRANSACTION))
     await db.transaction((tx) => Promise.all(part.map((item) => work(tx, item))));
 }
