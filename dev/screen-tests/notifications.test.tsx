@@ -34,7 +34,7 @@ async function openApp({ reminders = [], answers = {}, services = {} } = {}) {
     answers: { 'notifications/summary': () => ({ unread: 0, reminders: [...reminders] }), ...answers },
     services: { notifier: createFakeNotifier(), createPushService: () => push, ...services },
   });
-  await screen.findByText('Deadline reminders');
+  await screen.findByLabelText('Deadline reminders');
   await settled();
   const { notifier } = app.services;
   return {

@@ -1,6 +1,6 @@
 import { type Absence, holdsDates, pendingChange } from '@hourwell/domain/absence';
 import { useLanguage, useTexts } from '../../i18n/useTexts';
-import { ListRow, type ListRowProps, StatusPill, Text } from '../../ui';
+import { ListRow, type ListRowProps, Text } from '../../ui';
 import { iconOf, statusTones } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
 import { shownSpans, useSpanText } from './useSpanText';
@@ -17,7 +17,7 @@ export function AbsenceRow({ absence, ...row }: { absence: Absence } & Pick<List
       title={absence.type.name[language]}
       subtitle={shownSpans(absence).map(spanText).join('\n')}
       chevron={false}
-      trailing={<StatusPill tone={statusTones[absence.status]} label={t(`status.${absence.status}`)} />}
+      status={{ tone: statusTones[absence.status], label: t(`status.${absence.status}`) }}
     >
       {pendingChange(absence) && (
         <Text variant="smallStrong" color="warning">

@@ -1,7 +1,7 @@
 import type { AbsenceFigures } from '@hourwell/api/absence';
 import { type AbsenceChange, partOf } from '@hourwell/domain/absence';
 import { useTexts } from '../../i18n/useTexts';
-import { Card, Divider, KeyValue, ListRow, Stack, StatusPill } from '../../ui';
+import { Card, Divider, KeyValue, ListRow, Stack } from '../../ui';
 import { useAmountFormat } from '../balances/useAmountFormat';
 import { changeIcons, statusTones } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
@@ -22,7 +22,7 @@ export function ChangeCard({ change, absence, effect, returns }: { change: Absen
         tone={status === 'pending' ? 'warning' : 'neutral'}
         title={t(`change.kinds.${kind}`)}
         subtitle={spanText(partOf(absence, change))}
-        trailing={<StatusPill tone={statusTones[status]} label={t(`status.${status}`)} />}
+        status={{ tone: statusTones[status], label: t(`status.${status}`) }}
       />
       {!!(comesBack || comment || decisionComment) && (
         <>
