@@ -1,14 +1,12 @@
 import { addDays } from '@hourwell/domain/calendar';
 import { expectedAt } from '@hourwell/domain/colleagues';
 import { isEmployedOn } from '@hourwell/domain/people';
-import { planDays } from '@hourwell/domain/schedule';
 import { chunk } from 'es-toolkit';
 import type { Context, ImportChanges, Transaction } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
-import { loadHolidays } from '../holidays/loadHolidays';
 import { getPerson, listActivePeople } from '../people/peopleRepository';
 import { getPunchState } from '../punch/punchRepository';
-import { readRoster } from '../schedule/rosterRepository';
+import { loadPlan } from '../schedule/loadPlan';
 import { deletePresence, listDueUserIds, putPresence, recheckPresence } from './presenceRepository';
 
 /** Few enough that a punch made meanwhile does not wait long for the transaction. */
@@ -20,15 +18,15 @@ async function refreshTogether(ctx: Context, tx: Transaction, userIds: string[])
   const everyonesAbsences = listAbsencesFrom(tx, userIds, range.from);
 
   async function refresh(userId: string) {
-    const [person, punch, roster, allAbsences] = await Promise.all([
+    const [person, punch, allAbsences] = await Promise.all([
       getPerson(tx, userId),
       getPunchState(tx, userId),
-      readRoster(tx, userId, range),
+
       everyonesAbsences,
     ]);
     if (!person?.active) return deletePresence(tx, userId);
     const { expected, holdsUntil } = expectedAt(now, {
-      days: planDays(range, { person, roster, holidayOn: await loadHolidays(ctx, person, range) }),
+      days: await loadPlan({ ...ctx, db: tx }, person, range),
       absences: isEmployedOn(person, today) ? allAbsences.filter((absence) => absence.userId === userId) : [],
       zone: organisation.zone,
       settings: organisation.colleagues,

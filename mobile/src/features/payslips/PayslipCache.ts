@@ -4,6 +4,7 @@ import { managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js'
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { DeviceServices } from '../../services/DeviceServices';
 import { unlessDiskFails } from '../../store/deviceRefusal';
+import { takeTurns } from '../../store/takeTurns';
 
 export type PayslipVersion = Pick<Payslip, 'id' | 'revision'>;
 
@@ -26,12 +27,7 @@ function createCache({ accountId, services: { files, keystore } }: Owner) {
   const cipherFor = (key: string, name: string) => managedNonce(gcm)(toByteArray(key), utf8ToBytes(name));
 
   // One step at a time, so that no write lands after the deletion that was meant to follow it.
-  let lastStep: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(step: () => Promise<Result>) {
-    const result = lastStep.then(step);
-    lastStep = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   async function newKey() {
     const key = fromByteArray(randomBytes(KEY_BYTES));
@@ -70,7 +66,8 @@ function createCache({ accountId, services: { files, keystore } }: Owner) {
 
     conceal: () => inTurn(() => files.remove(PLAIN_FILE)),
 
-    clear: () => inTurn(() => Promise.all([keystore.remove(keyName), files.remove(PLAIN_FILE), files.remove(folder)])),
+    clear: () =>
+      inTurn(() => Promise.all([keystore.remove(keyName), files.remove(PLAIN_FILE), files.remove(folder)])),
   };
 }
 

@@ -1,4 +1,4 @@
-import { space, type Tone } from '@hourwell/theme';
+import { size, space, type Tone } from '@hourwell/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../foundation/icons';
@@ -78,7 +78,7 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.ms,
   },
-  flush: { paddingHorizontal: 0 },
+  flush: { minHeight: size.touch, paddingHorizontal: 0, paddingVertical: space.xxs },
 });
 
 const styles = StyleSheet.create({
