@@ -54,7 +54,7 @@ export const balanceTexts = defineTexts('balances', {
       lapse_other: '{{days}} of vacation lapse after {{date}}',
       lapseAdvice: 'Days that are not taken by then go to payroll.',
       lapseBehindOwn: 'This year’s own days are taken first, so book {{days}} by then to lose none.',
-      overCap: '{{balance}} is {{excess, minutes}} over its cap',
+      overCap: '{{balance}} will end the period {{excess, minutes}} over its cap',
       outcomes: {
         warn: 'Bring it down to {{limit, minutes}} by {{date}}.',
         comp: 'What is above {{limit, minutes}} after {{date}} becomes comp time.',
@@ -171,7 +171,7 @@ export const balanceTexts = defineTexts('balances', {
       lapse_other: '{{days}} av din semester förfaller efter {{date}}',
       lapseAdvice: 'Dagar som inte är uttagna då går till lönekontoret.',
       lapseBehindOwn: 'Årets egna dagar tas ut först, så boka {{days}} till dess om ingen ska förfalla.',
-      overCap: '{{balance}} ligger {{excess, minutes}} över taket',
+      overCap: '{{balance}} hamnar {{excess, minutes}} över taket',
       outcomes: {
         warn: 'Ta ner saldot till {{limit, minutes}} senast {{date}}.',
         comp: 'Det som överstiger {{limit, minutes}} efter {{date}} blir komptid.',

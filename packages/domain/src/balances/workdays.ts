@@ -49,6 +49,13 @@ export interface Viewpoint {
 const endOf = ({ date, shifts }: PlannedDay, zone: string) =>
   instantFrom(date, Math.max(0, ...shifts.map((shift) => clockSpan(shift).to)), zone);
 
+/** A punch in during last night's shift belongs to that shift. */
+function workDateOfPunch(at: Instant, days: readonly PlannedDay[], zone: string) {
+  const date = dateAt(at, zone);
+  const dayBefore = addDays(date, -1);
+  return days.some((day) => day.date === dayBefore && endOf(day, zone) > at) ? dayBefore : date;
+}
+
 // Approval writes these down from the schedule. They are worked out anew, so that late absence replaces them.
 const isAsScheduled = (row: TimeRow) =>
   row.source === 'schedule' && row.timeCode === ORDINARY && row.replacesShiftId !== null;
@@ -84,10 +91,15 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
     return coming ? planDays(coming, facts) : [];
   });
 
-  const punchDate = punchedInAt === null ? null : dateAt(punchedInAt, zone);
-  const nightBefore = punchDate && past.find(({ date }) => date === addDays(punchDate, -1));
-  const openDate =
-    nightBefore && endOf(nightBefore, zone) > (punchedInAt ?? now) ? nightBefore.date : punchDate;
+  const openDate = punchedInAt === null ? null : workDateOfPunch(punchedInAt, past, zone);
+
+  /** For a day that has come, in a report that is not yet submitted. */
+  function progressOf(planned: PlannedDay, accountedFor: number, hasOrdinary: boolean): Workday['progress'] {
+    if (planned.date === openDate) return 'punched-in';
+    if (accountedFor >= planned.targetMinutes) return 'reported';
+    if (planned.date >= yesterday && now < endOf(planned, zone)) return 'underway';
+    return hasOrdinary || planned.mode === 'discrepancy' ? 'reported' : 'unreported';
+  }
 
   function workday(planned: PlannedDay): Workday {
     const { date, mode, shifts, targetMinutes: target, uncutMinutes: uncut } = planned;
@@ -119,16 +131,11 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
     const worked = date > asOf ? [] : workedRows(planned, rows, granted, zone);
     const { ordinary, hasOrdinary, coded } = byCode(worked, date, rules);
 
-    function progress(): Workday['progress'] {
-      if (date > asOf) return 'ahead';
-      if (report && !isEditable(report)) return 'reported';
-      if (date === openDate) return 'punched-in';
-      if (ordinary + sumMinutes(away.map(({ minutes }) => minutes)) >= target) return 'reported';
-      if (date >= yesterday && now < endOf(planned, zone)) return 'underway';
-      return hasOrdinary || mode === 'discrepancy' ? 'reported' : 'unreported';
-    }
-
-    return { date, target, uncut, ordinary, coded, away, progress: progress(), approved, estimate: null };
+    const accountedFor = ordinary + sumMinutes(away.map(({ minutes }) => minutes));
+    const isConfirmed = report && !isEditable(report);
+    const progress =
+      date > asOf ? 'ahead' : isConfirmed ? 'reported' : progressOf(planned, accountedFor, hasOrdinary);
+    return { date, target, uncut, ordinary, coded, away, progress, approved, estimate: null };
   }
 
   return new Map([...past, ...ahead].filter(({ counted }) => counted).map((day) => [day.date, workday(day)]));
