@@ -47,6 +47,18 @@ test('the server measures a recording, keeps it as a draft, and pays it once it 
   expect(await anna.call(getDrivingHabits, {})).toMatchObject({ places: ['Plant', 'Office'] });
 });
 
+test('a trip moves to its new month, and leaves the log when it is deleted', async () => {
+  const countsOf = (...months) =>
+    Promise.all(months.map(async (month) => (await anna.call(listTrips, { month })).trips.length));
+  for (const date of ['2026-03-01', '2026-02-28', '2026-02-01'])
+    await anna.call(saveTrip, { id, entry: { ...entry, distanceKm: 5, when: { date } } });
+  expect(await countsOf('2026-02-15', '2026-03-01')).toEqual([1, 0]);
+
+  await anna.call(deleteTrip, { id });
+  await org.as('bo').call(saveTrip, { id, entry: { ...entry, distanceKm: 5, when: { date: '2026-02-01' } } });
+  expect(await countsOf('2026-02-15')).toEqual([0]);
+});
+
 test('a recording sent again changes neither the trip nor its measurement', async () => {
   const first = await anna.call(saveTrip, { id, recording, entry });
   expect(await anna.call(saveTrip, { id, recording: recordingOf(simulateDrive({ km: 9, start })) })).toEqual(

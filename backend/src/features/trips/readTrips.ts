@@ -1,14 +1,15 @@
 import type { InputOf } from '@hourwell/api';
 import type { exportTrips, TripDetail, TripMonth } from '@hourwell/api/trips';
-import { type CalendarDate, monthAround } from '@hourwell/domain/calendar';
+import type { CalendarDate } from '@hourwell/domain/calendar';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { isLocked, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
 import type { CallContext } from '../../server';
 import { describeDimensions } from '../dimensions/requireDimensions';
+import { listDraftTrips, listTripsOfMonth } from './logPageRepository';
 import { findRoute } from './routeRepository';
 import { oldestKeptRoute } from './routeRetention';
-import { findTrip, listDraftTrips, listLoggedTrips, pageLoggedTrips } from './tripRepository';
+import { findTrip, pageLoggedTrips } from './tripRepository';
 
 const priced = ({ organisation }: CallContext, trips: Trip[]) =>
   trips.map((trip) => priceTrip(trip, mileageTerms(organisation)));
@@ -16,7 +17,7 @@ const priced = ({ organisation }: CallContext, trips: Trip[]) =>
 export async function readMonth(ctx: CallContext, { month }: { month: CalendarDate }): Promise<TripMonth> {
   const [drafts, trips] = await Promise.all([
     listDraftTrips(ctx.db, ctx.caller.id),
-    listLoggedTrips(ctx.db, ctx.caller.id, monthAround(month)),
+    listTripsOfMonth(ctx.db, ctx.caller.id, month),
   ]);
   return { drafts: priced(ctx, drafts), trips: priced(ctx, trips) };
 }

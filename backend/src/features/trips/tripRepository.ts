@@ -2,7 +2,6 @@ import type { DateRange } from '@hourwell/domain/calendar';
 import { type DrivingHabits, NO_HABITS, type Trip } from '@hourwell/domain/trips';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
-const MOST_DRAFTS_SHOWN = 50;
 const EXPORT_PAGE_SIZE = 500;
 
 const trips = defineCollection<Trip>('trips');
@@ -19,17 +18,11 @@ export const findTrips = (db: Database, ids: readonly string[]) => db.getMany(tr
 export const putTrip = (tx: Transaction, trip: Trip) => tx.put(trips, trip.id, trip);
 export const removeTrip = (tx: Transaction, id: string) => tx.delete(trips, id);
 
-export const listLoggedTrips = (db: Database, userId: string, range: DateRange) =>
-  db.list(loggedIn(userId, range));
-
 export const pageLoggedTrips = (db: Database, userId: string, range: DateRange, cursor: string | null) =>
   db.page(loggedIn(userId, range), cursor, EXPORT_PAGE_SIZE);
 
-export const listDraftTrips = (db: Database, userId: string) =>
-  db.list(byDate({ userId, status: 'draft' }), MOST_DRAFTS_SHOWN);
-
 export const listUnclaimedTrips = async (db: Database, userId: string, range: DateRange) =>
-  (await listLoggedTrips(db, userId, range)).filter((trip) => trip.claimId === null);
+  (await db.list(loggedIn(userId, range))).filter((trip) => trip.claimId === null);
 
 export const listTripsInClaims = (db: Database, claimIds: readonly string[]) =>
   db.list(byClaim({ claimId: claimIds }));

@@ -15,6 +15,7 @@ import {
 } from '@hourwell/domain/trips';
 import type { CallContext } from '../../server';
 import { describeDimensions, requireDimensions } from '../dimensions/requireDimensions';
+import { refileTrip } from './logPageRepository';
 import { describeTrip } from './readTrips';
 import { putRoute, removeRoute } from './routeRepository';
 import { findHabits, findTrip, putHabits, putTrip, removeTrip } from './tripRepository';
@@ -56,6 +57,7 @@ export function storeTrip(ctx: CallContext, { id, recording, entry }: InputOf<ty
       if (isLocked(trip)) throw tripRefusal('locked');
       await requireDimensions(inTransaction, [newlyChosen(trip, stored)]);
       putTrip(tx, trip);
+      await refileTrip(tx, stored, trip);
       if (entry) putHabits(tx, userId, rememberTrip(habits, trip));
       if (recorded && !stored) putRoute(tx, recorded.route);
     }
@@ -71,5 +73,6 @@ export const eraseTrip = ({ db, caller }: CallContext, { id }: { id: string }) =
     if (isLocked(trip)) throw tripRefusal('locked');
     removeTrip(tx, id);
     removeRoute(tx, id);
+    await refileTrip(tx, trip, null);
     return null;
   });
