@@ -7,7 +7,7 @@ import type { Models } from './loadModels';
 /** The first look is at this many pixels, which is enough for most receipts. */
 const GLANCE_PIXELS = 400_000;
 /** Bounds the time and the memory of a closer look. */
-const MOST_PIXELS = 1_300_000;
+const MOST_PIXELS = 1_000_000;
 /** Lines lower than this many pixels run together or are missed. */
 const LOWEST_LINE = 13;
 const GOOD_LINE = 19;

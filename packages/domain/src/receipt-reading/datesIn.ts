@@ -30,7 +30,7 @@ const NAME_THEN_DAY = new RegExp(
 );
 const LOOSE_YEAR_LAST = /(\d\d)[ .,/-]{0,2}(\d\d)[ .,/-]{0,2}(20\d\d)/g;
 const LOOSE_YEAR_FIRST = /(?<!\d)(20\d\d)[ .,/-]?(\d\d)[ .,/-]?(\d\d)/g;
-const SIX_DIGITS = /(?<![\w.,/-])(\d\d)(\d\d)(\d\d)(?=\s+\d\d:\d\d)/g;
+const SIX_DIGITS = /(?<![\w.,/-])(\d\d)( ?)(\d\d)( ?)(\d\d)(?=\s+\d\d:\d\d)/g;
 const THREE_PAIRS = /(?<![\d:]|\b\d\d )(\d\d)[^\w\t:]{1,2}(\d\d)[^\w\t:]{1,2}(\d\d)(?![\d:])/g;
 
 export const TIME = /([01]?\d|2[0-3]) ?: ?[0-5]\d/;
@@ -84,7 +84,7 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
   take(NAME_THEN_DAY, (name, day, year) => existing([year, monthNamed(name, languages), day]));
   take(LOOSE_YEAR_LAST, (a, b, year) => inOrder(a, b, year, order, '.'), true);
   take(LOOSE_YEAR_FIRST, (year, month, day) => existing([year, month, day]), true);
-  take(SIX_DIGITS, (a, b, c) => inOrder(a, b, c, order, '-'), true);
+  take(SIX_DIGITS, (a, gap, b, otherGap, c) => inOrder(a, b, c, order, gap || otherGap || '-'), true);
   if (TIME.test(text)) take(THREE_PAIRS, (a, b, c) => inOrder(a, b, c, order, ' '), true);
   return dates;
 }

@@ -21,6 +21,7 @@ describe('the date', () => {
     [SWEDEN, '260304 12:41'],
     [SWEDEN, 'Datum 20260304'],
     [SWEDEN, '04/03/26'],
+    [SWEDEN, '04 0326 10:32'],
     [SWEDEN, '141  2 99  04 03 26 10:32'],
     [BRITAIN, '12:41  04~03-26'],
     [SWEDEN, '4 mars 2026'],
@@ -106,6 +107,10 @@ describe('the merchant', () => {
     expect(read('Gamla Landsvägen 6', SWEDEN, 'Totalt  90,00', 'www.linden.se').fields.merchant).toBe(
       'Linden',
     );
+  });
+
+  test('is not the currency over the price column', () => {
+    expect(read('Storgatan 14', SWEDEN, 'SEK', 'Totalt SEK  90,00').fields.merchant).toBeNull();
   });
 
   test('is not the customer under the title', () => {

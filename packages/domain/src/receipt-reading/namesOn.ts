@@ -59,10 +59,10 @@ function withoutSeat(name: string, companyForm: RegExp): string {
 export function namesOn(
   rows: readonly Row[],
   vocabulary: Vocabulary,
-  { country, languages }: Origin,
+  { country, currency, languages }: Origin,
 ): PlacedName[] {
   const companyForm = companyFormPattern(country ? [country] : countries);
-  const places = entriesOf(country?.places).map(lettersOf);
+  const notNames = [...entriesOf(country?.places), currency.value].map(lettersOf);
   const says = (row: Row, meaning: Meaning) =>
     !/\d/.test(row.text) && vocabulary(row.folded).meanings.includes(meaning);
 
@@ -76,7 +76,7 @@ export function namesOn(
     const isCompany = companyForm.test(row.folded);
     if (index >= headEnd && (!isCompany || FIGURE.test(row.text))) return null;
     const name = nameIn(row, languages, { cutStreet: !says(row, 'trade') });
-    if (!name || FIGURE.test(name.text) || places.includes(lettersOf(name.text))) return null;
+    if (!name || FIGURE.test(name.text) || notNames.includes(lettersOf(name.text))) return null;
     return isCompany || !isLabel(name.text, vocabulary, index === 0 && !/\d/.test(row.text)) ? name : null;
   });
 
