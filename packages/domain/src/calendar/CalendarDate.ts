@@ -13,8 +13,13 @@ export const calendarDate = (text: string) => calendarDateSchema.parse(text);
 
 const MS_PER_DAY = 86_400_000;
 
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
 // Stepping through days is the ledger's inner loop, so it counts on UTC midnights without moment.
-const atUtcMidnight = (ms: number) => new Date(ms).toISOString().slice(0, 10) as CalendarDate;
+function atUtcMidnight(ms: number) {
+  const day = new Date(ms);
+  return `${day.getUTCFullYear()}-${twoDigits(day.getUTCMonth() + 1)}-${twoDigits(day.getUTCDate())}` as CalendarDate;
+}
 
 /** A month or day past its end rolls over, so day 0 is the last day of the month before. */
 export const dateOf = (year: number, month: number, day: number) =>
