@@ -4,7 +4,7 @@ import { type BalanceKind, type Line, summarise } from '@hourwell/domain/balance
 import { addDays, addMonths, type CalendarDate, laterDate } from '@hourwell/domain/calendar';
 import { periodsIn } from '@hourwell/domain/organisation';
 import type { CallContext } from '../../server';
-import { findSettlements } from './balanceRepository';
+import { findSettlements, getAccount } from './balanceRepository';
 import { loadFacts } from './loadFacts';
 
 /** Flex has a line for most days; the others need longer to make sense. */
@@ -37,17 +37,19 @@ async function settledPage(
   };
 }
 
+async function latestSettledPage(ctx: CallContext, balance: BalanceKind) {
+  const { last } = await getAccount(ctx.db, ctx.caller.id);
+  return settledPage(ctx, balance, last?.through ?? addDays(ctx.caller.balancesFrom, -1));
+}
+
 export async function statement(
   ctx: CallContext,
   { balance, cursor }: InputOf<typeof getStatement>,
 ): Promise<StatementPage> {
   if (cursor) return { ...(await settledPage(ctx, balance, cursor)), today: null };
-  const { summary, ledger } = summarise(await loadFacts(ctx, ctx.caller), ctx.organisation, ctx.now);
-  const settled = await settledPage(
-    ctx,
-    balance,
-    ledger.settledThrough ?? addDays(ctx.caller.balancesFrom, -1),
-  );
+  // Both start by getting the account, in one request, so no approval can fall between them.
+  const [facts, settled] = await Promise.all([loadFacts(ctx, ctx.caller), latestSettledPage(ctx, balance)]);
+  const { summary, ledger } = summarise(facts, ctx.organisation, ctx.now);
   return {
     ...settled,
     items: [...shownUnder(balance, ledger.lines).reverse(), ...settled.items],
