@@ -1,27 +1,27 @@
 import type { InputOf } from '@hourwell/api';
 import type { decideTask, TaskDetail } from '@hourwell/api/tasks';
-import { decisionMessage, reminderMessage, taskMessage } from '@hourwell/domain/notifications';
+import { decisionMessage, messageId } from '@hourwell/domain/notifications';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { type Decision, isApproval, lacksComment, type Task, taskRefusal } from '@hourwell/domain/tasks';
 import type { CallContext, Database } from '../../server';
 import { markAsRead } from '../notifications/inbox';
 import { getNotices } from '../notifications/noticeRepository';
-import { getPerson } from '../people/peopleRepository';
+import { getPeople, getPerson } from '../people/peopleRepository';
 import { findTask, putDecidedTask } from './taskRepository';
 
 /** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
-async function taskToApprove({ caller }: CallContext, db: Database, id: string) {
-  const task = await findTask(db, id);
-  if (task && isApproval(task.kind) && mayApprove(caller, task.employeeId))
-    return { ...task, kind: task.kind };
-  throw commonRefusal(task?.employeeId === caller.id ? 'forbidden' : 'not-found');
-}
+async function loadApproval({ caller }: CallContext, db: Database, id: string) {
+  // Most items' ids start with their owner's, who can then be fetched in the same round trip.
+  const named = caller.managerOf.filter((personId) => id.includes(`-${personId}_`));
+  const [task, likelyOwners] = await Promise.all([findTask(db, id), getPeople(db, named)]);
+  if (!task || !isApproval(task.kind) || !mayApprove(caller, task.employeeId))
+    throw commonRefusal(task?.employeeId === caller.id ? 'forbidden' : 'not-found');
 
-async function employeeOf(db: Database, { employeeId }: Task) {
-  const employee = await getPerson(db, employeeId);
+  const employee =
+    likelyOwners.find((one) => one.id === task.employeeId) ?? (await getPerson(db, task.employeeId));
   if (!employee) throw commonRefusal('not-found');
-  return employee;
+  return { task: { ...task, kind: task.kind }, employee };
 }
 
 function handlerOf({ features }: CallContext, { kind }: Task) {
@@ -32,9 +32,8 @@ function handlerOf({ features }: CallContext, { kind }: Task) {
 
 /** The task is read before its item, so the revision is never newer than what the approver sees. */
 export async function describeApproval(ctx: CallContext, { id }: { id: string }): Promise<TaskDetail> {
-  const task = await taskToApprove(ctx, ctx.db, id);
+  const { task, employee } = await loadApproval(ctx, ctx.db, id);
   if (task.done) return { task, detail: null };
-  const employee = await employeeOf(ctx.db, task);
   return { task, detail: await handlerOf(ctx, task).describe(ctx, { task, employee }) };
 }
 
@@ -44,17 +43,16 @@ export const decideApproval = (
 ) =>
   ctx.db.transaction(async (tx): Promise<TaskDetail> => {
     const { caller, now } = ctx;
-    const task = await taskToApprove(ctx, tx, id);
+    const [{ task, employee }, noticesOfIt] = await Promise.all([
+      loadApproval(ctx, tx, id),
+      getNotices(tx, caller.id, [messageId('task', revision), messageId('reminder', revision)]),
+    ]);
     if (lacksComment(outcome, comment)) throw taskRefusal('comment-required');
     if (task.revision !== revision) throw taskRefusal('changed');
     const isRepeat = task.decision?.by.id === caller.id && task.decision.outcome === outcome;
     if (isRepeat) return { task, detail: null };
     if (task.done) throw taskRefusal('already-handled');
 
-    const [employee, noticesOfIt] = await Promise.all([
-      employeeOf(tx, task),
-      getNotices(tx, caller.id, [taskMessage(task).id, reminderMessage(task).id]),
-    ]);
     const decision: Decision = {
       outcome,
       comment: comment || null,

@@ -9,7 +9,7 @@ export type NoticedTask = Pick<Task, 'kind' | 'refId' | 'isChange' | 'employeeNa
 
 export type DecidedTask = Pick<Task, 'refId' | 'isChange' | 'dates'> & { kind: ApprovalKind };
 
-/** What is sent. The app words it in the reader's language. One event always has the same id. */
+/** What is sent. The app words it in the reader's language. */
 export type PushMessage = { id: string } & (
   | { kind: 'task' | 'reminder'; task: NoticedTask }
   | { kind: 'decision'; task: DecidedTask; outcome: Outcome }

@@ -1,6 +1,9 @@
 import type { CalendarDate } from '../calendar';
 import type { Outcome, Task } from '../tasks';
-import type { DecidedTask, NoticedTask, PushMessage } from './Notice';
+import type { DecidedTask, NoticedTask, NoticeKind, PushMessage } from './Notice';
+
+/** One event always gets the same id. For a task, the event is its revision. */
+export const messageId = (kind: NoticeKind, eventId: string) => `${kind}-${eventId}`;
 
 const noticed = ({ kind, refId, isChange, employeeName, dates, deadline }: Task): NoticedTask => ({
   kind,
@@ -12,13 +15,13 @@ const noticed = ({ kind, refId, isChange, employeeName, dates, deadline }: Task)
 });
 
 export const taskMessage = (task: Task): PushMessage => ({
-  id: `task-${task.revision}`,
+  id: messageId('task', task.revision),
   kind: 'task',
   task: noticed(task),
 });
 
 export const reminderMessage = (task: Task): PushMessage => ({
-  id: `reminder-${task.revision}`,
+  id: messageId('reminder', task.revision),
   kind: 'reminder',
   task: noticed(task),
 });
@@ -27,14 +30,14 @@ export const decisionMessage = (
   { kind, refId, isChange, dates, revision }: DecidedTask & Pick<Task, 'revision'>,
   outcome: Outcome,
 ): PushMessage => ({
-  id: `decision-${revision}`,
+  id: messageId('decision', revision),
   kind: 'decision',
   task: { kind, refId, isChange, dates },
   outcome,
 });
 
 export const payslipMessage = ({ id, payDate }: { id: string; payDate: CalendarDate }): PushMessage => ({
-  id: `payslip-${id}`,
+  id: messageId('payslip', id),
   kind: 'payslip',
   payslipId: id,
   payDate,
