@@ -1,3 +1,4 @@
+import type { Absence } from '@hourwell/domain/absence';
 import type { Person } from '@hourwell/domain/people';
 import { rangeOver, withNeighbours } from '@hourwell/domain/schedule';
 import { type OpenShift, shiftObstacle, shiftRefusal } from '@hourwell/domain/shifts';
@@ -6,12 +7,17 @@ import { listAbsencesIn } from '../absence/absenceRepository';
 import { loadPlan } from '../schedule/loadPlan';
 
 /** For each shift, why the person cannot have it; null when they can. */
-export async function loadObstacles(ctx: Context, person: Person, offered: readonly OpenShift[]) {
+export async function loadObstacles(
+  ctx: Context,
+  person: Person,
+  offered: readonly OpenShift[],
+  knownAbsences?: Absence[],
+) {
   if (offered.length === 0) return [];
   const range = withNeighbours(rangeOver(offered.map(({ date }) => date)));
   const [days, absences] = await Promise.all([
     loadPlan(ctx, person, range),
-    listAbsencesIn(ctx.db, person.id, range),
+    knownAbsences ?? listAbsencesIn(ctx.db, person.id, range),
   ]);
   const commitments = {
     person,

@@ -9,6 +9,7 @@ import {
   shiftRequestId,
 } from '@hourwell/domain/shifts';
 import type { CallContext, Context, Transaction } from '../../server';
+import { listAbsencesFrom } from '../absence/absenceRepository';
 import { closeTask, declineTask, openTask } from '../tasks/taskWrites';
 import { loadObstacles } from './loadObstacles';
 import {
@@ -26,9 +27,12 @@ export async function listOffers(
   { cursor }: { cursor: string | null },
 ): Promise<Page<ShiftOffer>> {
   const { db, caller } = ctx;
-  const { items, next } = await pageUngrantedShifts(db, ctx.now, cursor);
+  const [{ items, next }, absences] = await Promise.all([
+    pageUngrantedShifts(db, ctx.now, cursor),
+    listAbsencesFrom(db, caller.id, ctx.today),
+  ]);
   const [obstacles, requests] = await Promise.all([
-    loadObstacles(ctx, caller, items),
+    loadObstacles(ctx, caller, items, absences),
     Promise.all(items.map(({ id }) => findRequest(db, shiftRequestId(id, caller.id)))),
   ]);
   const offers = items.map((shift, index) => ({
