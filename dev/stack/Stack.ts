@@ -27,7 +27,7 @@ export interface Stack {
   files: { url: string; folder: string; secret: string };
 }
 
-function isAlive(pid: number) {
+export function isAlive(pid: number) {
   try {
     return process.kill(pid, 0);
   } catch {

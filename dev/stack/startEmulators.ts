@@ -7,7 +7,7 @@ import { context } from 'esbuild';
 import { bundleOptions } from '../../backend/bundleOptions';
 import { freePort } from './planStack';
 import type { OnStop } from './runWithTeardown';
-import { fromRoot, HOST, portOf, PROJECT_ID, type Stack } from './Stack';
+import { fromRoot, HOST, isAlive, portOf, PROJECT_ID, type Stack } from './Stack';
 import { StartError } from './StartError';
 
 const LOG = '.dev/emulators.log';
@@ -81,7 +81,11 @@ export async function startEmulators(stack: Stack, onStop: OnStop, { watch = fal
     },
   );
   const exited = once(cli, 'exit');
-  onStop(() => cli.kill('SIGINT') && exited);
+  onStop(async () => {
+    if (cli.kill('SIGINT')) await exited;
+    // The CLI can leave a process of the functions behind in its group.
+    if (cli.pid && isAlive(-cli.pid)) process.kill(-cli.pid, 'SIGKILL');
+  });
 
   const log = createWriteStream(fromRoot(LOG));
   let lastError = '';

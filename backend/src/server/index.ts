@@ -6,6 +6,5 @@ export { CellError, column } from '../importing/column';
 export { defineImport, type FileImport, type ImportContext, type Row } from '../importing/FileImport';
 export { refuseRepeats } from '../importing/refuseRepeats';
 export type { CallContext, Context, Server } from './Context';
-export { chunk as inChunks } from 'es-toolkit';
 export { anonymousRoute, type Route, route } from './Route';
 export type { ImportChanges, ServerFeature } from './ServerFeature';
