@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { exportTrips } from '@hourwell/api/trips';
+import { addDays } from '@hourwell/domain/calendar';
 import {
   createDrivingOrganisation,
   fillInTrip,
@@ -19,7 +20,8 @@ test.beforeEach(async ({ phoneOf }) => {
 
 async function storedTrip() {
   const logged = async () =>
-    (await org.as('anna').call(exportTrips, { from: '2020-01-01', to: '2098-01-01' })).items;
+    (await org.as('anna').call(exportTrips, { from: addDays(org.today(), -1), to: addDays(org.today(), 1) }))
+      .items;
   await expect.poll(logged).toHaveLength(1);
   return (await logged())[0];
 }

@@ -185,8 +185,13 @@ test('points are deleted a year after the drive, and the trip stays', async () =
 
 test('an export holds the finished trips of its dates', async () => {
   await anna.call(saveTrip, { id, recording });
-  for (const date of ['2025-12-31', '2026-01-01', '2026-03-02'])
+  for (const date of ['2025-12-31', '2026-01-01', '2026-03-01', '2026-03-02'])
     await anna.call(saveTrip, { id: date, entry: { ...entry, distanceKm: 5, when: { date } } });
-  const { items } = await anna.call(exportTrips, { from: '2026-01-01', to: '2026-12-31' });
-  expect(items.map((trip) => trip.id)).toEqual(['2026-03-02', '2026-01-01']);
+  const dates = { from: '2025-02-10', to: '2026-03-01' };
+  const { items, next } = await anna.call(exportTrips, dates);
+  expect(items.map((trip) => trip.id)).toEqual(['2025-12-31', '2026-01-01']);
+  expect(await anna.call(exportTrips, { ...dates, cursor: next })).toMatchObject({
+    items: [{ id: '2026-03-01' }],
+    next: null,
+  });
 });

@@ -1,6 +1,6 @@
 import type { InputOf } from '@hourwell/api';
 import type { exportTrips, TripDetail, TripMonth } from '@hourwell/api/trips';
-import type { CalendarDate } from '@hourwell/domain/calendar';
+import { addMonths, type CalendarDate, isWithin, monthAround } from '@hourwell/domain/calendar';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { isLocked, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
@@ -9,7 +9,9 @@ import { describeDimensions } from '../dimensions/requireDimensions';
 import { listDraftTrips, listTripsOfMonth } from './logPageRepository';
 import { findRoute } from './routeRepository';
 import { oldestKeptRoute } from './routeRetention';
-import { findTrip, pageLoggedTrips } from './tripRepository';
+import { findTrip } from './tripRepository';
+
+const MONTHS_PER_EXPORT_PAGE = 12;
 
 const priced = ({ organisation }: CallContext, trips: Trip[]) =>
   trips.map((trip) => priceTrip(trip, mileageTerms(organisation)));
@@ -23,8 +25,14 @@ export async function readMonth(ctx: CallContext, { month }: { month: CalendarDa
 }
 
 export async function readForExport(ctx: CallContext, { cursor, ...range }: InputOf<typeof exportTrips>) {
-  const { items, next } = await pageLoggedTrips(ctx.db, ctx.caller.id, range, cursor);
-  return { items: priced(ctx, items), next };
+  const first = monthAround(cursor ?? range.from).from;
+  const next = addMonths(first, MONTHS_PER_EXPORT_PAGE);
+  const months = Array.from({ length: MONTHS_PER_EXPORT_PAGE }, (_, later) => addMonths(first, later)).filter(
+    (month) => month <= range.to,
+  );
+  const trips = await Promise.all(months.map((month) => listTripsOfMonth(ctx.db, ctx.caller.id, month)));
+  const inRange = trips.flat().filter(({ date }) => isWithin(date, range));
+  return { items: priced(ctx, inRange), next: next <= range.to ? next : null };
 }
 
 export const describeTrip = async (ctx: CallContext, trip: Trip): Promise<TripDetail> => ({

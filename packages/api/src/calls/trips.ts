@@ -1,5 +1,5 @@
 import { calendarDateSchema } from '@hourwell/domain/calendar';
-import { cursorSchema, idSchema, type Page } from '@hourwell/domain/input';
+import { idSchema, type Page } from '@hourwell/domain/input';
 import type { DimensionValue } from '@hourwell/domain/organisation';
 import {
   type DrivingHabits,
@@ -25,9 +25,14 @@ export const listTrips = defineRead(
   z.strictObject({ month: calendarDateSchema }),
 ).returns<TripMonth>();
 
+/** The finished trips of a period, twelve months to a page. */
 export const exportTrips = defineRead(
   'trips/export',
-  z.strictObject({ from: calendarDateSchema, to: calendarDateSchema, cursor: cursorSchema }),
+  z.strictObject({
+    from: calendarDateSchema,
+    to: calendarDateSchema,
+    cursor: calendarDateSchema.nullable().default(null),
+  }),
 ).returns<Page<PricedTrip>>();
 
 export interface TripDetail {
