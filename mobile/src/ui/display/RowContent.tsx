@@ -23,7 +23,7 @@ export interface RowContentProps {
   /** A pill at the end of the row. Like the value, it moves under the title when text is large. */
   status?: { label: string; tone: Tone };
   trailing?: ReactNode;
-  /** Under the subtitle: pills or a warning. */
+  /** Under the rest, across the row: pills or a warning. */
   children?: ReactNode;
 }
 
@@ -36,33 +36,35 @@ export function RowContent(props: RowContentProps) {
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={[styles.middle, inline && styles.inline]}>
-        <View style={[styles.words, inline && styles.middle]}>
-          <Text variant="strong">{title}</Text>
-          {!!subtitle && (
-            <Text variant="small" color="muted">
-              {subtitle}
-            </Text>
-          )}
-          {children}
-        </View>
-        {!!value && (
-          <View style={[styles.words, inline && styles.figures]}>
-            <Text variant="strong" color={valueColor} align={align} tabular>
-              {value}
-            </Text>
-            {!!valueHint && (
-              <Text variant="small" color="muted" align={align} tabular>
-                {valueHint}
+      <View style={[styles.middle, styles.lines]}>
+        <View style={inline && styles.inline}>
+          <View style={[styles.words, inline && styles.middle]}>
+            <Text variant="strong">{title}</Text>
+            {!!subtitle && (
+              <Text variant="small" color="muted">
+                {subtitle}
               </Text>
             )}
           </View>
-        )}
-        {status && (
-          <View style={inline ? styles.figures : styles.under}>
-            <StatusPill {...status} />
-          </View>
-        )}
+          {!!value && (
+            <View style={[styles.words, inline && styles.figures]}>
+              <Text variant="strong" color={valueColor} align={align} tabular>
+                {value}
+              </Text>
+              {!!valueHint && (
+                <Text variant="small" color="muted" align={align} tabular>
+                  {valueHint}
+                </Text>
+              )}
+            </View>
+          )}
+          {status && (
+            <View style={inline ? styles.figures : styles.under}>
+              <StatusPill {...status} />
+            </View>
+          )}
+        </View>
+        {children}
       </View>
       {!!trailing && <View style={styles.figures}>{trailing}</View>}
     </>
@@ -84,6 +86,7 @@ export const rowStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   middle: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  lines: { gap: space.xs },
   words: { gap: space.xxs },
   under: { marginTop: space.xs },
   figures: { maxWidth: '55%' },

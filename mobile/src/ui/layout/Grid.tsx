@@ -17,7 +17,9 @@ export function Grid({ minWidth = 140, gap = 'sm', children }: PropsWithChildren
   const [measured, setMeasured] = useState(0);
   const width = measured || Math.min(window.width, size.wide) - 2 * space.md;
   const tiles = Children.toArray(children);
-  const columns = columnCount(width, minWidth * window.fontScale + space[gap], tiles.length);
+  const padding = 2 * space.md;
+  const tileWidth = (minWidth - padding) * window.fontScale + padding;
+  const columns = columnCount(width, tileWidth + space[gap], tiles.length);
   const cell = { width: `${Math.floor(10_000 / columns) / 100}%`, padding: space[gap] / 2 } as const;
   return (
     <View
