@@ -88,3 +88,37 @@ test('a new claim with a trip and a receipt is submitted, and the manager sees b
   await phone.openTab('Expenses');
   await expect(phone.text('Approved')).toBeVisible();
 });
+
+test('an expense is changed, unmatched and deleted, and then its claim', async ({ phoneOf }) => {
+  const org = await createOrganisation({ settings: claimTestSettings });
+  const anna = claimant(org.as('anna'), org.today());
+  const id = await anna.newClaim();
+  await org.import({
+    files: { 'cards.csv': [{ person: 'anna', date: org.today(), merchant: 'GARAGE', amount: 80 }] },
+  });
+  await anna.addExpense(id, { cardTxId: (await anna.unmatched())[0].id });
+
+  const phone = await phoneOf(org, 'anna');
+  await phone.openTab('Expenses');
+  await phone.press(/^Site visit/);
+  await phone.press(/^Centrumgaraget/);
+  await phone.field('Amount').fill('95,5');
+  await phone.back();
+  await phone.press(/^Centrumgaraget/);
+  await expect(phone.field('Amount')).toHaveValue('95,5');
+  await phone.press('Save expense');
+  await expect(phone.text('The card was charged another amount')).toBeVisible();
+  await expect(phone.text('0.00 SEK')).toBeVisible();
+
+  await tab(phone, 'Card');
+  await phone.press(/^GARAGE/);
+  await phone.press('Undo match');
+  await expect(phone.text('95.50 SEK')).toHaveCount(2);
+
+  await tab(phone, 'Expenses');
+  for (const step of [/^Centrumgaraget/, 'Delete expense', 'Delete']) await phone.press(step);
+  await expect(phone.text('No expenses on this claim')).toBeVisible();
+  for (const step of ['Delete claim', 'Delete']) await phone.press(step);
+  await expect(phone.text('No claims yet')).toBeVisible();
+  await expect(phone.button('Company card, 1 waiting')).toBeVisible();
+});

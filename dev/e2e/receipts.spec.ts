@@ -33,6 +33,18 @@ test('a photographed receipt fills in the form and becomes the claim’s total; 
   await scan(phone);
   await expect(phone.field('Merchant')).toHaveValue(/^Bistro Linden$/i, READING);
   await expect(phone.field('Amount')).toHaveValue('180.00');
+
+  const photo = () => phone.page.getByRole('img', { name: 'Photo of the receipt' }).boundingBox();
+  const whole = await photo();
+  await phone.press('Zoom in');
+  await expect.poll(async () => (await photo()).width).toBeCloseTo(whole.width * 2.5);
+  const zoomed = await photo();
+  await phone.page.mouse.move(whole.x + 60, whole.y + 60);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(whole.x + 160, whole.y + 60, { steps: 5 });
+  await phone.page.mouse.up();
+  await expect.poll(async () => (await photo()).x).toBeGreaterThan(zoomed.x + 40);
+
   await choose(phone, 'Category', 'Meals');
   await phone.press('Save expense');
 
@@ -61,7 +73,7 @@ test('a failed reading opens a blank form that saves', async ({ phoneOf }) => {
   await phone.field('Merchant').fill('Bistro Linden');
   await phone.field('Amount').fill('1 180,50');
   await phone.press('Save expense');
-  await expect(phone.text('Choose the date.')).toBeVisible();
+  await expect(phone.text('Choose the date.').first()).toBeVisible();
   await phone.press(/^Date/);
   await phone.field('YYYY-MM-DD').fill(org.today());
   await choose(phone, 'Category', 'Meals');

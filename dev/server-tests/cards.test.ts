@@ -144,3 +144,23 @@ test('a late transaction that resembles an own-paid expense is flagged to operat
     .call(getTask, { id: taskId({ kind: 'approve_claim', refId: claimId }) });
   expect(detail.warnings).toMatchObject([{ kind: 'resembles-card' }]);
 });
+
+test('a late statement is matched to a submitted card expense, and never to an own-paid one', async () => {
+  const { anna, load, claimId } = await setUp();
+  const ownPaid = await anna.addExpense(claimId);
+  const expenseId = await anna.addExpense(claimId, { amount: kronor(1295), paidBy: 'company_card' });
+  await anna.submit(claimId);
+  await load(hotel);
+  const [{ id }] = await anna.unmatched();
+
+  expect((await anna.call(getCardTransaction, { id })).candidates).toMatchObject([{ id: expenseId }]);
+  await expect(anna.call(matchTransaction, { id, claimId, expenseId: ownPaid })).rejects.toThrow(
+    'claims/closed',
+  );
+  await anna.call(matchTransaction, { id, claimId, expenseId });
+  expect(await anna.view(claimId)).toMatchObject({
+    claim: { status: 'submitted' },
+    totals: { toBePaid: kronor(80) },
+    warnings: [],
+  });
+});

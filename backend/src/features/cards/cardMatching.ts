@@ -4,7 +4,8 @@ import { cardRefusal } from '@hourwell/domain/cards';
 import { type ExpenseClaim, matchCard, unmatchCard } from '@hourwell/domain/claims';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { CallContext, Database, Transaction } from '../../server';
-import { changeClaim } from '../claims/claimAccess';
+import { changeClaim, ownClaim } from '../claims/claimAccess';
+import { putClaim } from '../claims/claimRepository';
 import { findCardTransaction, putCardTransaction, releaseCardTransaction } from './cardRepository';
 
 export async function ownTransaction(db: Database, userId: string, id: string) {
@@ -26,7 +27,10 @@ export async function matchExpense(
 }
 
 export async function match(ctx: CallContext, { id, claimId, expenseId }: InputOf<typeof matchTransaction>) {
-  await changeClaim(ctx, claimId, ({ db }, claim) => matchExpense(db, claim, expenseId, id));
+  await ctx.db.transaction(async (db) => {
+    const claim = await ownClaim({ ...ctx, db }, claimId);
+    putClaim(db, await matchExpense(db, claim, expenseId, id));
+  });
   return { id };
 }
 

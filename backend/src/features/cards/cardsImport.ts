@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { type CardTransaction, isRefund } from '@hourwell/domain/cards';
-import { parseMoney } from '@hourwell/domain/money';
+import { type CardTransaction, isRefund, parseStatementAmount } from '@hourwell/domain/cards';
 import { groupBy, partition, uniqBy } from 'es-toolkit';
 import { plainWord } from '../../importing/column';
 import { column, defineImport, type ImportContext, type Row, type Transaction } from '../../server';
@@ -26,7 +25,7 @@ interface Line {
 }
 
 function amountIn(row: CardRow, name: 'amount' | 'originalAmount', currency: string) {
-  const amount = parseMoney(row[name] ?? '', currency);
+  const amount = parseStatementAmount(row[name] ?? '', currency);
   if (!amount) row.error(name, `“${row[name]}” is not an amount in ${currency}, such as 1234.50`);
   return amount?.minor ? amount : null;
 }

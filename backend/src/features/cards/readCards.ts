@@ -1,6 +1,7 @@
 import type { CardTransactionView, FlaggedTransaction } from '@hourwell/api/cards';
 import { bookingWindow, type CardTransaction, resembles } from '@hourwell/domain/cards';
 import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell/domain/claims';
+import { unionBy } from 'es-toolkit';
 import type { CallContext, Context } from '../../server';
 import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
 import { monthsIn } from '../claims/monthsOf';
@@ -10,14 +11,20 @@ import { pageUnmatched } from './cardRepository';
 
 const MOST_CANDIDATES = 30;
 
+const claimsAround = ({ db }: Context, userId: string, transactions: CardTransaction[]) =>
+  listClaimsInMonths(
+    db,
+    userId,
+    monthsIn(transactions.map(({ date }) => bookingWindow({ from: date, to: date }))),
+  );
+
 /** One person's transactions. The flag is worked out on each reading, so it holds whichever came first. */
 export async function flagLookalikes(
-  { db, organisation }: Context,
+  ctx: Context,
   userId: string,
   transactions: CardTransaction[],
 ): Promise<FlaggedTransaction[]> {
-  const months = monthsIn(transactions.map(({ date }) => bookingWindow({ from: date, to: date })));
-  const expenses = claimedExpenses(await listClaimsInMonths(db, userId, months), {}, organisation);
+  const expenses = claimedExpenses(await claimsAround(ctx, userId, transactions), {}, ctx.organisation);
   return transactions.map((transaction) => ({
     ...transaction,
     lookalike: reimbursedLookalike(transaction, expenses),
@@ -37,14 +44,15 @@ export async function readTransaction(
     ownTransaction(ctx.db, ctx.caller.id, id),
     listNewestOpenClaims(ctx.db, ctx.caller.id),
   ]);
-  const [[flagged], rates] = await Promise.all([
-    flagLookalikes(ctx, ctx.caller.id, [transaction]),
+  const [nearby, rates] = await Promise.all([
+    claimsAround(ctx, ctx.caller.id, [transaction]),
     ratesFor(ctx, openClaims),
   ]);
-  const unmatched = transaction.matchedExpenseId ? [] : claimedExpenses(openClaims, rates, ctx.organisation);
+  const claims = unionBy(openClaims, nearby, (claim) => claim.id);
+  const expenses = claimedExpenses(claims, rates, ctx.organisation);
   return {
-    transaction: { ...transaction, lookalike: flagged?.lookalike ?? null },
-    candidates: matchCandidates(transaction, unmatched)
+    transaction: { ...transaction, lookalike: reimbursedLookalike(transaction, expenses) },
+    candidates: matchCandidates(transaction, transaction.matchedExpenseId ? [] : expenses)
       .slice(0, MOST_CANDIDATES)
       .map((expense) => ({ ...expense, likely: resembles(transaction, expense) })),
   };

@@ -23,7 +23,7 @@ export function CardsScreen() {
       renderItem={({ id, lookalike, ...charge }) => (
         <ChargeRow
           charge={charge}
-          tone={lookalike ? 'warning' : 'accent'}
+          noteTone="warning"
           note={lookalike && t('lookalike')}
           onPress={() => navigation.navigate('CardTransaction', { id })}
         />

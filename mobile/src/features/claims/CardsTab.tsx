@@ -56,7 +56,7 @@ export function CardsTab({ view }: { view: ClaimView }) {
     <>
       <Group title={t('cards.unmatched')}>
         {cards.linked.map(({ id, ...charge }) => (
-          <ChargeRow key={id} charge={charge} tone="warning" onPress={() => open({ type: 'card', id })} />
+          <ChargeRow key={id} charge={charge} onPress={() => open({ type: 'card', id })} />
         ))}
       </Group>
       <Group title={t('cards.matched')}>
@@ -64,7 +64,7 @@ export function CardsTab({ view }: { view: ClaimView }) {
           <ChargeRow
             key={id}
             charge={charge}
-            tone="success"
+            noteTone="success"
             note={t('cards.matchedTo', { name: expenseName })}
             onPress={allowed.edit ? () => void unmatch(id) : undefined}
           />
@@ -72,7 +72,7 @@ export function CardsTab({ view }: { view: ClaimView }) {
       </Group>
       <Group title={t('cards.takenOff')}>
         {cards.takenOff.map(({ id, ...charge }) => (
-          <ChargeRow key={id} charge={charge} tone="neutral" onPress={() => void putBack(id)} />
+          <ChargeRow key={id} charge={charge} onPress={() => void putBack(id)} />
         ))}
       </Group>
     </>

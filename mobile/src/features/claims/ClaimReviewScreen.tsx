@@ -9,6 +9,7 @@ import { ClaimFigures } from './ClaimFigures';
 import { ClaimHeadline } from './ClaimHeadline';
 import { claimTexts } from './claimTexts';
 import { ClaimWarnings } from './ClaimWarnings';
+import { RatesUsed } from './RatesUsed';
 
 export function ClaimReviewScreen({ navigation, route }: ScreenProps<'ClaimReview'>) {
   const t = useTexts(claimTexts);
@@ -44,6 +45,7 @@ export function ClaimReviewScreen({ navigation, route }: ScreenProps<'ClaimRevie
             <ClaimFigures totals={view.totals} itemised />
           </Card>
           <ClaimWarnings statement={view} />
+          <RatesUsed statement={view} />
           {view.allowed.submit && (
             <Banner tone="success" title={t('review.ready')} message={t('review.readyMessage')} />
           )}

@@ -54,9 +54,16 @@ export function reimbursedLookalike(charge: CardCharge, expenses: ClaimedExpense
   return likeliestFirst(charge, lookalikes)[0] ?? null;
 }
 
-/** The expenses that a transaction can still be matched to, likeliest first. */
+/**
+ * The expenses that a transaction can still be matched to, likeliest first. A statement may come after the
+ * claim was handed in, and then finds the card expense that it resembles.
+ */
 export const matchCandidates = (charge: CardCharge, expenses: ClaimedExpense[]) =>
   likeliestFirst(
     charge,
-    expenses.filter((expense) => expense.cardTxId === null && isClaimOpen(expense.claim)),
+    expenses.filter(
+      (expense) =>
+        expense.cardTxId === null &&
+        (isClaimOpen(expense.claim) || (expense.paidBy === 'company_card' && resembles(charge, expense))),
+    ),
   );

@@ -64,6 +64,8 @@ export function matchCard(claim: ExpenseClaim, expenseId: string, transaction: C
   const expense = expenseIn(claim, expenseId);
   if (!expense || transaction.userId !== claim.userId) throw commonRefusal('not-found');
   if (expense.cardTxId === transaction.id) return { claim, transaction };
+  // On a claim that is handed in, a match must not change what is paid out.
+  if (expense.paidBy === 'employee') requireOpen(claim);
   if (expense.cardTxId) throw cardRefusal('expense-matched');
   if (transaction.matchedExpenseId) throw cardRefusal('transaction-matched');
   if (isRefund(transaction) !== isRefund(expense)) throw cardRefusal('refund-mismatch');

@@ -65,6 +65,7 @@ export function ExpenseFields({ state, matched }: { state: ExpenseFormState; mat
         options={categories.options}
         hint={values.category && !values.settled.includes('category') ? t('usualCategory') : null}
       />
+      {openClaims && <ClaimChoice state={state} claims={openClaims} />}
       <SelectField
         label={t('fields.paidBy')}
         value={matched ? 'company_card' : values.paidBy}
@@ -81,7 +82,6 @@ export function ExpenseFields({ state, matched }: { state: ExpenseFormState; mat
           },
         ]}
       />
-      {openClaims && <ClaimChoice state={state} claims={openClaims} />}
       <DimensionFields
         value={values.dimensions}
         onChange={(dimensions) => form.setValue('dimensions', dimensions)}

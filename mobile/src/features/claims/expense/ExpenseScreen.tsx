@@ -64,9 +64,7 @@ export function ExpenseScreen({ navigation, route }: ScreenProps<'Expense'>) {
           />
         </RowGroup>
       )}
-      {values.receiptId !== null && values.receiptId !== expense?.receiptId && (
-        <ReadingNotice state={state.receiptState} onRetake={attach} />
-      )}
+      {state.hasNewReceipt && <ReadingNotice state={state.receiptState} onRetake={attach} />}
       <DuplicateWarning state={state} />
       <ExpenseFields state={state} matched={Boolean(transaction ?? expense?.cardTxId)} />
       {expense && (

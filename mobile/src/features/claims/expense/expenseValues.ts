@@ -113,6 +113,6 @@ export function startingValues(
     note: expense.note,
     dimensions: expense.dimensions,
     receiptId: expense.receiptId,
-    settled: [...known.settled, 'category', ...(expense.vat || expense.receiptId ? ['vat' as const] : [])],
+    settled: [...known.settled, 'category', ...(expense.vat ? ['vat' as const] : [])],
   };
 }

@@ -44,7 +44,8 @@ export function useExpenseForm(openedFor: ExpenseSource) {
     }
   }, [form, source]);
 
-  const receiptState = useReceipt(values.receiptId);
+  const hasNewReceipt = values.receiptId !== null && values.receiptId !== source.expense?.receiptId;
+  const receiptState = useReceipt(hasNewReceipt ? values.receiptId : null);
   const fields = receiptState.receipt?.fields;
   useEffect(() => {
     if (fields) fillIn(form, fillingFrom(fields, form.getValues(), format));
@@ -75,6 +76,7 @@ export function useExpenseForm(openedFor: ExpenseSource) {
     restored,
     discardDraft,
     settle,
+    hasNewReceipt,
     receiptState,
     duplicate: hints?.duplicate ?? null,
     openClaims: choosesClaim ? openClaims : null,
