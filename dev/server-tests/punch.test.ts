@@ -45,6 +45,24 @@ it('answers each punch by itself, and takes a refused one once it is repaired', 
   expect((await reportTime(org, 'anna').read()).review.days[6].flexMinutes).toBe(20);
 });
 
+it('marks the row when either of its times was given afterwards', async () => {
+  const org = await createOrganisation({ now });
+  const at = (type, time, stated = false) => ({ ...punchAt(type, `2026-09-07 ${time}`), stated });
+  await sync(org, at('in', '08:00', true));
+  await sync(org, at('out', '10:00'), at('in', '11:00'), at('out', '12:00'));
+  await sync(org, at('in', '13:00'), at('out', '17:00', true));
+  const { rows } = await reportTime(org, 'anna').read();
+  expect(rows.map(({ source }) => source)).toEqual(['stated', 'punch', 'stated']);
+});
+
+it('lets someone back from a long leave close the punch that they forgot before it', async () => {
+  const org = await createOrganisation({ now });
+  await sync(org, punchAt('in', now));
+  org.setTime('2027-11-01 08:00');
+  const left = { ...punchAt('out', '2026-09-08 17:00'), stated: true };
+  expect(verdicts(await sync(org, left, punchAt('in', '2027-11-01 08:00')))).toEqual(['stored', 'stored']);
+});
+
 it('lets only one of two phones punch in at once', async () => {
   const org = await createOrganisation({ now });
   const answers = await Promise.all([sync(org, punchAt('in', now)), sync(org, punchAt('in', now))]);

@@ -8,8 +8,10 @@ export interface StoredPunch extends Punch {
   receivedAt: Instant;
 }
 
+type LatestPunch = Pick<Punch, 'id' | 'type' | 'at' | 'stated'>;
+
 const punches = defineCollection<StoredPunch>('punches');
-const latestPunches = defineCollection<NonNullable<PunchState> & { userId: string }>('latestPunches');
+const latestPunches = defineCollection<LatestPunch & { userId: string }>('latestPunches');
 
 const keyOf = (userId: string, id: string) => `${userId}:${id}`;
 
@@ -19,14 +21,17 @@ export const getPunches = (db: Database, userId: string, ids: readonly string[])
     ids.map((id) => keyOf(userId, id)),
   );
 
+export const getLatestPunch = (db: Database, userId: string): Promise<LatestPunch | null> =>
+  db.get(latestPunches, userId);
+
 export async function getPunchState(db: Database, userId: string): Promise<PunchState> {
-  const latest = await db.get(latestPunches, userId);
+  const latest = await getLatestPunch(db, userId);
   return latest && stateAfter(latest);
 }
 
 /** Stores it as the person's latest. */
 export function putPunch(tx: Transaction, punch: StoredPunch) {
-  const { userId, id, type, at } = punch;
+  const { userId, id, type, at, stated } = punch;
   tx.put(punches, keyOf(userId, id), punch);
-  tx.put(latestPunches, userId, { userId, id, type, at });
+  tx.put(latestPunches, userId, { userId, id, type, at, stated });
 }

@@ -4,13 +4,13 @@ import type { CallContext } from '../../server';
 import { getPresence, showPunch } from '../colleagues/presenceRepository';
 import { getProgress } from '../time-report/reportRepository';
 import { reportStay } from '../time-report/reportStay';
-import { getPunches, getPunchState, putPunch } from './punchRepository';
+import { getLatestPunch, getPunches, putPunch } from './punchRepository';
 
 export const receivePunches = (ctx: CallContext, { punches }: { punches: Punch[] }) =>
   ctx.db.transaction(async (tx): Promise<PunchSync> => {
     const { caller, organisation, now } = ctx;
     const [synced, repeats] = await Promise.all([
-      getPunchState(tx, caller.id),
+      getLatestPunch(tx, caller.id),
       getPunches(
         tx,
         caller.id,
@@ -31,10 +31,16 @@ export const receivePunches = (ctx: CallContext, { punches }: { punches: Punch[]
       if (refusal || stored.has(punch.id)) continue;
       putPunch(tx, { ...punch, ...withheld, userId: caller.id, receivedAt: now });
       if (state?.type === 'in')
-        await reportStay(ctx, tx, caller, { id: state.id, from: state.at, to: punch.at });
+        await reportStay(ctx, tx, caller, {
+          id: state.id,
+          from: state.at,
+          to: punch.at,
+          stated: state.stated || punch.stated,
+        });
       stored.add(punch.id);
-      state = stateAfter(punch);
+      state = punch;
     }
-    if (state !== synced) await showPunch(tx, caller.id, state, now);
-    return { answers, state };
+    const reached = state && stateAfter(state);
+    if (state !== synced) await showPunch(tx, caller.id, reached, now);
+    return { answers, state: reached };
   });

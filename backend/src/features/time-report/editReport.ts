@@ -1,10 +1,11 @@
 import type { InputOf } from '@hourwell/api';
 import type { editTimeReport } from '@hourwell/api/time-report';
-import { addDays, type CalendarDate, type DateRange } from '@hourwell/domain/calendar';
+import type { CalendarDate, DateRange } from '@hourwell/domain/calendar';
 import { type Dimensions, periodAfter, periodAround } from '@hourwell/domain/organisation';
 import {
   applyEdit,
   datesOfEdit,
+  isTooOldToCorrect,
   type ReportEdit,
   type TimeReport,
   timeRefusal,
@@ -14,8 +15,6 @@ import { requireDimensions } from '../dimensions/requireDimensions';
 import { storeReport } from './corrections';
 import { loadTimesheet } from './loadTimesheet';
 import { periodStarting } from './viewReport';
-
-const OLDEST_CORRECTION_DAYS = 365;
 
 function checkReach(
   { organisation: { periods }, caller, today }: CallContext,
@@ -27,7 +26,7 @@ function checkReach(
   for (const date of dates) {
     if (date > period.to) throw timeRefusal('other-period', { date });
     if (period.to < caller.balancesFrom) throw timeRefusal('not-counted', { date });
-    if (date < addDays(period.from, -OLDEST_CORRECTION_DAYS)) throw timeRefusal('too-old', { date });
+    if (isTooOldToCorrect(date, period)) throw timeRefusal('too-old', { date });
   }
 }
 

@@ -1,6 +1,12 @@
 import { type CalendarDate, dateAt } from '@hourwell/domain/calendar';
 import type { Person } from '@hourwell/domain/people';
-import { openPeriodFor, recordStay, type Stay, stayRow } from '@hourwell/domain/time-report';
+import {
+  isTooOldToCorrect,
+  openPeriodFor,
+  recordStay,
+  type Stay,
+  stayRow,
+} from '@hourwell/domain/time-report';
 import type { Context, Transaction } from '../../server';
 import { storeReport } from './corrections';
 import { loadTimesheet } from './loadTimesheet';
@@ -14,6 +20,7 @@ export async function reportStay(ctx: Context, tx: Transaction, person: Person, 
     (await loadTimesheet({ ...ctx, db: tx }, person, openPeriodFor(date, progress, periods), [date])).sheet;
 
   const startDate = dateAt(stay.from, zone);
+  if (isTooOldToCorrect(startDate, openPeriodFor(startDate, progress, periods))) return;
   const likely = await sheetFor(startDate);
   const pair = stayRow(
     stay,

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useProfile, useSession } from '../../providers/SessionContext';
 import { Banner, useConfirm } from '../../ui';
 import { punchTexts } from './punchTexts';
-import { repairOf } from './repairPunch';
+import { repairOf, sendAgain } from './repairPunch';
 import { usePunchState } from './usePunchState';
 
 /** Each punch that the server refused, with why and the way to put it right. */
@@ -37,19 +37,18 @@ export function RefusedPunches() {
   return refused.map((item) => {
     const { type, at } = item.payload;
     const repair = repairOf(item, state);
+    function putRight() {
+      if (repair === 'send-again') sendAgain(outbox, item).catch(showError);
+      else if (repair === 'report-by-hand') navigation.navigate('TimeReportDay', { date: dateAt(at, zone) });
+      else navigation.navigate('PunchTime', { refusedId: item.id });
+    }
     return (
       <Banner
         key={item.id}
         tone="danger"
         title={t(`refused.${type}`, { time: format.dayAndTime(at) })}
         message={errorText(item.refusal)}
-        action={{
-          label: t(`repair.${repair}`),
-          onPress: () =>
-            repair === 'report-by-hand'
-              ? navigation.navigate('TimeReportDay', { date: dateAt(at, zone) })
-              : navigation.navigate('PunchTime', { refusedId: item.id }),
-        }}
+        action={{ label: t(`repair.${repair}`), onPress: putRight }}
         secondaryAction={{ label: common('discard'), onPress: () => void discard(item.id) }}
       />
     );

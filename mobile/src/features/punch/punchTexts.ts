@@ -22,6 +22,7 @@ export const punchTexts = defineTexts('punch', {
       'add-out': 'Add the punch out',
       'add-in': 'Add the punch in',
       'change-time': 'Correct the time',
+      'send-again': 'Send it again',
       'report-by-hand': 'Open that day',
     },
     discard: { title: 'Discard this punch?', message: 'It will not count towards your time.' },
@@ -43,6 +44,7 @@ export const punchTexts = defineTexts('punch', {
       'too-old': 'That time is more than a year ago. Check the date and the phone’s clock.',
       'out-of-order': 'That time is before your latest punch.',
       'too-long': 'That is more than {{hours}} hours after you punched in.',
+      'clock-behind': 'The phone’s clock is behind your latest punch. Set the clock, then punch again.',
     },
   },
   sv: {
@@ -58,13 +60,14 @@ export const punchTexts = defineTexts('punch', {
     sayWhenYouLeft: 'Ange när du gick',
     position: {
       needed: 'Din arbetsgivare sparar var du stämplar. Det går att stämpla ändå.',
-      allow: 'Tillåt plats',
+      allow: 'Tillåt platsåtkomst',
     },
     refused: { in: 'Instämplingen {{time}} godtogs inte', out: 'Utstämplingen {{time}} godtogs inte' },
     repair: {
       'add-out': 'Lägg till utstämpling',
       'add-in': 'Lägg till instämpling',
       'change-time': 'Rätta tiden',
+      'send-again': 'Skicka igen',
       'report-by-hand': 'Öppna dagen',
     },
     discard: { title: 'Slänga stämplingen?', message: 'Den räknas då inte in i din tid.' },
@@ -86,6 +89,8 @@ export const punchTexts = defineTexts('punch', {
       'too-old': 'Tiden ligger mer än ett år bakåt. Kontrollera datumet och telefonens klocka.',
       'out-of-order': 'Tiden ligger före din senaste stämpling.',
       'too-long': 'Det är mer än {{hours}} timmar efter att du stämplade in.',
+      'clock-behind':
+        'Telefonens klocka visar en tid före din senaste stämpling. Ställ klockan och stämpla igen.',
     },
   },
 });

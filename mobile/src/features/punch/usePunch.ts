@@ -1,4 +1,4 @@
-import { forgotToPunchOut, nextPunchType } from '@hourwell/domain/punch';
+import { forgotToPunchOut, nextPunchType, timeOfTap } from '@hourwell/domain/punch';
 import { useRef } from 'react';
 import { useShowError } from '../../data/useShowError';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -27,9 +27,9 @@ export function usePunch() {
       navigation.navigate('PunchTime', {});
       return null;
     }
-    const punch = newPunch(nextPunchType(state), now);
     saving.current = true;
     try {
+      const punch = newPunch(nextPunchType(state), timeOfTap(state, now));
       await recordPunch(session, punch, settings.position);
       haptic('success');
       return punch;

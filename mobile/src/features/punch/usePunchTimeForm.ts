@@ -15,6 +15,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { useProfile, useSession, useToday } from '../../providers/SessionContext';
 import { useZodForm } from '../../ui';
 import { punchTexts } from './punchTexts';
+import { newPunch } from './recordPunch';
 import { askedType, statePunch } from './repairPunch';
 import { usePunchState } from './usePunchState';
 
@@ -30,7 +31,7 @@ export function usePunchTimeForm(refusedId: string | undefined, onSaved: () => v
   const punches = usePunchState();
   const [refused] = useState(() => punches.refused.find(({ id }) => id === refusedId));
   const { state } = punches;
-  const type = askedType(refused);
+  const [type] = useState(() => askedType(refused, state));
   const following = refused && refused.payload.type !== type ? refused.payload : null;
 
   const schema = z
@@ -54,6 +55,8 @@ export function usePunchTimeForm(refusedId: string | undefined, onSaved: () => v
     date: likelyAt ? earlierDate(dateAt(likelyAt, zone), today) : today,
     time: '',
   });
-  const save = form.submit((at) => statePunch(outbox, at, refused).then(onSaved, showError));
+  const save = form.submit((at) =>
+    statePunch(outbox, newPunch(type, at, true), refused).then(onSaved, showError),
+  );
   return { form, type, state, save };
 }

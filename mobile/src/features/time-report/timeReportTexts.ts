@@ -37,6 +37,7 @@ export const timeReportTexts = defineTexts('time-report', {
     row: {
       hours: 'Hours',
       punch: 'Punched',
+      stated: 'Punch time given afterwards',
       manual: 'Entered by hand',
       schedule: 'As scheduled',
       correction: 'Correction on a later report',
@@ -120,7 +121,7 @@ export const timeReportTexts = defineTexts('time-report', {
       submitted: 'Inskickad {{date, date}}. Den är låst medan den väntar på godkännande.',
       approved: 'Godkänd av {{name}}, {{date, date}}.',
       rejected: '{{name}} skickade tillbaka rapporten. Ändra och skicka in igen.',
-      due: 'Din rapport för {{period}} är inte inskickad. Sista tid: {{deadline}}.',
+      due: 'Din rapport för {{period}} är inte inskickad. Den ska vara inne senast {{deadline}}.',
       openDue: 'Öppna den rapporten',
     },
     day: {
@@ -136,6 +137,7 @@ export const timeReportTexts = defineTexts('time-report', {
     row: {
       hours: 'Timmar',
       punch: 'Stämplad',
+      stated: 'Stämplad i efterhand',
       manual: 'Angiven för hand',
       schedule: 'Enligt schema',
       correction: 'Rättelse på en senare rapport',
@@ -163,7 +165,7 @@ export const timeReportTexts = defineTexts('time-report', {
       unsent: 'Stämplingen ({{moment}}) visas här när den har skickats.',
       forgotten: 'Instämplingen ({{moment}}) saknar utstämpling, så tiden räknas inte än.',
       refused: 'Stämplingen ({{moment}}) godtogs inte, så tiden räknas inte än.',
-      repair: 'Rätta på Hem',
+      repair: 'Rätta på startsidan',
     },
     corrections: {
       title: 'Rättelser av tidigare perioder',
@@ -171,7 +173,7 @@ export const timeReportTexts = defineTexts('time-report', {
     },
     refused: {
       title: 'Din ändring för {{dates}} godtogs inte',
-      discard: 'Släng ändringen?',
+      discard: 'Slänga ändringen?',
       discardHint: 'Rapporten förblir som den visas.',
     },
     refusals: {

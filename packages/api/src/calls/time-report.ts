@@ -5,7 +5,6 @@ import {
   type Instant,
 } from '@hourwell/domain/calendar';
 import { idSchema } from '@hourwell/domain/input';
-import type { Minutes } from '@hourwell/domain/minutes';
 import type { PunchState } from '@hourwell/domain/punch';
 import type { Shift } from '@hourwell/domain/schedule';
 import {
@@ -33,9 +32,6 @@ export interface TimeGlance {
   punch: PunchState;
   /** Today's, and last night's while it lasts. */
   shifts: Shift[];
-  targetMinutes: Minutes;
-  /** Today's closed pairs of punches. */
-  workedMinutes: Minutes;
   /** The earliest report that is still to be submitted, or else the current one. */
   report: { period: DateRange; status: ReportStatus; deadline: Instant };
 }

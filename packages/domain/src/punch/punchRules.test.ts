@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { checkPunch, forgotToPunchOut, nextPunchType, repairFor, stateWithQueued } from '.';
+import { checkPunch, forgotToPunchOut, nextPunchType, repairFor, stateWithQueued, timeOfTap } from '.';
 
 const HOUR = 3_600_000;
 const EIGHT = Date.UTC(2026, 8, 7, 6);
@@ -29,7 +29,27 @@ describe('punching', () => {
 
   it('refuses a punch from before the latest one, which is then reported by hand', () => {
     expect(verdict(punch('out', 9), punch('in', 0))).toBe('punch/out-of-order');
-    expect(repairFor('punch/out-of-order')).toBe('report-by-hand');
+    expect(repairFor(punch('in', 0), 'punch/out-of-order', punch('out', 9))).toBe('report-by-hand');
+  });
+
+  it('puts a tap after a latest punch whose clock was a little fast, and refuses a clock that is far behind', () => {
+    const fast = punch('in', 0.05);
+    expect(timeOfTap(fast, EIGHT)).toBe(fast.at + 1);
+    expect(timeOfTap(fast, EIGHT + HOUR)).toBe(EIGHT + HOUR);
+    expect(() => timeOfTap(fast, EIGHT - HOUR)).toThrow('clock-behind');
+  });
+
+  it.each([
+    ['too-long', punch('in', -24), 'change-time'],
+    ['too-long', punch('in', 0), 'send-again'],
+    ['too-long', punch('out', -15), 'add-in'],
+    ['not-in', null, 'add-in'],
+    ['not-in', punch('in', 0), 'send-again'],
+    ['not-in', punch('in', 24), 'report-by-hand'],
+    ['in-future', punch('in', 0), 'change-time'],
+    ['in-future', punch('out', 8), 'report-by-hand'],
+  ])('repairs a punch out refused as %s, now that the latest punch is %j, with %s', (code, state, repair) => {
+    expect(repairFor(punch('out', 9), `punch/${code}`, state)).toBe(repair);
   });
 
   it('never takes the next morning’s tap for the end of yesterday', () => {

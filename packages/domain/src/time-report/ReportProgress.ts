@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, type DateRange, laterDate } from '../calendar';
 import { periodAfter, periodAround, type Periods } from '../organisation/periods';
 import type { Person } from '../people';
-import type { TimeReport } from './TimeReport';
+import type { ReportStatus, TimeReport } from './TimeReport';
 
 /** How far a person's reports have come. It saves reading the reports themselves. */
 export interface ReportProgress {
@@ -24,6 +24,15 @@ export function progressAfter(progress: ReportProgress, report: TimeReport): Rep
     submitted: having('submitted'),
     rejected: having('rejected'),
   };
+}
+
+export function statusOf(
+  period: DateRange,
+  { approvedThrough, submitted, rejected }: ReportProgress,
+): ReportStatus {
+  if (approvedThrough && period.to <= approvedThrough) return 'approved';
+  if (submitted.includes(period.from)) return 'submitted';
+  return rejected.includes(period.from) ? 'rejected' : 'draft';
 }
 
 const firstUnapproved = (date: CalendarDate, { approvedThrough }: ReportProgress, periods: Periods) =>

@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange, Instant } from '../calendar';
+import { addDays, type CalendarDate, type DateRange, type Instant } from '../calendar';
 import type { DimensionValue } from '../organisation/dimensions';
 import type { TimeRow } from './TimeRow';
 
@@ -42,6 +42,11 @@ export const isEditable = ({ status }: Pick<TimeReport, 'status'>) =>
 /** Time that turned up after its own period was submitted. It adds to its original date. */
 export const isCorrection = (row: Pick<TimeRow, 'date'>, report: Pick<TimeReport, 'periodStart'>) =>
   row.date < report.periodStart;
+
+const OLDEST_CORRECTION_DAYS = 365;
+
+export const isTooOldToCorrect = (date: CalendarDate, period: DateRange) =>
+  date < addDays(period.from, -OLDEST_CORRECTION_DAYS);
 
 export const emptyReport = (userId: string, period: DateRange): TimeReport => ({
   id: reportIdOf(userId, period.from),

@@ -28,11 +28,13 @@ export interface TimeRow {
   timeCode: string;
   dimensions: Dimensions;
   comment: string;
-  /** Where its times come from. Changing them makes it manual. */
-  source: 'punch' | 'manual' | 'schedule';
+  /** Where its times come from: `stated` is punches with a time given afterwards. Changing them makes it manual. */
+  source: 'punch' | 'stated' | 'manual' | 'schedule';
   /** In discrepancy mode, the shift that this row stands in place of. */
   replacesShiftId: string | null;
 }
+
+export const isPunched = ({ source }: TimeRow) => source === 'punch' || source === 'stated';
 
 export const totalMinutes = (rows: readonly { minutes: Minutes }[]) =>
   sumMinutes(rows.map((row) => row.minutes));

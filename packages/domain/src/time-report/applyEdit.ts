@@ -6,7 +6,7 @@ import { rowsFromSchedule } from './reportDays';
 import { rowFromEntry } from './rowFromEntry';
 import { isCorrection } from './TimeReport';
 import { orRefusal, timeRefusal } from './timeRefusal';
-import { ordinaryRow, type TimeRow } from './TimeRow';
+import { isPunched, ordinaryRow, type TimeRow } from './TimeRow';
 import { isOpen, type Timesheet, withReport } from './Timesheet';
 
 const EDITS_REMEMBERED = 50;
@@ -18,7 +18,7 @@ function saveRow(sheet: Timesheet, entry: RowEntry) {
     sheet,
     isCorrection(entry, sheet.report) ? { ...entry, replacesShiftId: null } : entry,
   );
-  const clear = row.source === 'punch' ? removeRows : setAside;
+  const clear = isPunched(row) ? removeRows : setAside;
   return addRows(
     clear(sheet, ({ id }) => id === row.id),
     [row],

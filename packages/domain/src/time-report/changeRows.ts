@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY } from '../minutes';
 import type { Refusal } from '../refusal';
 import { isCorrection } from './TimeReport';
 import { timeRefusal } from './timeRefusal';
-import { rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
+import { isPunched, rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
 import { plannedOn, rowsOn, type Timesheet, withReport, workedOn } from './Timesheet';
 
 export const MAX_ROWS_PER_REPORT = 400;
@@ -67,7 +67,7 @@ export const removeRows = (sheet: Timesheet, leaves: (row: TimeRow) => boolean) 
 /** Removes rows that are being typed over. Punched ones stay as dismissed suggestions, so the day's punches remain whole. */
 export function setAside(sheet: Timesheet, leaves: (row: TimeRow) => boolean) {
   const { rows, suggestions, dismissedIds } = sheet.report;
-  const punched = rows.filter((row) => leaves(row) && row.source === 'punch' && row.startsAt !== null);
+  const punched = rows.filter((row) => leaves(row) && isPunched(row) && row.startsAt !== null);
   return withReport(removeRows(sheet, leaves), {
     suggestions: [...suggestions, ...punched],
     dismissedIds: [...dismissedIds, ...punched.map(({ id }) => id)],

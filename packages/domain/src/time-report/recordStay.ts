@@ -2,7 +2,7 @@ import { dateAt, type Instant, minutesBetween, timeAt } from '../calendar';
 import { minutes } from '../minutes';
 import { breakSpan, matchingShift, type Shift, workDate } from '../schedule';
 import { addRows, rowRefusal } from './changeRows';
-import { clockTimesOf, inClockOrder, ordinaryRow, realSpan, type TimeRow } from './TimeRow';
+import { clockTimesOf, inClockOrder, isPunched, ordinaryRow, realSpan, type TimeRow } from './TimeRow';
 import { plannedOn, rowsOn, type Timesheet, withReport } from './Timesheet';
 import { rowSpans } from './workedRows';
 
@@ -14,17 +14,19 @@ export interface Stay {
   id: string;
   from: Instant;
   to: Instant;
+  /** Whether either time was given afterwards. */
+  stated: boolean;
 }
 
 /** The stay as a row on its work date, with no break. */
-export function stayRow({ id, from, to }: Stay, shifts: readonly Shift[], zone: string): TimeRow {
+export function stayRow({ id, from, to, stated }: Stay, shifts: readonly Shift[], zone: string): TimeRow {
   const times = { date: dateAt(from, zone), start: timeAt(from, zone), end: timeAt(to, zone) };
   const row = ordinaryRow({
     id,
     ...times,
     startsAt: from,
     minutes: minutesBetween(from, to),
-    source: 'punch',
+    source: stated ? 'stated' : 'punch',
   });
   return { ...row, date: workDate(clockTimesOf(row, zone) ?? times, shifts) };
 }
@@ -39,7 +41,7 @@ function settleBreak(sheet: Timesheet, pair: TimeRow): Timesheet {
   const shift = shiftOf(pair);
   if (!shift?.breakMinutes) return sheet;
 
-  const isOfShift = (row: TimeRow) => row.source === 'punch' && shiftOf(row) === shift;
+  const isOfShift = (row: TimeRow) => isPunched(row) && shiftOf(row) === shift;
   const { rows, suggestions } = sheet.report;
   const stays = inClockOrder([...sheet.elsewhere, ...rows, ...suggestions].filter(isOfShift)).map(realSpan);
   const longEnough = Math.min(SHORTEST_BREAK_MINUTES, shift.breakMinutes);

@@ -68,7 +68,7 @@ const at = (moment: string) =>
 /** Moments are written `2026-09-07 08:00`. */
 export function punched(sheet: Timesheet, from: string, to: string) {
   const shifts = sheet.days.flatMap((day) => day.shifts);
-  return recordStay(sheet, stayRow({ id: newId(), from: at(from), to: at(to) }, shifts, zone));
+  return recordStay(sheet, stayRow({ id: newId(), from: at(from), to: at(to), stated: false }, shifts, zone));
 }
 
 export const dayOf = (sheet: Timesheet, date: string) => reportDays(sheet).find((day) => day.date === date);

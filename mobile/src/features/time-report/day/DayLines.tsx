@@ -26,7 +26,8 @@ function DayLine({ report, day, onOpen }: DayLinesProps & { day: ReportDay }) {
   const describe = (row: TimeRow) =>
     dotted(
       rows.length > 1 && formatMinutes(row.minutes),
-      words.costing(row) || t(`row.${row.source}`),
+      t(`row.${row.source}`),
+      words.costing(row),
       row.comment,
     );
   const times = rows.flatMap((row) => (row.start ? clockRange(row) : [])).join(', ');

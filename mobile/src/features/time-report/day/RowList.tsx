@@ -9,7 +9,7 @@ import { dotted } from '../../schedule/shiftWords';
 import { timeReportTexts } from '../timeReportTexts';
 import { useReportWords } from '../useReportWords';
 
-const ICONS = { punch: 'timer', manual: 'pencil', schedule: 'calendar-check' } as const;
+const ICONS = { punch: 'timer', stated: 'pencil', manual: 'pencil', schedule: 'calendar-check' } as const;
 
 interface RowListProps {
   sheet: Timesheet;

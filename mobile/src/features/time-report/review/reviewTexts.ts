@@ -30,9 +30,9 @@ export const reviewTexts = defineTexts('time-review', {
     unreported_one: '1 schemalagd dag är inte rapporterad',
     unreported_other: '{{count}} schemalagda dagar är inte rapporterade',
     costsFlex: 'Om du skickar in räknas tiden som inte arbetad, vilket drar {{cost, minutes}} från din flex.',
-    costsHours: 'Om du skickar in räknas de {{cost, minutes}} som inte arbetade.',
-    punchesDiffer_one: 'Stämplingarna skiljer sig från rapporten 1 dag',
-    punchesDiffer_other: 'Stämplingarna skiljer sig från rapporten {{count}} dagar',
+    costsHours: 'Om du skickar in räknas {{cost, minutes}} som ej arbetad tid.',
+    punchesDiffer_one: 'Stämplingarna skiljer sig från rapporten under 1 dag',
+    punchesDiffer_other: 'Stämplingarna skiljer sig från rapporten under {{count}} dagar',
     workedWhileAbsent:
       'Tid är rapporterad under godkänd frånvaro den {{dates}}. Kontrollera att båda stämmer.',
     early: 'Perioden pågår till {{to, date}}. Tid som du lägger till efteråt hamnar på nästa rapport.',
