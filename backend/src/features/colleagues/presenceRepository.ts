@@ -12,25 +12,24 @@ interface Presence {
 
 /** Each person has their own, so no document is written by everyone. */
 interface ListedPresence extends Presence {
-  /** Null when off duty. Such a person has no terms, and so no query finds them. */
+  /** Null when off duty. Such a person has no place and no terms, so no query finds them. */
   shown: Colleague | null;
   place: string;
   terms: string[];
 }
 
 const presences = defineCollection<ListedPresence>('presences');
-const listed = defineQuery(presences, { contains: 'terms', orderBy: 'place' });
+const inOrder = defineQuery(presences, { orderBy: 'place' });
+const byTerm = defineQuery(presences, { contains: 'terms', orderBy: 'place' });
 
 /** When each person's presence must be worked out again. */
 const checks = defineCollection<{ userId: string; dueAt: Instant }>('presenceChecks');
 const checksByTime = defineQuery(checks, { orderBy: 'dueAt' });
 
-export const pageListed = (
-  db: Database,
-  term: string,
-  status: ColleagueStatus | null,
-  cursor: string | null,
-) => db.page(listed({ terms: term }, status ? placesOfStatus(status) : {}), cursor);
+export function pageListed(db: Database, term: string, status: ColleagueStatus | null, cursor: string | null) {
+const places = status ? placesOfStatus(status) : { after: '' };
+return db.page(term ? byTerm({ terms: term }, places) : inOrder({}, places), cursor);
+}
 
 export const getPresence = (db: Database, userId: string) => db.get(presences, userId);
 

@@ -1,10 +1,5 @@
 // One import per icon: Metro would bundle the whole set from the package's index.
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -12,8 +7,6 @@ import Bed from 'lucide-react-native/icons/bed';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Building from 'lucide-react-native/icons/building';
-import Building2 from 'lucide-react-native/icons/building-2';
 import Bus from 'lucide-react-native/icons/bus';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -40,23 +33,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crop from 'lucide-react-native/icons/crop';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Folder from 'lucide-react-native/icons/folder';
 import Fuel from 'lucide-react-native/icons/fuel';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
@@ -69,29 +55,20 @@ import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
-import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Minus from 'lucide-react-native/icons/minus';
-import Moon from 'lucide-react-native/icons/moon';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plane from 'lucide-react-native/icons/plane';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
@@ -100,44 +77,27 @@ import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Signal from 'lucide-react-native/icons/signal';
-import SignalLow from 'lucide-react-native/icons/signal-low';
-import SignalZero from 'lucide-react-native/icons/signal-zero';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import Sun from 'lucide-react-native/icons/sun';
 import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
-import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wallet from 'lucide-react-native/icons/wallet';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 export const icons = {
   'alarm-clock': AlarmClock,
-  'arrow-down': ArrowDown,
-  'arrow-left': ArrowLeft,
-  'arrow-left-right': ArrowLeftRight,
-  'arrow-right': ArrowRight,
-  'arrow-up': ArrowUp,
   baby: Baby,
   ban: Ban,
   banknote: Banknote,
@@ -145,8 +105,6 @@ export const icons = {
   bell: Bell,
   'bell-off': BellOff,
   briefcase: Briefcase,
-  building: Building,
-  'building-2': Building2,
   bus: Bus,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
@@ -173,23 +131,16 @@ export const icons = {
   'clock-plus': ClockPlus,
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
-  coffee: Coffee,
-  coins: Coins,
   copy: Copy,
   'credit-card': CreditCard,
   crop: Crop,
   download: Download,
-  ellipsis: Ellipsis,
-  'external-link': ExternalLink,
-  eye: Eye,
   'file-text': FileText,
   flag: Flag,
   flashlight: Flashlight,
   'flashlight-off': FlashlightOff,
   folder: Folder,
   fuel: Fuel,
-  gauge: Gauge,
-  hand: Hand,
   history: History,
   hourglass: Hourglass,
   house: House,
@@ -202,29 +153,20 @@ export const icons = {
   'layout-grid': LayoutGrid,
   link: Link,
   'list-checks': ListChecks,
-  'locate-fixed': LocateFixed,
   lock: Lock,
   'log-in': LogIn,
   'log-out': LogOut,
-  mail: Mail,
-  map: MapIcon,
   'map-pin': MapPin,
   'map-pin-off': MapPinOff,
-  'message-square': MessageSquare,
-  minus: Minus,
-  moon: Moon,
   navigation: Navigation,
-  paperclip: Paperclip,
   pause: Pause,
   pencil: Pencil,
-  plane: Plane,
   play: Play,
   plus: Plus,
   receipt: Receipt,
   'receipt-text': ReceiptText,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
-  'rotate-ccw': RotateCcw,
   'rotate-cw': RotateCw,
   route: Route,
   scale: Scale,
@@ -233,34 +175,22 @@ export const icons = {
   send: Send,
   settings: Settings,
   share: Share,
-  'shield-check': ShieldCheck,
-  signal: Signal,
-  'signal-low': SignalLow,
-  'signal-zero': SignalZero,
-  smartphone: Smartphone,
   sparkles: Sparkles,
   square: Square,
   'square-parking': SquareParking,
-  sun: Sun,
   table: Table,
   tag: Tag,
   thermometer: Thermometer,
   timer: Timer,
-  trash: Trash,
   'trash-2': Trash2,
   'tree-palm': TreePalm,
-  'trending-down': TrendingDown,
-  'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   unlink: Unlink,
-  user: User,
   users: Users,
   utensils: Utensils,
   wallet: Wallet,
-  'wifi-off': WifiOff,
   x: X,
-  zap: Zap,
   'zoom-in': ZoomIn,
   'zoom-out': ZoomOut,
 };
