@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { authorize } from 'react-native-app-auth';
 import BootSplash from 'react-native-bootsplash';
 import { readAppConfig } from './src/config/AppConfig';
+import { openSignInPage } from './src/native/core/openSignInPage';
 
 /** A native library whose every member exists, and answers nothing. */
 function mockLibrary(known = {}) {
@@ -56,6 +57,7 @@ test('the production entry mounts, and signs in through the system browser and t
   const { post } = require('axios');
   const page = {
     company: 'nordvik',
+    issuer: 'https://id.example',
     clientId: 'app',
     scopes: ['openid'],
     authorizationEndpoint: 'https://id.example/auth',
@@ -80,6 +82,8 @@ test('the production entry mounts, and signs in through the system browser and t
   expect(request).toMatchObject({
     skipCodeExchange: true,
     usePKCE: true,
+    iosPrefersEphemeralSession: true,
+    androidPrefersEphemeralSession: true,
     dangerouslyAllowInsecureHttpRequests: false,
     additionalParameters: { prompt: 'login' },
   });
@@ -93,6 +97,13 @@ test('the production entry mounts, and signs in through the system browser and t
       redirectUri: 'com.hourwell.app:/signed-in',
     },
   ]);
+});
+
+test('Entra ID gets a redirect address with a host', async () => {
+  authorize.mockResolvedValue({ authorizationCode: 'code', codeVerifier: 'verifier' });
+  const grant = await openSignInPage({ issuer: 'https://login.microsoftonline.com/tenant/v2.0' });
+  expect(grant.redirectUri).toBe('com.hourwell.app://signed-in/');
+  expect(authorize.mock.lastCall[0].redirectUrl).toBe(grant.redirectUri);
 });
 
 test('missing settings and a server without HTTPS are each named', () => {

@@ -1,12 +1,17 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
 import { once } from 'node:events';
 import { exchangeToken } from '@hourwell/api/sign-in';
+import { openIdProviders } from '@hourwell/backend/adapters/openIdProviders';
 import { resetSignIn } from '@hourwell/backend/features/sign-in/resetSignIn';
 import express from 'express';
+import { allowInsecureRequests } from 'openid-client';
 import { afterAll, expect, test } from 'vitest';
-import { createOrganisation } from '../testing/createOrganisation';
+import { memoryServices } from '../stand-ins/server/memoryServices';
+import { buildOrganisation } from '../testing/buildOrganisation';
 
-// A provider that answers each code with whatever ID token the test put in it.
+const claimsOf = (token) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString());
+
+// A provider that answers each code with whatever ID token and user info the test put in it.
 const [key, otherKey] = [1, 2].map(() => generateKeyPairSync('rsa', { modulusLength: 2048 }));
 const server = express()
   .get('/.well-known/openid-configuration', (_, response) =>
@@ -15,14 +20,19 @@ const server = express()
       authorization_endpoint: `${issuer}/auth`,
       token_endpoint: `${issuer}/token`,
       jwks_uri: `${issuer}/keys`,
+      userinfo_endpoint: `${issuer}/user`,
     }),
   )
   .get('/keys', (_, response) => response.json({ keys: [key.publicKey.export({ format: 'jwk' })] }))
   .post('/token', express.urlencoded(), ({ body: { code } }, response) =>
     code === 'outage'
       ? response.sendStatus(503)
-      : response.json({ token_type: 'Bearer', access_token: 'unused', id_token: code }),
+      : response.json({ token_type: 'Bearer', access_token: code, id_token: code }),
   )
+  .get('/user', (request, response) => {
+    const { sub, userInfo } = claimsOf(request.get('Authorization'));
+    response.json({ sub, ...userInfo });
+  })
   .listen(0, '127.0.0.1');
 await once(server, 'listening');
 const issuer = `http://127.0.0.1:${server.address().port}`;
@@ -38,7 +48,8 @@ function idToken(claims = {}, { privateKey } = key) {
 }
 
 async function setUp(provider = {}) {
-  const org = await createOrganisation({
+  const services = { ...memoryServices(), identityProviders: openIdProviders([allowInsecureRequests]) };
+  const org = await buildOrganisation(services, issuer, {
     settings: { provider: { issuer, clientId: 'hourwell', ...provider } },
     people: { anna: { employeeNumber: '0042', email: 'anna@example.com' } },
   });
@@ -51,10 +62,7 @@ async function setUp(provider = {}) {
       redirectUri: 'com.hourwell.app:/signed-in',
     };
     const { customToken } = await org.as('nobody').call(exchangeToken, input);
-    return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url').toString()).uid.replace(
-      `${org.id}:`,
-      '',
-    );
+    return customToken.replace(`${org.id}:`, '');
   }
   return { org, personFor };
 }
@@ -80,6 +88,15 @@ test.each([false, undefined, 'false'])(
     await expect(personFor(idToken({ email_verified: verified }))).rejects.toThrow('sign-in/not-employed');
   },
 );
+
+test('claims that the ID token leaves out are fetched from the user info of the same account', async () => {
+  const { personFor } = await setUp();
+  const thin = (userInfo) => idToken({ email_verified: undefined, userInfo });
+  const verified = { email: 'anna@example.com', email_verified: true };
+  await expect(personFor(thin({ ...verified, sub: 'account-2' }))).rejects.toThrow('sign-in/not-verified');
+  await expect(personFor(thin({ email_verified: true }))).rejects.toThrow('sign-in/not-employed');
+  expect(await personFor(thin(verified))).toBe('42');
+});
 
 test('after the first sign-in the account counts, and no longer the address', async () => {
   const { org, personFor } = await setUp();

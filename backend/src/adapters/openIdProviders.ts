@@ -22,6 +22,15 @@ function logFailure({ issuer }: Provider, error: unknown) {
   logger.warn(`Sign-in at ${issuer} failed: ${message}`, { said });
 }
 
+const refuseFor = (provider: Provider) => (error: unknown) => {
+  logFailure(provider, error);
+  throw signInRefusal(isOutage(error) ? 'provider-unavailable' : 'not-verified');
+};
+
+/** The claims by which a person is found at their first sign-in, and that the provider has left out. */
+const missingClaims = ({ match }: Provider, claims: Record<string, unknown>) =>
+  (match ? [match.claim] : ['email', 'email_verified']).filter((name) => claims[name] === undefined);
+
 type Extension = (config: openId.Configuration) => void;
 
 async function discover({ issuer, clientId, clientSecret }: Provider, extensions: Extension[]) {
@@ -74,13 +83,18 @@ export function openIdProviders(extensions: Extension[] = []): IdentityProviders
       answer.search = new URLSearchParams({ code, iss: config.serverMetadata().issuer }).toString();
       const tokens = await openId
         .authorizationCodeGrant(config, answer, { pkceCodeVerifier: codeVerifier, expectedNonce: nonce })
-        .catch((error: unknown) => {
-          logFailure(provider, error);
-          throw signInRefusal(isOutage(error) ? 'provider-unavailable' : 'not-verified');
-        });
+        .catch(refuseFor(provider));
       const claims = tokens.claims();
       if (!claims) throw signInRefusal('not-verified');
-      return claims;
+      if (missingClaims(provider, claims).length === 0) return claims;
+
+      // The standard lets a provider keep them out of the ID token, as Okta does.
+      const userInfo = config.serverMetadata().userinfo_endpoint
+        ? await openId.fetchUserInfo(config, tokens.access_token, claims.sub).catch(refuseFor(provider))
+        : claims;
+      for (const name of missingClaims(provider, userInfo))
+        logger.warn(`${provider.issuer} sent no ${name}. Name a claim that it sends in provider.match.`);
+      return userInfo;
     },
   };
 }

@@ -10,6 +10,6 @@ export interface AuthorizationCode {
 /** Talks OpenID Connect with organisations' providers. Both calls reject with a `signInRefusal`. */
 export interface IdentityProviders {
   endpointsOf(provider: Provider): Promise<{ authorizationEndpoint: string; tokenEndpoint: string }>;
-  /** The ID token's claims, once its signature, issuer, audience, expiry and nonce have been checked. */
+  /** The account's claims, once the ID token's signature, issuer, audience, expiry and nonce have been checked. */
   redeem(provider: Provider, code: AuthorizationCode): Promise<{ sub: string; [claim: string]: unknown }>;
 }

@@ -36,6 +36,7 @@ export interface Accounts {
 }
 
 export interface SignInRequest {
+  issuer: string;
   authorizationEndpoint: string;
   tokenEndpoint: string;
   clientId: string;
