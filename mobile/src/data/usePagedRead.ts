@@ -4,6 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useSession } from '../providers/SessionContext';
+import { UNKEPT_ANSWER_MS } from '../store/lastLists';
 import { useIsInView } from './useIsInView';
 
 type ItemOf<C extends Call> = OutputOf<C> extends Page<infer Item> ? Item : never;
@@ -25,6 +26,7 @@ export function usePagedRead<C extends Call<z.ZodType, Page<unknown>>>(
       getNextPageParam: (page) => page.next,
       subscribed: useIsInView(),
       meta: { offline },
+      ...(offline ? {} : { gcTime: UNKEPT_ANSWER_MS }),
     });
   const merged = useMemo(
     () => data?.pages[0] && { ...data.pages[0], items: data.pages.flatMap((page) => page.items) },

@@ -1,6 +1,7 @@
 import type { ArgumentOf, Call, OutputOf } from '@hourwell/api';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useSession } from '../providers/SessionContext';
+import { UNKEPT_ANSWER_MS } from '../store/lastLists';
 import { queryKeyOf } from './queryKeyOf';
 import { useIsInView } from './useIsInView';
 
@@ -26,7 +27,7 @@ export function useRead<C extends Call>(
     queryFn: () => client.call(call, input),
     subscribed: useIsInView(),
     meta: { offline, changedByWrites },
-    ...(offline ? {} : { gcTime: 60_000 }),
+    ...(offline ? {} : { gcTime: UNKEPT_ANSWER_MS }),
     ...options,
   });
 }

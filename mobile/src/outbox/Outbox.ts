@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deviceRefusal, unlessDiskFails } from '../store/deviceRefusal';
 import type { Session } from '../store/Session';
 import type { Shelf } from '../store/Shelf';
+import { takeTurns } from '../store/takeTurns';
 import type { OutboxItem, OutboxKind } from './OutboxKind';
 
 const FIRST_RETRY_MS = 2000;
@@ -34,7 +35,7 @@ export class Outbox {
   readonly store: StoreApi<OutboxState>;
   private readonly options: OutboxOptions;
   private readonly runs = new Map<string, { begun: boolean; done: Promise<void> }>();
-  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takeTurns();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryMs = FIRST_RETRY_MS;
   private running = false;
@@ -150,9 +151,7 @@ export class Outbox {
 
   /** Changes take turns, so that the disk and the list never disagree. */
   private change(work: () => Promise<void>) {
-    const changed = unlessDiskFails(this.lastChange.then(work));
-    this.lastChange = changed.catch(() => undefined);
-    return changed;
+    return unlessDiskFails(this.inTurn(work));
   }
 
   /** An answer about an item that was replaced meanwhile does not touch its replacement. */

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../services/core';
+import { takeTurns } from './takeTurns';
 
 /** Every key starts with the format of what it holds. A later format migrates these keys before it reads. */
 const FORMAT = 'v1';
@@ -13,12 +14,7 @@ export interface Shelf {
 }
 
 function shelfAt(storage: KeyValueStore, prefix: string): Shelf {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  function inTurn(write: () => Promise<void>) {
-    const written = lastWrite.then(write);
-    lastWrite = written.catch(() => undefined);
-    return written;
-  }
+  const inTurn = takeTurns();
 
   return {
     read: async (key) => JSON.parse((await storage.getItem(prefix + key)) ?? 'null'),

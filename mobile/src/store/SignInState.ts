@@ -13,6 +13,8 @@ export type SignInState =
 
 /** Who signed in last and has not chosen to sign out. It outlasts an expired sign-in. */
 const HOLDER = 'holder';
+/** Whose sign-in was in force when the app last ran. */
+const SIGNED_IN = 'signed-in';
 
 /** Follows the account, and keeps one open session for whoever is signed in. */
 export function createSignInState(services: DeviceServices, features: readonly Feature[]) {
@@ -38,6 +40,7 @@ export function createSignInState(services: DeviceServices, features: readonly F
     await Promise.allSettled([
       ...features.map(async (feature) => feature.onSignOut?.(session)),
       forgetLastLists(session.shelf),
+      device.remove(SIGNED_IN),
     ]);
     await device.remove(HOLDER);
   }
@@ -46,7 +49,10 @@ export function createSignInState(services: DeviceServices, features: readonly F
     if (accountId === current?.session.accountId) return;
     close();
     const holder = await device.read<string>(HOLDER);
-    if (!accountId) return store.setState({ status: 'signed-out', expired: holder !== null }, true);
+    if (!accountId) {
+      await device.remove(SIGNED_IN).catch(() => undefined);
+      return store.setState({ status: 'signed-out', expired: holder !== null }, true);
+    }
     if (holder !== accountId) {
       if (holder) await tidyAfter(await openSession(services, holder, kinds));
       await device.write(HOLDER, accountId);
@@ -54,12 +60,22 @@ export function createSignInState(services: DeviceServices, features: readonly F
     const session = await openSession(services, accountId, kinds);
     current = { session, stop: runSession(session) };
     store.setState({ status: 'signed-in', session }, true);
+    await device.write(SIGNED_IN, accountId).catch(() => undefined);
   }
 
   return {
     store,
     start() {
-      const unsubscribe = services.accounts.onChange((accountId) => void inTurn(() => follow(accountId)));
+      let restored = false;
+      const unsubscribe = services.accounts.onChange((accountId) => {
+        restored = true;
+        void inTurn(() => follow(accountId));
+      });
+      // Firebase asks its server before it restores an account, which takes a minute on a stalled network.
+      void inTurn(async () => {
+        const accountId = await device.read<string>(SIGNED_IN);
+        if (accountId && !restored) await follow(accountId);
+      });
       return () => {
         unsubscribe();
         close();

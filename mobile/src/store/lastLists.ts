@@ -10,7 +10,12 @@ import type { Shelf } from './Shelf';
 
 const FRESH_MS = 30_000;
 const MOST_LISTS_KEPT = 40;
+/** Android's SQLite cannot read back a value of 2 MB. */
+const MOST_CHARACTERS_KEPT = 600_000;
 const SAVE_DELAY_MS = 500;
+
+/** How long an answer that is not for offline use stays in memory once no screen shows it. */
+export const UNKEPT_ANSWER_MS = 60_000;
 
 /** Names the shape of the server's answers. When that changes, so does this, and the lists are fetched anew. */
 const KEY = 'last-lists-1';
@@ -29,9 +34,19 @@ export async function openLastLists(shelf: Shelf) {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  hydrate(queryClient, (await shelf.read<DehydratedState>(KEY)) ?? {});
+  hydrate(queryClient, (await shelf.read<DehydratedState>(KEY).catch(() => null)) ?? {});
   await queryClient.invalidateQueries();
   return queryClient;
+}
+
+function thoseThatFit<Item>(items: Item[]) {
+  let room = MOST_CHARACTERS_KEPT;
+  return items.filter((item) => {
+    const { length } = JSON.stringify(item);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  });
 }
 
 /** Saves the most recent answers as they arrive, until the returned function is called. */
@@ -49,7 +64,7 @@ export function keepLastLists(queryClient: QueryClient, shelf: Shelf) {
       .slice(0, MOST_LISTS_KEPT)
       .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
     // These are copies of what the server has, so a full disk loses nothing.
-    shelf.write(KEY, { queries: newest, mutations: [] }).catch(() => undefined);
+    shelf.write(KEY, { queries: thoseThatFit(newest), mutations: [] }).catch(() => undefined);
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
