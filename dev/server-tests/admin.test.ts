@@ -66,3 +66,11 @@ test('a row can name a file as Windows spells it, but none outside its folder', 
   for (const name of ['../secret.pdf', join(folder, 'secret.pdf'), 'March'])
     expect(await readBeside(name)).toBeNull();
 });
+
+test('a workbook is passed over when its CSV lies beside it', async () => {
+  mkdirSync(join(folder, 'saved'));
+  for (const name of ['people.xlsx', 'people.csv', '~$people.xlsx', 'shifts.xlsx'])
+    writeFileSync(join(folder, 'saved', name), name);
+  const sources = await readSources([join(folder, 'saved')]);
+  expect(sources.map(({ name }) => name)).toEqual(['people.csv', 'shifts.xlsx']);
+});

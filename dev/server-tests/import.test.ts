@@ -171,6 +171,27 @@ test('a column that the file lacks, and a person that it lacks, stay as they wer
   );
 });
 
+test.each([
+  ['anna', { friday: '08:00-12:00' }, { workdays: 5, daysPerWeek: 5, minutesPerWeek: 36 * 60 }],
+  ['anna', { friday: 'off' }, { workdays: 4, daysPerWeek: 4, minutesPerWeek: 32 * 60 }],
+  ['anna', { daysPerWeek: 5, hoursPerWeek: 38 }, { workdays: 5, daysPerWeek: 5, minutesPerWeek: 38 * 60 }],
+  ['rolf', { hoursPerWeek: 30 }, { workdays: undefined, daysPerWeek: 5, minutesPerWeek: 30 * 60 }],
+])('the rest of %s’s working time stays when a file has only %o', async (id, columns, expected) => {
+  const org = await createMemoryOrganisation({ now: NOW });
+  const row = { employeeNumber: id, name: id, hired: '2015-01-01', reportingMode: 'day' };
+  expect((await tryPeople(org, [{ ...row, termsFrom: '2027-04-01', ...columns }])).errors).toEqual([]);
+  const [, terms] = (await personOf(org, id)).terms;
+  expect({ ...terms, workdays: terms.pattern?.filter(Boolean).length }).toMatchObject(expected);
+});
+
+test('a leaver’s employee number is not given to someone else', async () => {
+  const org = await createMemoryOrganisation({ now: NOW, people: { bo: { active: false } } });
+  const { errors } = await org.tryImport({
+    people: { bo: { name: 'Eva Ny', hired: '2027-03-01', active: true } },
+  });
+  expect(errors.map(describeNote)).toEqual([expect.stringContaining('This number belongs to Bo Ekström')]);
+});
+
 test('a change of manager moves the person, and anyone left with no approver is warned of', async () => {
   const org = await createOrganisation({ now: NOW });
   const { warnings } = await org.import({

@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
-import type { ImportSource } from '../importing/ImportSource';
+import { basename, dirname, join, parse } from 'node:path';
+import { type ImportSource, WORKBOOK } from '../importing/ImportSource';
 import { OperatorError } from '../server/OperatorError';
 
 const MAX_MEGABYTES = 50;
@@ -38,7 +38,10 @@ async function filesAt(path: string) {
   if (!found.isDirectory()) return [path];
   const names = (await readdir(path)).filter((name) => IMPORTABLE.test(name)).sort();
   if (names.length === 0) throw new OperatorError(`${path} holds no CSV or settings file.`);
-  return names.map((name) => join(path, name));
+  const isSavedAsText = (name: string) =>
+    WORKBOOK.test(name) &&
+    names.some((other) => !WORKBOOK.test(other) && parse(other).name === parse(name).name);
+  return names.filter((name) => !isSavedAsText(name)).map((name) => join(path, name));
 }
 
 /** The files named, and the tables and settings that lie directly in the folders named. */

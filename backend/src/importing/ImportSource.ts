@@ -10,6 +10,8 @@ export interface ImportSource {
   readBeside(name: string): Promise<Uint8Array | null>;
 }
 
+export const WORKBOOK = /\.xlsx?$/i;
+
 /** Excel's three ways of saving text: "Unicode Text", "CSV UTF-8" and plain "CSV". */
 export const textOf = (bytes: Uint8Array) =>
   iconv

@@ -11,7 +11,7 @@ import { listPeople } from '../features/people/peopleRepository';
 import type { Context } from '../server/Context';
 import type { FileImport, ImportContext } from './FileImport';
 import type { ImportReport } from './ImportReport';
-import type { ImportSource } from './ImportSource';
+import { type ImportSource, WORKBOOK } from './ImportSource';
 import { readCsv } from './readCsv';
 import { plainWord } from './column';
 
@@ -24,7 +24,7 @@ interface Given {
 /** The kind that was given, or else the longest that the file's name starts with. */
 const importFor = (name: string, imports: FileImport[], given = name) =>
   imports
-    .filter(({ kind }) => !/\.xlsx?$/i.test(name) && plainWord(given).startsWith(plainWord(kind)))
+    .filter(({ kind }) => !WORKBOOK.test(name) && plainWord(given).startsWith(plainWord(kind)))
     .sort((a, b) => b.kind.length - a.kind.length)[0];
 
 /** Runs every file through its feature with all writes held back. What is wrong is added to the report. */

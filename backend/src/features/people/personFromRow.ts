@@ -50,5 +50,11 @@ export function personFromRow(
     terms: termsWith(row, known, organisation),
   };
   if (person.left && person.left < person.hired) row.error('left', 'This is before the date of hire');
+  // A number that is used again would give one person another's payslips and sign-in.
+  if (known && known.name !== person.name && known.hired !== person.hired)
+    row.error(
+      'employeeNumber',
+      `This number belongs to ${known.name}. Give a new person a new number; for the same person, change the name and the date of hire in separate imports`,
+    );
   return person;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { policyNames } from '@hourwell/domain/balances';
 import type { CalendarDate } from '@hourwell/domain/calendar';
 import { calendarNames } from '@hourwell/domain/holidays';
@@ -8,14 +9,14 @@ import { clockSpan } from '@hourwell/domain/schedule';
 import type { PersonRow } from './peopleColumns';
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
-const WORKING_TIME = [...WEEKDAYS, 'daysPerWeek', 'hoursPerWeek'] as const;
 /** Longer than this, `9-5` is far likelier to mean the afternoon than the next morning. */
 const LONGEST_NIGHT = 16 * 60;
 
 const lengthOf = (day: PatternDay) => clockSpan(day).to - clockSpan(day).from;
 
-function patternOf(row: PersonRow): WeeklyPattern | null {
-  const pattern = WEEKDAYS.map((weekday) => {
+function patternOf(row: PersonRow, inForce: Terms | undefined): WeeklyPattern | null {
+  const pattern = WEEKDAYS.map((weekday, index) => {
+    if (!row.has(weekday)) return inForce?.pattern?.[index] ?? null;
     const cell = row[weekday];
     if (!cell || cell === 'off') return null;
     const day = { ...cell, breakMinutes: cell.breakMinutes ?? row.break ?? minutes(0) };
@@ -27,17 +28,29 @@ function patternOf(row: PersonRow): WeeklyPattern | null {
   return pattern.some(Boolean) ? pattern : null;
 }
 
-function workingTimeOf(row: PersonRow): Pick<Terms, 'pattern' | 'daysPerWeek' | 'minutesPerWeek'> {
-  const pattern = patternOf(row);
+type WorkingTime = Pick<Terms, 'pattern' | 'daysPerWeek' | 'minutesPerWeek'>;
+
+function weekOf(pattern: WeeklyPattern | null): WorkingTime {
   const workdays = pattern?.filter((day) => day !== null) ?? [];
-  for (const name of ['daysPerWeek', 'hoursPerWeek'] as const)
-    if (!pattern && row[name] === null)
-      row.error(name, 'Needed for rostered staff, who have no hours under the weekdays');
-  const minutesPerWeek =
-    row.hoursPerWeek ?? sumMinutes(workdays.map((day) => lengthOf(day) - day.breakMinutes));
+  const minutesPerWeek = sumMinutes(workdays.map((day) => lengthOf(day) - day.breakMinutes));
+  return { pattern, daysPerWeek: workdays.length, minutesPerWeek };
+}
+
+function workingTimeOf(row: PersonRow, inForce: Terms | undefined): WorkingTime {
+  const pattern = patternOf(row, inForce);
+  if (pattern && row.break !== null && !WEEKDAYS.some(row.has))
+    row.error('break', 'Give the hours under the weekdays too');
+
+  function whenEmpty(name: 'daysPerWeek' | 'hoursPerWeek') {
+    if (inForce && !row.has(name) && isDeepStrictEqual(pattern, inForce.pattern)) return inForce;
+    if (!pattern) row.error(name, 'Needed for rostered staff, who have no hours under the weekdays');
+    return weekOf(pattern);
+  }
+  const daysPerWeek = row.daysPerWeek ?? whenEmpty('daysPerWeek').daysPerWeek;
+  const minutesPerWeek = row.hoursPerWeek ?? whenEmpty('hoursPerWeek').minutesPerWeek;
   if (row.hoursPerWeek !== null && (minutesPerWeek <= 0 || minutesPerWeek > 7 * MINUTES_PER_DAY))
     row.error('hoursPerWeek', 'Must be more than 0 and at most 168');
-  return { pattern, daysPerWeek: row.daysPerWeek ?? workdays.length, minutesPerWeek };
+  return { pattern, daysPerWeek, minutesPerWeek };
 }
 
 function nameAmong(row: PersonRow, column: 'policy' | 'holidayCalendar', names: string[]) {
@@ -55,8 +68,6 @@ export function termsFromRow(
   inForce: Terms | undefined,
   settings: Organisation,
 ): Terms {
-  const { pattern, daysPerWeek, minutesPerWeek } =
-    inForce && !WORKING_TIME.some(row.has) ? inForce : workingTimeOf(row);
   return {
     from,
     reportingMode: row.reportingMode,
@@ -67,8 +78,6 @@ export function termsFromRow(
       ? nameAmong(row, 'holidayCalendar', calendarNames(settings.holidays))
       : (inForce?.holidayCalendar ?? null),
     annualDays: row.has('annualDays') ? row.annualDays : (inForce?.annualDays ?? null),
-    pattern,
-    daysPerWeek,
-    minutesPerWeek,
+    ...workingTimeOf(row, inForce),
   };
 }
