@@ -80,6 +80,15 @@ it('refuses a shift that clashes with the person’s own or with approved absenc
   await expect(ask('rolf', 0)).rejects.toThrow('shifts/started');
 });
 
+it('does not grant a shift after its start, which would charge hours that nobody knew to work', async () => {
+  const { org, ask, answer, statusOf } = await offering(EVENING);
+  const request = await ask('anna');
+  org.setTime('2026-09-09 08:00');
+  await expect(answer(request)).rejects.toThrow('shifts/started');
+  await answer(request, 'rejected', 'Too late');
+  expect(await statusOf(request)).toBe('denied');
+});
+
 it('does not grant a second shift at the same time as the first', async () => {
   const { ask, answer } = await offering(EVENING, EVENING);
   const [first, second] = [await ask('anna', 0), await ask('anna', 1)];

@@ -3,15 +3,21 @@ import { isEmployedOn, type Person } from '@hourwell/domain/people';
 import {
   groupByDate,
   matchingShift,
-  nthShiftId,
   sharedMinutes,
   type Shift,
+  withLastingIds,
   withNeighbours,
 } from '@hourwell/domain/schedule';
 import type { ImportContext } from '../../server';
 import { noteRosterChange } from './noteRosterChange';
 import { readRoster, replaceRoster } from './rosterRepository';
-import { shiftOfRow, type ShiftRow } from './shiftRows';
+import { placeOf, shiftOfRow, type ShiftRow } from './shiftRows';
+
+/** What a file is the whole roster of. */
+export interface RosterScope {
+  range: DateRange;
+  places: ReadonlySet<string>;
+}
 
 interface Entry {
   shift: Shift;
@@ -22,16 +28,29 @@ interface Entry {
 const byStart = ({ shift: a }: Entry, { shift: b }: Entry) =>
   (a.date + a.start).localeCompare(b.date + b.start);
 
-function listedEntries(rows: ShiftRow[]): Entry[] {
-  return [...groupByDate(rows)].flatMap(([date, ofDate]) =>
-    ofDate
-      .flatMap((row) => {
-        const shift = shiftOfRow(row);
-        return shift ? { shift: { ...shift, id: '', open: false }, row } : [];
-      })
-      .sort(byStart)
-      .map(({ shift, row }, index) => ({ shift: { ...shift, id: nthShiftId(date, index) }, row })),
-  );
+const listedEntries = (rows: ShiftRow[]): Entry[] =>
+  rows
+    .flatMap((row) => {
+      const shift = shiftOfRow(row);
+      return shift ? { shift: { ...shift, id: '', open: false }, row } : [];
+    })
+    .sort(byStart);
+
+/** The file's copy of a granted open shift is that shift. The others succeed their date's imported ones. */
+function identified(listed: Shift[], stored: Shift[]): Shift[] {
+  const storedByDate = groupByDate(stored);
+  return [...groupByDate(listed)].flatMap(([date, shifts]) => {
+    const before = storedByDate.get(date) ?? [];
+    const grantOf = (shift: Shift) =>
+      before.find(({ open, start, end }) => open && start === shift.start && end === shift.end);
+    const granted = shifts.flatMap((shift) => {
+      const grant = grantOf(shift);
+      return grant ? { ...shift, id: grant.id, open: true } : [];
+    });
+    const others = shifts.filter((shift) => !grantOf(shift));
+    const imported = before.filter(({ open }) => !open);
+    return [...granted, ...withLastingIds(others, imported)];
+  });
 }
 
 function refuseOverlaps(entries: Entry[]) {
@@ -58,41 +77,56 @@ function firstChange(before: Shift[], after: Shift[]): CalendarDate | undefined 
 }
 
 /**
- * Makes the rows the person's roster for `range`. A granted open shift stays, unless the file lists another shift at the
- * same time or says that the day is free.
+ * A row replaces the person's imported shifts on its date. On the scope's other dates, those at its places are
+ * dropped, and returned. A granted open shift stays, unless the file lists another shift at the same time or says that
+ * the day is free.
  */
-export async function importRoster(ctx: ImportContext, person: Person, rows: ShiftRow[], range: DateRange) {
+export async function importRoster(
+  ctx: ImportContext,
+  person: Person,
+  rows: ShiftRow[],
+  { range, places }: RosterScope,
+) {
   const around = await readRoster(ctx.db, person.id, withNeighbours(range));
   const before = around.filter(({ date }) => isWithin(date, range));
   const entries = listedEntries(rows);
-  const grants = before.filter(({ open }) => open);
-  const listed = entries.map(({ shift }) => {
-    const same = grants.find(
-      ({ date, start, end }) => date === shift.date && start === shift.start && end === shift.end,
-    );
-    return same ? { ...shift, id: same.id, open: true } : shift;
-  });
-  refuseOverlaps([
-    ...entries,
-    ...around.flatMap((shift) => (isWithin(shift.date, range) ? [] : { shift, row: null })),
-  ]);
-
-  const freeDates = rows.flatMap((row) => (row.start ? [] : row.date));
-  const granted = grants.filter((shift) => !freeDates.includes(shift.date) && !matchingShift(shift, listed));
-  const after = [...listed, ...granted];
-  await replaceRoster(ctx.db, person.id, range, after);
+  const listed = identified(
+    entries.map(({ shift }) => shift),
+    before,
+  );
 
   const named = new Set(rows.map(({ date }) => date));
-  const dropped = before.filter(({ open, date }) => !open && !named.has(date)).map(({ date }) => date);
-  if (dropped.length > 0)
+  const freeDates = rows.flatMap((row) => (row.start ? [] : row.date));
+  const stays = (shift: Shift) =>
+    shift.open
+      ? !freeDates.includes(shift.date) && !matchingShift(shift, listed)
+      : !named.has(shift.date) && !places.has(placeOf(shift.location));
+  refuseOverlaps([
+    ...entries,
+    ...around.flatMap((shift) => (!isWithin(shift.date, range) || stays(shift) ? { shift, row: null } : [])),
+  ]);
+  const after = [...listed, ...before.filter(stays)];
+  await replaceRoster(ctx.db, person.id, range, after);
+
+  const kept = new Set(after.map(({ id }) => id));
+  const lost = before.filter(({ id, date }) => !kept.has(id) && !freeDates.includes(date));
+  const tell = (verb: string, shifts: Shift[], which: string) =>
+    shifts[0] &&
     rows[0]?.warn(
       'date',
-      `${person.name} loses ${dropped.length} shift(s) that the file no longer lists, the first on ${dropped[0]}`,
+      `${person.name} ${verb} ${shifts.length} shift(s) ${which}, the first on ${shifts[0].date}`,
     );
+  tell('loses', lost, 'that the file no longer lists');
+  tell(
+    'keeps',
+    before.filter((shift) => !shift.open && stays(shift)),
+    'at locations that are not in the file',
+  );
   rows
     .find((row) => row.start && !isEmployedOn(person, row.date))
     ?.warn('date', `${person.name} is not employed on this date, so the shift does not count`);
 
   const changedFrom = firstChange(before, after);
   if (changedFrom) await noteRosterChange(ctx.db, person.id, changedFrom);
+  return lost.filter(({ open, date }) => !open && !named.has(date));
 }

@@ -17,7 +17,9 @@ export const shiftColumns = {
 
 export type ShiftRow = Row<typeof shiftColumns>;
 
-export type ListedShift = Omit<Shift, 'id' | 'open'>;
+export const placeOf = (location: string | null) => location?.toLowerCase() ?? '';
+
+type ListedShift = Omit<Shift, 'id' | 'open'>;
 
 /** Null for a row without times, which says that there is no shift, and for one with an error. */
 export function shiftOfRow(row: ShiftRow): ListedShift | null {

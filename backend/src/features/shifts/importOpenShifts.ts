@@ -3,11 +3,9 @@ import { addDays, instantOf, MIDNIGHT } from '@hourwell/domain/calendar';
 import { rangeOver } from '@hourwell/domain/schedule';
 import type { OpenShift } from '@hourwell/domain/shifts';
 import type { ImportContext } from '../../server';
-import { shiftOfRow, type ShiftRow } from '../schedule/shiftRows';
+import { placeOf, shiftOfRow, type ShiftRow } from '../schedule/shiftRows';
 import { deleteOpenShift, listOpenShiftsBetween, putOpenShift } from './shiftRepository';
 import { denyPendingRequests } from './shiftRequests';
-
-const placeOf = (location: string | null) => location?.toLowerCase() ?? '';
 
 /** An id follows from time and place, so a repeated import finds the same shift. Two equal rows are two shifts. */
 function listedShifts(rows: ShiftRow[], zone: string): OpenShift[] {

@@ -24,5 +24,8 @@ export async function loadObstacles(
     shifts: days.flatMap(({ shifts }) => shifts),
     approvedAbsences: absences.filter(({ status }) => status === 'approved'),
   };
-  return offered.map((shift) => (shift.userId ? shiftRefusal('taken') : shiftObstacle(shift, commitments)));
+  return offered.map((shift) => {
+    if (shift.userId) return shiftRefusal('taken');
+    return shift.startsAt <= ctx.now ? shiftRefusal('started') : shiftObstacle(shift, commitments);
+  });
 }

@@ -50,7 +50,6 @@ export const askForShift = (ctx: CallContext, { shiftId }: { shiftId: string }) 
     const [shift, earlier] = await Promise.all([findOpenShift(tx, shiftId), findRequest(tx, id)]);
     if (earlier?.status === 'pending' || earlier?.status === 'granted') return earlier;
     if (!shift) throw shiftRefusal('taken');
-    if (shift.startsAt <= now) throw shiftRefusal('started');
     const [obstacle] = await loadObstacles({ ...ctx, db: tx }, caller, [shift]);
     if (obstacle) throw obstacle;
 

@@ -29,7 +29,6 @@ export interface Shift {
 
 type ShiftTimes = Pick<Shift, 'start' | 'end' | 'breakMinutes' | 'breakStart'>;
 
-/** The nth shift of a date keeps its id when its times change, so a deviation still replaces it. */
 export const nthShiftId = (date: CalendarDate, index: number) => `${date}_${index + 1}`;
 
 /** Wall-clock minutes from the midnight before `start`. */

@@ -4,3 +4,4 @@ export * from './rangeOver';
 export * from './Shift';
 export * from './Span';
 export * from './timeAway';
+export * from './withLastingIds';

@@ -1,6 +1,6 @@
 import { addDays, type DateRange } from '../calendar';
-import { type Shift, spanFrom } from './Shift';
-import { overlapOf } from './Span';
+import { clockSpan, type Shift, spanFrom } from './Shift';
+import { lengthOf, overlapOf } from './Span';
 
 type Timed = Pick<Shift, 'date' | 'start' | 'end'>;
 
@@ -12,6 +12,9 @@ export const withNeighbours = ({ from, to }: DateRange): DateRange => ({
 
 /** Wall-clock minutes that two stretches share. Each is given by the date on which it starts. */
 export const sharedMinutes = (a: Timed, b: Timed) => overlapOf(spanFrom(a.date, a), spanFrom(a.date, b));
+
+export const liesMostlyIn = (worked: Timed, shift: Timed) =>
+  2 * sharedMinutes(worked, shift) > lengthOf([clockSpan(worked)]);
 
 /** The shift that a stretch of work overlaps most; of two equal ones, the first. */
 export function matchingShift(worked: Timed, shifts: readonly Shift[]): Shift | null {

@@ -1,13 +1,21 @@
-import type { CalendarDate } from '../calendar';
+import { type CalendarDate, instant, MS_PER_MINUTE, timeAt } from '../calendar';
 import { type Minutes, minutes } from '../minutes';
 import { Refusal } from '../refusal';
-import { matchingShift } from '../schedule';
+import { liesMostlyIn, matchingShift, without } from '../schedule';
 import { addRows, removeRows } from './changeRows';
 import type { EditOf, PunchChoice } from './ReportEdit';
 import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
 import { orRefusal, timeRefusal } from './timeRefusal';
-import { clockTimesOf, inClockOrder, ordinaryRow, rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
+import {
+  clockTimesOf,
+  inClockOrder,
+  ordinaryRow,
+  realSpan,
+  rowsOverlap,
+  type TimeRow,
+  totalMinutes,
+} from './TimeRow';
 import { plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
 
 /** Punched time that is not in a day's rows, and what the employee can do with it. */
@@ -22,13 +30,39 @@ export interface PunchSuggestion {
 const mayBeSameTime = (row: TimeRow, pairs: readonly TimeRow[]) =>
   row.startsAt === null || pairs.some((pair) => pair.id === row.id || rowsOverlap(pair, row));
 
+/**
+ * What a pair can add to the counted time. One that lies mostly outside it, as overtime punched just before the
+ * shift's end does, is cut to that part. Null for any other overlap.
+ */
+function additionOf(sheet: Timesheet, pair: TimeRow): TimeRow | null {
+  const counted = workedOn(sheet, pair.date).filter((row) => rowsOverlap(pair, row));
+  if (counted.length === 0) return pair;
+  const [part, another] = without([realSpan(pair)], counted.map(realSpan));
+  if (!part || another || pair.breakMinutes > 0 || 2 * (part.to - part.from) <= pair.minutes) return null;
+  const startsAt = instant(part.from * MS_PER_MINUTE);
+  const end = timeAt(instant(part.to * MS_PER_MINUTE), sheet.zone);
+  return {
+    ...pair,
+    startsAt,
+    start: timeAt(startsAt, sheet.zone),
+    end,
+    minutes: minutes(part.to - part.from),
+  };
+}
+
+function isOffSchedule(sheet: Timesheet, pair: TimeRow) {
+  const times = clockTimesOf(pair, sheet.zone);
+  return !!times && !plannedOn(sheet, pair.date)?.shifts.some((shift) => liesMostlyIn(times, shift));
+}
+
 function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], rowId: string) {
   const displaced = workedOn(sheet, date).filter((row) => mayBeSameTime(row, pairs));
   const late = isCorrection({ date }, sheet.report);
   // What another report holds cannot be changed, so only the time beyond it is added.
   if (late && displaced.some((row) => !sheet.report.rows.includes(row))) {
     const beyond = minutes(totalMinutes(pairs) - totalMinutes(displaced));
-    const rows = beyond > 0 ? [ordinaryRow({ id: rowId, date, minutes: beyond, source: 'punch' })] : [];
+    const source = pairs.some((pair) => pair.source === 'stated') ? 'stated' : 'punch';
+    const rows = beyond > 0 ? [ordinaryRow({ id: rowId, date, minutes: beyond, source })] : [];
     return dismiss(addRows(sheet, rows), pairs);
   }
   const [only] = displaced.length === 1 ? displaced : [];
@@ -65,7 +99,7 @@ export function answerSuggestion(sheet: Timesheet, { date, ids, choice }: EditOf
   if (choice === 'replace') return replaceWith(sheet, date, pairs, rowId);
   return take(
     sheet,
-    pairs.filter(({ id }) => !dismissedIds.includes(id)),
+    pairs.filter(({ id }) => !dismissedIds.includes(id)).map((pair) => additionOf(sheet, pair) ?? pair),
   );
 }
 
@@ -82,9 +116,15 @@ export function suggestionOn(sheet: Timesheet, date: CalendarDate): PunchSuggest
     const after = orRefusal(() => answerSuggestion(sheet, { kind: 'punches', date, ids, choice }, 'preview'));
     return after instanceof Refusal ? [] : [{ choice, total: totalMinutes(workedOn(after, date)) }];
   };
-  const replace = outcome('replace');
-  if (replace[0]?.total === totalMinutes(worked)) return null;
-  const overlaps = worked.some((row) => unanswered.some((pair) => rowsOverlap(pair, row)));
-  const add = overlaps ? [] : outcome('add').filter(({ total }) => total !== replace[0]?.total);
-  return { date, pairs, choices: [...replace, ...add] };
+  const [replace] = outcome('replace');
+  const unchanged = replace?.total === totalMinutes(worked);
+  // Hours that are handed in never give way to shorter punches, which may well be a call-out on top of them.
+  const mayBeExtra =
+    totalMinutes(pairs) < totalMinutes(worked.filter((row) => mayBeSameTime(row, pairs))) &&
+    unanswered.every((pair) => isOffSchedule(sheet, pair));
+  if (unchanged && !mayBeExtra) return null;
+  const add = unanswered.every((pair) => additionOf(sheet, pair))
+    ? outcome('add').filter(({ total }) => total !== replace?.total)
+    : [];
+  return { date, pairs, choices: replace && !unchanged ? [replace, ...add] : add };
 }

@@ -113,12 +113,25 @@ describe('a suggestion', () => {
     expect(after('dismiss')).toMatchObject({ suggestion: null, workedMinutes: 480 });
   });
 
-  it('cannot be added on top of a row that it overlaps', () => {
-    const sheet = stays(entered(emptySheet('day'), MON, { start: '08:00', end: '10:00' }), [
+  it('cannot be added on top of a row that it mostly overlaps', () => {
+    const sheet = stays(entered(emptySheet('day'), MON, { start: '08:00', end: '11:30' }), [
       '09:00',
       '12:00',
     ]);
     expect(dayOf(sheet, MON).suggestion.choices).toEqual([{ choice: 'replace', total: 180 }]);
+  });
+
+  it.each([
+    ['a standing shift', emptySheet('discrepancy')],
+    ['a filled day', edited(emptySheet('day'), { kind: 'fill', dates: [MON] })],
+  ])('adds an evening punched just before the end of %s, less the shared minutes', (_, before) => {
+    const sheet = stays(before, ['16:58', '20:00']);
+    const { suggestion } = dayOf(sheet, MON);
+    expect(suggestion.choices).toContainEqual({ choice: 'add', total: 660 });
+    expect(dayOf(answered(sheet, suggestion, 'add'), MON)).toMatchObject({
+      suggestion: null,
+      rows: [{ minutes: 480 }, { start: '17:00', end: '20:00', minutes: 180 }],
+    });
   });
 
   it('is not shown when the punches agree with the report', () => {
@@ -164,6 +177,20 @@ describe('time that turns up for a period that is handed in', () => {
     const taken = answered(sheet, lateSuggestions(sheet)[0], 'replace');
     expect(taken.report.rows).toMatchObject([{ date: LAST, minutes: 60 }]);
     expect(lateSuggestions(taken)).toEqual([]);
+  });
+
+  it.each([
+    [{ minutes: 480 }, '19:00', '21:00', [{ choice: 'add', total: 600 }]],
+    [{ start: '08:00', end: '17:00', breakMinutes: 60 }, '16:58', '20:00', [{ choice: 'add', total: 660 }]],
+    [{ minutes: 480 }, '08:05', '16:50', undefined],
+  ])('after %j, offers a shorter pair %s–%s only if it lies outside the shift', (time, from, to, choices) => {
+    const elsewhere = entered(emptySheet('day', { month: '2026-08' }), LAST, time).report.rows;
+    const sheet = punched(
+      emptySheet('day', { elsewhere, approvedThrough: LAST }),
+      `${LAST} ${from}`,
+      `${LAST} ${to}`,
+    );
+    expect(lateSuggestions(sheet)[0]?.choices).toEqual(choices);
   });
 
   it('cannot lie inside a shift that a submitted report already counts', () => {

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, type ClockTime, isWithin, minutesBetween } from '../calendar';
 import { minutes } from '../minutes';
-import { clockSpan, instantFrom, lengthOf, matchingShift, sharedMinutes, type Shift } from '../schedule';
+import { clockSpan, instantFrom, liesMostlyIn, matchingShift } from '../schedule';
 import type { RowEntry } from './ReportEdit';
 import { periodOf } from './TimeReport';
 import { timeRefusal } from './timeRefusal';
@@ -12,9 +12,6 @@ interface Typed {
   start: ClockTime;
   end: ClockTime;
 }
-
-const liesMostlyIn = (typed: Typed, shift: Shift) =>
-  2 * sharedMinutes(typed, shift) > lengthOf([clockSpan(typed)]);
 
 /** Times typed on a day mean that day's shift where they can: 03:30 on a night shift is the next morning. */
 function place(sheet: Timesheet, typed: Typed, staysOnItsDate: boolean) {
