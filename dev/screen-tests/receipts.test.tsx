@@ -146,7 +146,7 @@ test('a full disk says so, and the photo is not shown as taken', async () => {
   await screen.findByRole('button', { name: 'Take photo' });
   disk.full = true;
   await press('Take photo');
-  expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
+  await screen.findByText(/could not be saved on the phone/);
   expect(screen.queryByRole('button', { name: 'Use photo' })).toBeNull();
 });
 
@@ -170,7 +170,7 @@ test('with the camera denied the gallery works, where one bad file does not stop
   expect(screen.getByRole('button', { name: 'Enter by hand' })).toBeEnabled();
 
   await press('Gallery');
-  expect(await screen.findByText(/could not be used/)).toBeOnTheScreen();
+  await screen.findByText(/could not be used/);
   expect(await screen.findByText(/less than 32 pixels/)).toBeOnTheScreen();
   expect(await screen.findByText('Café Linné')).toBeOnTheScreen();
 });
