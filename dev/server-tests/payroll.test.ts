@@ -224,6 +224,53 @@ test('hours worked on a sick day are not also absence', async () => {
   expect(lines('absence')).toEqual(['2027-02-03,SICK,5.00,300,8.00,1,']);
 });
 
+test('hours that turn up later for a sick day are taken off it', async () => {
+  const org = await setUp();
+  org.setTime('2027-04-01 09:00');
+  await approvedAbsence(org, 'anna', '2027-02-03', '2027-02-04', { typeId: 'sick' });
+  await approvedReport(org, 'anna');
+  await exportBatch(org);
+  const march = reportTime(org, 'anna', '2027-03-01');
+  await march.addRow('2027-02-03', { minutes: 180 });
+  await march.addRow('2027-02-04', { minutes: 60 }, { timeCode: 'overtime' });
+  await approvedReport(org, 'anna', '2027-03-01');
+
+  expect((await exportBatch(org, '2027-03-01')).lines('absence')).toEqual([
+    '2027-02-03,SICK,-8.00,-480,8.00,-1,yes',
+    '2027-02-03,SICK,5.00,300,8.00,1,yes',
+  ]);
+});
+
+test('a change to a leaver’s balances goes out once, whether or not another report follows', async () => {
+  const org = await setUp({ anna: { left: '2027-02-26' } });
+  const vacation = await approvedAbsence(org, 'anna', '2027-02-08', '2027-02-09');
+  org.setTime('2027-03-02 09:00');
+  await approvedReport(org, 'anna');
+  await exportBatch(org);
+  await approvedChange(org, 'anna', vacation, 'sick', '2027-02-09');
+  const events = async () =>
+    (await exportBatch(org, '2027-03-01')).lines('balances').filter((line) => !line.includes('closing'));
+
+  expect(await events()).toEqual([
+    '2027-03-01,vacation,taken,-1,,,2026,2027-02-09',
+    '2027-03-01,vacation,left-employment,1,,,2026,2027-02-26',
+  ]);
+  expect(await events()).toEqual([]);
+  await approvedReport(org, 'anna', '2027-03-01');
+  expect(await events()).toEqual([]);
+});
+
+test('a leaving date that comes after the last report was exported sends what was left', async () => {
+  const org = await setUp();
+  org.setTime('2027-03-02 09:00');
+  await approvedReport(org, 'anna');
+  await exportBatch(org);
+  await org.import({ people: { anna: { left: '2027-02-28', active: false } } });
+  expect((await exportBatch(org)).lines('balances')).toContain(
+    '2027-03-01,vacation,left-employment,20,,,2026,2027-02-28',
+  );
+});
+
 test('cancelling an absence that was added afterwards gives the worked time back', async () => {
   const org = await setUp();
   org.setTime('2027-03-01 09:00');
@@ -265,6 +312,7 @@ test('someone is hired again only once their earlier time is exported, and the g
   await approvedReport(org, 'cia', '2027-04-01');
   const { hours, lines } = await exportBatch(org, '2027-04-01');
   expect([hours('cia', '100'), lines('unreported', 'cia')]).toEqual([40, []]);
+  expect(lines('balances', 'cia').filter((line) => !line.includes('closing'))).toEqual([]);
 });
 
 test('an interrupted export is finished by the next, and two at once export nothing twice', async () => {

@@ -1,70 +1,90 @@
+import { isDeepStrictEqual } from 'node:util';
 import { workDatesReached } from '@hourwell/domain/absence';
 import { type CalendarDate, datesIn, sharedDates } from '@hourwell/domain/calendar';
-import { periodAround } from '@hourwell/domain/organisation';
 import type { Person } from '@hourwell/domain/people';
+import { rangeOver } from '@hourwell/domain/schedule';
+import { periodOf } from '@hourwell/domain/time-report';
 import type { Context, Transaction } from '../../server';
-import { findAbsence } from '../absence/absenceRepository';
+import { findAbsence, listAbsencesIn } from '../absence/absenceRepository';
 import { loadPlan } from '../schedule/loadPlan';
-import { getReport } from '../time-report/reportRepository';
-import { absenceDaysOn, type ExportedAbsence, holdsWorkDate, linesOfDay } from './absenceLines';
+import { reportsAround, reportsCorrecting } from '../time-report/loadTimesheet';
+import {
+  type AbsenceDay,
+  absenceDaysOn,
+  type ExportedAbsence,
+  holdsWorkDate,
+  linesOfDay,
+} from './absenceLines';
 import { dropAbsenceDue, getExportedDays, putExportedDays } from './payrollRepository';
 
 /** How far the person's time has gone to payroll: before this batch, and with it. */
-export interface Reach {
+interface Reach {
   before: CalendarDate | null;
   through: CalendarDate;
+  /** The dates to which this batch adds late time, which can leave less of them to an absence. */
+  corrected: CalendarDate[];
 }
 
-const isUntold = ({ absence, days }: ExportedAbsence, date: CalendarDate) =>
-  holdsWorkDate(absence, date) && !days.some((day) => day.date === date);
+const isDue = ({ absence, days }: ExportedAbsence, date: CalendarDate, { corrected }: Reach) =>
+  holdsWorkDate(absence, date) && (corrected.includes(date) || !days.some((day) => day.date === date));
 
-async function untoldDays(ctx: Context, person: Person, known: ExportedAbsence[], through: CalendarDate) {
+/** The days that payroll has not been told of or that may have changed, as they now come out. */
+async function dueDays(ctx: Context, person: Person, known: ExportedAbsence[], reach: Reach) {
   const dates = known.flatMap((each) => {
-    const reached = sharedDates(workDatesReached(each.absence), { from: person.balancesFrom, to: through });
-    return reached ? datesIn(reached).filter((date) => isUntold(each, date)) : [];
+    const reached = sharedDates(workDatesReached(each.absence), {
+      from: person.balancesFrom,
+      to: reach.through,
+    });
+    return reached ? datesIn(reached).filter((date) => isDue(each, date, reach)) : [];
   });
-  const periods = new Map(
-    dates.map((date) => periodAround(date, ctx.organisation.periods)).map((period) => [period.from, period]),
+  const reports = await reportsAround(ctx, person.id, dates);
+  const [correcting, plans] = await Promise.all([
+    reportsCorrecting(ctx, person.id, reports),
+    Promise.all(reports.map((report) => loadPlan(ctx, person, periodOf(report)))),
+  ]);
+  const rows = [...reports, ...correcting].flatMap((report) =>
+    report.periodEnd <= reach.through ? report.rows : [],
   );
-
-  const found = await Promise.all(
-    [...periods.values()].map(async (period) => {
-      const [plan, report] = await Promise.all([
-        loadPlan(ctx, person, period),
-        getReport(ctx.db, person.id, period),
-      ]);
-      return plan
-        .filter(({ counted }) => counted)
-        .flatMap((day) =>
-          absenceDaysOn(
-            day,
-            known.filter((each) => isUntold(each, day.date)).map(({ absence }) => absence),
-            report.rows.filter(({ date }) => date === day.date),
-            ctx.organisation,
-          ),
-        );
-    }),
-  );
-  return found.flat();
+  return plans
+    .flat()
+    .filter(({ counted }) => counted)
+    .flatMap((day) =>
+      absenceDaysOn(
+        day,
+        known.filter((each) => isDue(each, day.date, reach)).map(({ absence }) => absence),
+        rows.filter(({ date }) => date === day.date),
+        ctx.organisation,
+      ),
+    );
 }
+
+const notAmong = (others: AbsenceDay[]) => (day: AbsenceDay) =>
+  !others.some((other) => isDeepStrictEqual(other, day));
 
 /** The difference between these absences and what payroll has been told of them, as far as time is exported. */
 export async function collectAbsence(
   ctx: Context & { db: Transaction },
   person: Person,
   absenceIds: string[],
-  { before, through }: Reach,
+  reach: Reach,
 ) {
   const { db } = ctx;
+  const { before, through, corrected } = reach;
+  const affected = corrected.length > 0 ? await listAbsencesIn(db, person.id, rangeOver(corrected)) : [];
   const loaded = await Promise.all(
-    absenceIds.map((id) => Promise.all([findAbsence(db, id), getExportedDays(db, id)])),
+    [...new Set([...absenceIds, ...affected.map(({ id }) => id)])].map((id) =>
+      Promise.all([findAbsence(db, id), getExportedDays(db, id)]),
+    ),
   );
   const known = loaded.flatMap(([absence, days]) => (absence ? [{ absence, days }] : []));
-  const untold = await untoldDays(ctx, person, known, through);
+  const due = await dueDays(ctx, person, known, reach);
 
   const lines = known.flatMap(({ absence, days }) => {
-    const takenBack = days.filter(({ date }) => !holdsWorkDate(absence, date));
-    const added = untold.filter((each) => each.absence === absence).map(({ day }) => day);
+    const current = due.filter((each) => each.absence === absence).map(({ day }) => day);
+    const takenBack = days
+      .filter(({ date }) => !holdsWorkDate(absence, date) || corrected.includes(date))
+      .filter(notAmong(current));
+    const added = current.filter(notAmong(days));
     if (takenBack.length + added.length > 0)
       putExportedDays(db, absence.id, [...days.filter((day) => !takenBack.includes(day)), ...added]);
     if (absence.to <= through || absence.status !== 'approved') dropAbsenceDue(db, absence.id);

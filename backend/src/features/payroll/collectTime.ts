@@ -1,19 +1,19 @@
-import { addDays, type CalendarDate, type DateRange, earlierDate } from '@hourwell/domain/calendar';
+import { addDays, type CalendarDate, earlierDate } from '@hourwell/domain/calendar';
 import { periodsIn } from '@hourwell/domain/organisation';
 import type { Person } from '@hourwell/domain/people';
-import { nextToApprove, type ReportProgress } from '@hourwell/domain/time-report';
+import { correctionsOf, nextToApprove, type ReportStatus, statusOf } from '@hourwell/domain/time-report';
 import type { Context, Transaction } from '../../server';
-import { payrollLinesOf } from '../balances/payrollLinesOf';
 import { getProgress, getReport } from '../time-report/reportRepository';
 import { collectAbsence } from './collectAbsence';
+import { collectBalances } from './collectBalances';
 import type { UnreportedLine } from './PayrollLines';
 import { getExportedThrough, putExportedThrough } from './payrollRepository';
 import { sumTimeLines, timeLinesOf } from './timeLines';
 
-function statusOf({ from }: DateRange, { submitted, rejected }: ReportProgress): UnreportedLine['status'] {
-  if (submitted.includes(from)) return 'waiting for approval';
-  return rejected.includes(from) ? 'rejected' : 'not submitted';
-}
+const UNREPORTED: Partial<Record<ReportStatus, UnreportedLine['status']>> = {
+  submitted: 'waiting for approval',
+  rejected: 'rejected',
+};
 
 /** The approved periods up to `limit` that have not gone out, with their absence and balances, and those not yet approved. */
 export async function collectTime(
@@ -37,7 +37,7 @@ export async function collectTime(
   };
   const isExpected = (person.active || person.left !== null) && person.balancesFrom <= owed.to;
   const unreported = periodsIn(owed, periods)
-    .map((period) => ({ ...period, status: statusOf(period, progress) }))
+    .map((period) => ({ ...period, status: UNREPORTED[statusOf(period, progress)] ?? 'not submitted' }))
     .filter(({ status }) => isExpected || status !== 'not submitted');
   if (!progress.approvedThrough) return { time: [], absence: [], balances: [], unreported };
 
@@ -51,15 +51,18 @@ export async function collectTime(
   const through = reports.at(-1)?.periodEnd ?? before;
   if (through && through !== before) putExportedThrough(db, person.id, through);
 
+  const corrected = reports.flatMap((report) => correctionsOf({ report })).map(({ date }) => date);
   const [balances, away] = await Promise.all([
-    payrollLinesOf(ctx, reports),
-    through ? collectAbsence(ctx, person, absenceIds, { before, through }) : { absence: [], time: [] },
+    collectBalances(ctx, person, reports, through === progress.approvedThrough ? through : null),
+    through
+      ? collectAbsence(ctx, person, absenceIds, { before, through, corrected })
+      : { absence: [], time: [] },
   ]);
   const worked = reports.flatMap((report) => timeLinesOf(report, timeReport.timeCodes));
   return {
     time: sumTimeLines([...worked, ...away.time]),
     absence: away.absence,
-    balances: balances.flat(),
+    balances,
     unreported,
   };
 }

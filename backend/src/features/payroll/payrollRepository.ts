@@ -1,4 +1,5 @@
 import type { Absence } from '@hourwell/domain/absence';
+import type { PayrollLine } from '@hourwell/domain/balances';
 import type { CalendarDate, Instant } from '@hourwell/domain/calendar';
 import type { DimensionKind } from '@hourwell/domain/organisation';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
@@ -29,6 +30,7 @@ const partsOfBatch = defineQuery(parts, { where: ['batch'] });
 
 const exportedTime = defineCollection<{ through: CalendarDate }>('payrollTime');
 const exportedAbsences = defineCollection<{ days: AbsenceDay[] }>('payrollAbsences');
+const exportedUnsettled = defineCollection<{ lines: PayrollLine[] }>('payrollBalances');
 const exportedClaims = defineCollection<{ claimId: string; batch: number }>('payrollClaims');
 const claimsOfBatch = defineQuery(exportedClaims, { where: ['batch'] });
 
@@ -55,6 +57,12 @@ export const getExportedDays = async (db: Database, absenceId: string) =>
   (await db.get(exportedAbsences, absenceId))?.days ?? [];
 export const putExportedDays = (tx: Transaction, absenceId: string, days: AbsenceDay[]) =>
   tx.put(exportedAbsences, absenceId, { days });
+
+/** The corrections to a leaver's balances that payroll has been told of and that no settlement holds. */
+export const getExportedUnsettled = async (db: Database, userId: string) =>
+  (await db.get(exportedUnsettled, userId))?.lines ?? [];
+export const putExportedUnsettled = (tx: Transaction, userId: string, lines: PayrollLine[]) =>
+  tx.put(exportedUnsettled, userId, { lines });
 
 /** Call it when an absence is approved, and when an approved one changes. */
 export const noteAbsenceForPayroll = (tx: Transaction, { id, userId }: Pick<Absence, 'id' | 'userId'>) =>
