@@ -12,7 +12,7 @@ export const emptyCallFeature: ServerFeature = {
       call: emptyCall,
       maxBytes: 100,
       async answer({ idToken }, { services }) {
-        const uid = idToken && (await services.accounts.uidOf(idToken));
+        const uid = idToken && (await services.accounts.verify(idToken))?.uid;
         if (!uid) throw commonRefusal('signed-out');
         const path = `tallies/${uid}`;
         await services.documents.transaction(async (reader) => {

@@ -1,6 +1,6 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
 import { once } from 'node:events';
-import { exchangeToken } from '@hourwell/api/sign-in';
+import { exchangeToken, getProfile } from '@hourwell/api/sign-in';
 import { openIdProviders } from '@hourwell/backend/adapters/openIdProviders';
 import { resetSignIn } from '@hourwell/backend/features/sign-in/resetSignIn';
 import express from 'express';
@@ -106,6 +106,19 @@ test('after the first sign-in the account counts, and no longer the address', as
 
   await resetSignIn(await org.context(), '0042');
   expect(await personFor(idToken({ sub: 'account-2' }))).toBe('42');
+});
+
+test('a reset ends the sign-ins made before it, also after the next import', async () => {
+  const { org } = await setUp();
+  const operator = await org.context();
+  const profileAfterSignIn = (signedInAt) => {
+    org.server.services.accounts.verify = async (uid) => ({ uid, signedInAt });
+    return org.as('anna').call(getProfile, {});
+  };
+  await resetSignIn(operator, '42');
+  await org.import({ people: { anna: { name: 'Anna Ny' } } });
+  await expect(profileAfterSignIn(operator.now - 1000)).rejects.toThrow('common/signed-out');
+  expect(await profileAfterSignIn(operator.now + 1000)).toMatchObject({ name: 'Anna Ny' });
 });
 
 test('a claim that the organisation names finds the person instead', async () => {

@@ -49,7 +49,7 @@ export async function buildOrganisation(
     features,
     services: {
       ...services,
-      accounts: { ...services.accounts, uidOf: async (uid) => uid },
+      accounts: { ...services.accounts, verify: async (uid) => ({ uid, signedInAt: org.now() }) },
       clock: () => instant(stoppedAt ?? Date.now()),
     },
   };

@@ -3,9 +3,17 @@ import { expect, test } from 'vitest';
 import { firebaseAccounts } from './firebaseAccounts';
 
 const failingWith = (code, message) =>
-  firebaseAccounts({ verifyIdToken: () => Promise.reject(new FirebaseAuthError({ code, message })) }).uidOf(
+  firebaseAccounts({ verifyIdToken: () => Promise.reject(new FirebaseAuthError({ code, message })) }).verify(
     'token',
   );
+
+test('a renewed token still tells when its owner signed in', async () => {
+  const verifyIdToken = async () => ({ uid: 'acme:42', auth_time: 1_000, iat: 9_000 });
+  expect(await firebaseAccounts({ verifyIdToken }).verify('token')).toEqual({
+    uid: 'acme:42',
+    signedInAt: 1_000_000,
+  });
+});
 
 test('an expired or forged token is nobody’s', async () => {
   expect(await failingWith('id-token-expired', 'Firebase ID token has expired.')).toBeNull();

@@ -1,3 +1,4 @@
+import { instant } from '@hourwell/domain/calendar';
 import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
 import type { Accounts } from '../services/Accounts';
 
@@ -19,9 +20,10 @@ const isBadToken = (error: unknown) =>
   (!error.hasCode('argument-error') || error.message.includes('ID token'));
 
 export const firebaseAccounts = (auth: Auth): Accounts => ({
-  async uidOf(idToken) {
+  async verify(idToken) {
     try {
-      return (await auth.verifyIdToken(idToken)).uid;
+      const { uid, auth_time: seconds } = await auth.verifyIdToken(idToken);
+      return { uid, signedInAt: instant(seconds * 1000) };
     } catch (error) {
       if (isBadToken(error)) return null;
       throw error;

@@ -75,11 +75,11 @@ export async function runAdmin(createServices: () => ServerServices, program = n
       console.log(`Claims marked paid: ${await markBatchPaid(await open(options), options.batch)}`),
     );
 
-  forCompany('reset-sign-in', 'let a person sign in with a new account at the provider')
+  forCompany('reset-sign-in', 'sign a person out on every phone, and match them anew at the next sign-in')
     .argument('<employee-number>')
     .action(async (employeeNumber, options) => {
       const { name } = await resetSignIn(await open(options), employeeNumber);
-      console.log(`${name} is matched anew at the next sign-in.`);
+      console.log(`${name} is signed out, and is matched anew at the next sign-in.`);
     });
 
   try {

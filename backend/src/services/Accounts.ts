@@ -1,7 +1,9 @@
+import type { Instant } from '@hourwell/domain/calendar';
+
 /** What the server needs of Firebase Authentication. */
 export interface Accounts {
   /** Null for a token that is expired, forged or malformed. */
-  uidOf(idToken: string): Promise<string | null>;
+  verify(idToken: string): Promise<{ uid: string; signedInAt: Instant } | null>;
   customToken(uid: string): Promise<string>;
 }
 

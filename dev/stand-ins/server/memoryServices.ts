@@ -15,7 +15,10 @@ export function memoryServices(): ServerServices & { documents: MemoryDocuments 
       delete: async (path) => void files.delete(path),
       signedUrl: async (path) => `https://files.invalid/${path}`,
     },
-    accounts: { uidOf: async (idToken) => idToken, customToken: async (uid) => uid },
+    accounts: {
+      verify: async (uid) => ({ uid, signedInAt: instant(Date.now()) }),
+      customToken: async (uid) => uid,
+    },
     identityProviders: {
       endpointsOf: async ({ issuer }) => ({
         authorizationEndpoint: `${issuer}/auth`,

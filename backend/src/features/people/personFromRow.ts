@@ -44,6 +44,7 @@ export function personFromRow(
     managerId: row.has('manager') ? row.manager && personIdOf(row.manager) : (known?.managerId ?? null),
     managerOf: known?.managerOf ?? [],
     active: row.active ?? known?.active ?? true,
+    signInResetAt: known?.signInResetAt ?? null,
     hired: row.hired,
     left: row.has('left') ? row.left : (known?.left ?? null),
     balancesFrom: laterDate(balancesFrom, row.hired),

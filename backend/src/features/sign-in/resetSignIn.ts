@@ -1,13 +1,15 @@
 import type { Context } from '../../server';
 import { OperatorError } from '../../server/OperatorError';
-import { getPerson } from '../people/peopleRepository';
+import { getPerson, putPerson } from '../people/peopleRepository';
 import { personIdOf } from '../people/personIdOf';
 import { deleteLink } from './signInRepository';
 
-/** For someone who got a new account at the provider: their next sign-in counts as the first. */
-export async function resetSignIn({ db }: Context, employeeNumber: string) {
-  const person = employeeNumber.trim() && (await getPerson(db, personIdOf(employeeNumber)));
-  if (!person) throw new OperatorError(`Nobody has the employee number “${employeeNumber}”.`);
-  await db.transaction((tx) => deleteLink(tx, person.id));
-  return person;
-}
+/** Signs a person out on every phone. Their next sign-in counts as the first, so it can be with a new account. */
+export const resetSignIn = ({ db, now }: Context, employeeNumber: string) =>
+  db.transaction(async (tx) => {
+    const person = employeeNumber.trim() && (await getPerson(tx, personIdOf(employeeNumber)));
+    if (!person) throw new OperatorError(`Nobody has the employee number “${employeeNumber}”.`);
+    deleteLink(tx, person.id);
+    putPerson(tx, { ...person, signInResetAt: now });
+    return person;
+  });

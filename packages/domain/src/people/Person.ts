@@ -1,10 +1,10 @@
-import type { CalendarDate } from '../calendar';
+import type { CalendarDate, Instant } from '../calendar';
 import type { TermsHistory } from './Terms';
 
 export const ROLES = ['employee', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-/** Written by the import alone. */
+/** Written by the operator's commands alone. */
 export interface Person {
   /** Unique within the organisation. */
   id: string;
@@ -16,6 +16,8 @@ export interface Person {
   managerOf: string[];
   /** An inactive person is locked out. */
   active: boolean;
+  /** A sign-in from before this moment no longer counts. */
+  signInResetAt: Instant | null;
   hired: CalendarDate;
   /** The last day of employment. */
   left: CalendarDate | null;
