@@ -1,3 +1,4 @@
+import type { Absence } from '@hourwell/domain/absence';
 import { addDays, type CalendarDate, type DateRange, isWithin } from '@hourwell/domain/calendar';
 import { periodAround } from '@hourwell/domain/organisation';
 import type { Person } from '@hourwell/domain/people';
@@ -32,6 +33,7 @@ export async function loadTimesheet(
   person: Person,
   period: DateRange,
   checking: readonly CalendarDate[] = [],
+  knownAbsences?: readonly Absence[],
 ) {
   const { db, organisation } = ctx;
   const beyond = checking
@@ -43,7 +45,7 @@ export async function loadTimesheet(
     reportsAround(ctx, person.id, beyond),
     getProgress(db, person.id),
     loadPlan(ctx, person, range),
-    listAbsencesIn(db, person.id, range),
+    knownAbsences ?? listAbsencesIn(db, person.id, range),
   ]);
   const correcting = await reportsCorrecting(ctx, person.id, [report, ...neighbours]);
 

@@ -1,7 +1,8 @@
 import type { ReportView } from '@hourwell/api/time-report';
-import type { Person } from '@hourwell/domain/people';
-import type { Decision } from '@hourwell/domain/tasks';
 import type { DateRange } from '@hourwell/domain/calendar';
+import type { Person } from '@hourwell/domain/people';
+import { rangeOver } from '@hourwell/domain/schedule';
+import type { Decision } from '@hourwell/domain/tasks';
 import {
   nextToApprove,
   reviewOf,
@@ -10,11 +11,13 @@ import {
   timeRefusal,
 } from '@hourwell/domain/time-report';
 import type { Context, Transaction } from '../../server';
+import { loadFacts } from '../balances/loadFacts';
 import { prepareSettlement } from '../balances/prepareSettlement';
+import { readRoster } from '../schedule/rosterRepository';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
 import { openTask } from '../tasks/taskWrites';
 import { withCorrectionsTakenBack } from './corrections';
-import { loadTimesheet } from './loadTimesheet';
+import { loadTimesheet, reportsAround } from './loadTimesheet';
 import { getReport, putReportWithStatus } from './reportRepository';
 import { viewReport } from './viewReport';
 
@@ -33,7 +36,14 @@ async function approve(
   period: DateRange,
   decision: Decision,
 ) {
-  const { sheet, progress } = await loadTimesheet({ ...ctx, db: tx }, employee, period);
+  const within = { ...ctx, db: tx };
+  const [facts] = await Promise.all([
+    loadFacts(within, employee),
+    // Both the facts and the timesheet go on to need these, and here they share the first round trip.
+    reportsAround(within, employee.id, [period.from, ctx.today]),
+    readRoster(tx, employee.id, rangeOver([period.from, period.to, ctx.today])),
+  ]);
+  const { sheet, progress } = await loadTimesheet(within, employee, period, [], facts.absences);
   const due = nextToApprove(employee, progress, ctx.organisation.periods);
   if (due.from < period.from) throw timeRefusal('approve-earlier-first', { ...due });
   // Otherwise the same hours could be paid as work now, and as absence once that is approved.
