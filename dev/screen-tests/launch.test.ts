@@ -34,6 +34,16 @@ test.each([
   expect(await launch(storage, stalledAccounts)).toBe('starting');
 });
 
+test('a sign-out that was cut short is finished at the next launch', async () => {
+  const { storage } = memoryDisk();
+  const accounts = memoryAccounts('anna');
+  const stalled = { ...accounts, signOut: () => new Promise(() => undefined) };
+  await launch(storage, stalled, (signIn) => void signIn.signOut());
+  expect(await launch(storage, accounts)).toBe('signed-out');
+  expect(await launch(storage, accounts, () => accounts.signIn('anna'))).toBe('anna');
+  expect(await launch(storage, accounts)).toBe('anna');
+});
+
 test('it opens on a full disk, and with last lists that cannot be read', async () => {
   const { storage, disk } = memoryDisk();
   await launch(storage, memoryAccounts('anna'));

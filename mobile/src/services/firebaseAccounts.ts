@@ -18,6 +18,7 @@ export function firebaseAccounts(auth: Auth): Accounts {
       await signInWithCustomToken(auth, customToken);
     },
     async signOut(accountId) {
+      await auth.authStateReady();
       if (userOf(accountId)) await signOut(auth);
     },
     async idToken(accountId, renew) {

@@ -15,6 +15,8 @@ export type SignInState =
 const HOLDER = 'holder';
 /** Whose sign-in was in force when the app last ran. */
 const SIGNED_IN = 'signed-in';
+/** Who began to sign out. If the app was closed meanwhile, the next launch finishes it. */
+const LEAVING = 'leaving';
 
 /** Follows the account, and keeps one open session for whoever is signed in. */
 export function createSignInState(services: DeviceServices, features: readonly Feature[]) {
@@ -22,6 +24,8 @@ export function createSignInState(services: DeviceServices, features: readonly F
   const device = deviceShelf(services.storage);
   const kinds = features.flatMap((feature) => feature.outboxKinds ?? []);
   let current: { session: Session; stop(): void } | null = null;
+  /** The account that Firebase named last; undefined until it has restored one. */
+  let reported: string | null | undefined;
   let lastStep = Promise.resolve();
 
   const inTurn = (step: () => Promise<void>) =>
@@ -63,18 +67,27 @@ export function createSignInState(services: DeviceServices, features: readonly F
     await device.write(SIGNED_IN, accountId).catch(() => undefined);
   }
 
+  async function leave(session: Session) {
+    await tidyAfter(session).finally(() => services.accounts.signOut(session.accountId));
+    await device.remove(LEAVING);
+  }
+
+  /** Firebase asks its server before it restores an account, which takes a minute on a stalled network. */
+  async function resume() {
+    const [leaving, signedIn] = await Promise.all(
+      [LEAVING, SIGNED_IN].map((key) => device.read<string>(key)),
+    );
+    if (leaving) await leave(await openSession(services, leaving, kinds));
+    else if (signedIn && reported === undefined) await follow(signedIn);
+  }
+
   return {
     store,
     start() {
-      let restored = false;
+      void inTurn(resume);
       const unsubscribe = services.accounts.onChange((accountId) => {
-        restored = true;
-        void inTurn(() => follow(accountId));
-      });
-      // Firebase asks its server before it restores an account, which takes a minute on a stalled network.
-      void inTurn(async () => {
-        const accountId = await device.read<string>(SIGNED_IN);
-        if (accountId && !restored) await follow(accountId);
+        reported = accountId;
+        void inTurn(() => follow(reported ?? null));
       });
       return () => {
         unsubscribe();
@@ -87,7 +100,8 @@ export function createSignInState(services: DeviceServices, features: readonly F
         if (!session) return;
         store.setState({ status: 'starting' }, true);
         close();
-        await tidyAfter(session).finally(() => services.accounts.signOut(session.accountId));
+        await device.write(LEAVING, session.accountId).catch(() => undefined);
+        await leave(session);
       }),
   };
 }
