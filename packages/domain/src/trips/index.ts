@@ -1,6 +1,5 @@
 export * from './claimRules';
 export * from './distance/Fix';
-export { WORST_ACCURACY_M } from './distance/Track';
 export * from './distance/TripMeter';
 export * from './DrivingHabits';
 export * from './logTrip';

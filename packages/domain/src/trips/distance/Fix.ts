@@ -21,6 +21,8 @@ export interface Fix extends Point {
   speed: number | null;
 }
 
+export const WORST_ACCURACY_M = 50;
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
 

@@ -1,6 +1,7 @@
 import { hasSpeed, LONGEST_HOP_M } from './drift';
 import { type Fix, metresBetween } from './Fix';
-import { closeTrack, EMPTY_TRACK, extendTrack, GAP_METRES, GAP_SECONDS, type Track } from './Track';
+import { GAP_METRES, GAP_SECONDS, type Line } from './Line';
+import { closeTrack, EMPTY_TRACK, extendTrack, type Track } from './Track';
 
 const FIXES_PER_CHECKPOINT = 64;
 const LONGEST_SILENCE_SECONDS = 300;
@@ -37,7 +38,7 @@ export class SegmentMeter {
   }
 
   /** `end` is null while the segment is being recorded. */
-  read(start: number, end: number | null): Track {
+  read(start: number, end: number | null): Line {
     for (const fix of this.fixes.slice(this.measured)) {
       if (this.measured % FIXES_PER_CHECKPOINT === 0)
         this.checkpoints[this.measured / FIXES_PER_CHECKPOINT] = this.track;
@@ -45,7 +46,7 @@ export class SegmentMeter {
       this.measured += 1;
     }
     const track = closeTrack(this.track);
-    return { ...track, gaps: track.gaps + this.gapsAtEdges(track, start, end) };
+    return { ...track.line, gaps: track.line.gaps + this.gapsAtEdges(track, start, end) };
   }
 
   private gapsAtEdges({ firstBelieved, lastBelieved }: Track, start: number, end: number | null): number {

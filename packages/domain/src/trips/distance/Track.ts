@@ -1,85 +1,35 @@
-import { type CornerFilter, filterCorners, NO_CORNERS } from './corners';
-import { type DriftFilter, filterDrift, hasSpeed, LONGEST_HOP_M, NO_DRIFT } from './drift';
-import { type Fix, metresBetween, type RoutePoint, secondsBetween } from './Fix';
-import { filterJumps, isDrivable, type JumpFilter, lastBelieved, NO_JUMPS } from './jumps';
-
-export const WORST_ACCURACY_M = 50;
-export const GAP_SECONDS = 20;
-export const GAP_METRES = 100;
-
-/** The kept points, newest first. Tracks share their older points, so a new one costs the same at any length. */
-export interface KeptPoint {
-  fix: Fix;
-  after: RoutePoint['after'];
-  before: KeptPoint | null;
-}
+import { filterExcursions, type Fork } from './excursions';
+import { type Fix, WORST_ACCURACY_M } from './Fix';
+import { filterJumps, type JumpFilter, lastBelieved, NO_JUMPS } from './jumps';
+import { closeLine, EMPTY_LINE, type Line } from './Line';
+import { filterWalks, NO_WALK, untilParked, type WalkFilter } from './walks';
 
 /** An unbroken recording as measured so far. It is never changed, so an earlier one can be gone back to. */
 export interface Track {
-  metres: number;
-  gaps: number;
-  kept: KeptPoint | null;
+  line: Line;
   firstBelieved: Fix | null;
   lastBelieved: Fix | null;
   lastAccurate: Fix | null;
   jumps: JumpFilter;
-  drift: DriftFilter;
-  corners: CornerFilter;
+  forks: readonly Fork[];
+  walk: WalkFilter;
 }
 
 export const EMPTY_TRACK: Track = {
-  metres: 0,
-  gaps: 0,
-  kept: null,
+  line: EMPTY_LINE,
   firstBelieved: null,
   lastBelieved: null,
   lastAccurate: null,
   jumps: NO_JUMPS,
-  drift: NO_DRIFT,
-  corners: NO_CORNERS,
+  forks: [],
+  walk: NO_WALK,
 };
 
-function keep(draft: Track, fix: Fix) {
-  if (draft.kept?.fix === fix) return;
-  if (draft.kept) draft.metres += metresBetween(draft.kept.fix, fix);
-  draft.kept = { fix, after: draft.kept ? 'drive' : 'break', before: draft.kept };
-}
-
-/** Whether the car may have gone some way between two fixes that the phone did not see. */
-function isGap({ corners }: Track, a: Fix, b: Fix): boolean {
-  const [metres, seconds] = [metresBetween(a, b), secondsBetween(a, b)];
-  const lastMove = corners.passed.at(-1);
-  const underWay = hasSpeed(a) || hasSpeed(b) || (!!lastMove && secondsBetween(lastMove, a) <= GAP_SECONDS);
-  if (!underWay && metres <= LONGEST_HOP_M) return false;
-  const rolled = hasSpeed(a) && hasSpeed(b) ? Math.min(a.speed ?? 0, b.speed ?? 0) * seconds : 0;
-  return Math.max(rolled, metres) >= GAP_METRES && (seconds > GAP_SECONDS || !isDrivable(a, b));
-}
-
-/** A gap counts as the straight line across it. A leap that no car could make counts as nothing. */
-function breakLine(draft: Track, from: Fix, to: Fix) {
-  const leap = metresBetween(from, to) > WORST_ACCURACY_M && !isDrivable(from, to);
-  const gap = isGap(draft, from, to);
-  if (!gap && !leap) return;
-  if (draft.drift.anchor) keep(draft, draft.drift.anchor);
-  if (gap) keep(draft, from);
-  draft.metres += leap ? 0 : metresBetween(from, to);
-  draft.gaps += gap ? 1 : 0;
-  draft.kept = { fix: to, after: gap ? 'gap' : 'break', before: draft.kept };
-  draft.drift = NO_DRIFT;
-  draft.corners = NO_CORNERS;
-}
-
 function believe(draft: Track, fix: Fix) {
-  if (draft.lastBelieved) breakLine(draft, draft.lastBelieved, fix);
   draft.firstBelieved ??= fix;
   draft.lastBelieved = fix;
-  const [drift, moves] = filterDrift(draft.drift, fix);
-  draft.drift = drift;
-  for (const move of moves) {
-    const [corners, corner] = filterCorners(draft.corners, move);
-    draft.corners = corners;
-    if (corner) keep(draft, corner);
-  }
+  [draft.forks, draft.line] = filterExcursions(draft.forks, draft.line, fix);
+  [draft.walk, draft.line] = filterWalks(draft.walk, draft.line, fix);
 }
 
 /** The track after one more fix, which is later than all before it. */
@@ -96,6 +46,5 @@ export function extendTrack(track: Track, fix: Fix): Track {
 export function closeTrack(track: Track): Track {
   const draft = { ...track };
   for (const fix of lastBelieved(track.jumps)) believe(draft, fix);
-  if (draft.drift.anchor) keep(draft, draft.drift.anchor);
-  return draft;
+  return { ...draft, line: closeLine(untilParked(draft.walk, draft.line)) };
 }

@@ -60,6 +60,71 @@ describe.each([
     });
   });
 
+  test.each([
+    ['back', (s) => s > 20 && s < 45, (s) => s >= 45 && s < 75],
+    ['out', (s) => s >= 50 && s < 75, (s) => s > 20 && s < 50],
+  ])('the way %s of a lasting jump is not paid for as a gap', (_, isMoved, isSilent) => {
+    const fixes = moveSome(isMoved, 1200).filter((_, s) => !isSilent(s));
+    expect(measure(phone(fixes))).toMatchObject({ distanceKm: 2, gaps: 1 });
+  });
+
+  test('40 seconds of scattered fixes add nothing', () => {
+    const offset = fc.integer({ min: 150, max: 2000 });
+    fc.assert(
+      fc.property(fc.array(offset, { minLength: 40, maxLength: 40 }), (offsets) => {
+        const scattered = road.map((each, s) => ({
+          ...each,
+          lat: (offsets[s - 30] ?? 0) * (-1) ** s * METRE,
+        }));
+        expect(km(scattered)).toBe(2);
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
+  describe('on foot', () => {
+    /** Legs of `[seconds, metres a second east, north]`, one after the other. */
+    function journey(...legs) {
+      let [second, east, north] = [0, 0, 0];
+      const steps = legs.flatMap(([seconds, ...velocity]) => Array(seconds).fill(velocity));
+      return [[0, 0], ...steps].map(([eastward, northward]) =>
+        fix(second++, (east += eastward), (north += northward), { speed: Math.hypot(eastward, northward) }),
+      );
+    }
+    const [drive, halt, walk, walkBack] = [
+      [100, 20, 0],
+      [20, 0, 0.01],
+      [300, 0, 1.4],
+      [300, 0, -1.4],
+    ];
+
+    test.each([
+      ['from the car', [drive, halt, walk, halt, walk], 2],
+      ['to the car', [walk, halt, drive], 2],
+      ['on an errand', [drive, halt, walk, halt, walkBack, halt, drive], 4],
+    ])('a walk %s is not paid for', (_, legs, driven) => {
+      const { distanceKm, gaps } = measure(phone(journey(...legs)));
+      expect(Math.abs(distanceKm - driven)).toBeLessThan(0.02);
+      expect(gaps).toBe(0);
+    });
+
+    test.each([
+      ['rolls at walking pace between two drives', [drive, walk, drive], 4.42],
+      [
+        'stops and goes up to the end',
+        [
+          drive,
+          ...Array(10)
+            .fill([halt, [30, 1.4, 0]])
+            .flat(),
+        ],
+        2.42,
+      ],
+    ])('a queue that %s is not taken for a walk', (_, legs, driven) => {
+      expect(km(journey(...legs))).toBeCloseTo(driven, 1);
+    });
+  });
+
   test.each([1, 300, 3600])('a stale first fix stamped %i s earlier adds nothing', (age) => {
     expect(km([fix(-age, -3000), ...road])).toBe(2);
   });
@@ -104,6 +169,14 @@ describe('gaps', () => {
   test('a short gap is pointed out also by a phone that reports no speed', () => {
     const slow = during(0, 200, (s) => fix(s, 3 * s)).filter((_, s) => s <= 70 || s >= 130);
     expect(measure(slow).gaps).toBe(1);
+  });
+
+  test('a tunnel that loops back is pointed out, and not taken for a walk', () => {
+    const looped = during(0, 160, (s) => fix(s, 20 * s - (s > 50 ? 1140 : 0), 0, { speed: 20 }));
+    expect(measure(looped.filter((_, s) => s <= 50 || s >= 111))).toMatchObject({
+      distanceKm: 2.06,
+      gaps: 1,
+    });
   });
 
   test('a phone that repeats its last position through a tunnel loses nothing', () => {

@@ -40,20 +40,20 @@ export class TripMeter {
   }
 
   read(): MeterReading {
-    const tracks = this.tracks();
+    const lines = this.lines();
     return {
-      distanceKm: roundKm(tracks.reduce((sum, track) => sum + track.metres, 0) / 1000),
-      gaps: tracks.reduce((sum, track) => sum + track.gaps, 0),
+      distanceKm: roundKm(lines.reduce((sum, line) => sum + line.metres, 0) / 1000),
+      gaps: lines.reduce((sum, line) => sum + line.gaps, 0),
       lastFix: this.meters.at(-1)?.fixes.at(-1) ?? null,
-      lastMovedAt: tracks.at(-1)?.drift.anchor?.t ?? null,
+      lastMovedAt: lines.at(-1)?.drift.anchor?.t ?? null,
     };
   }
 
   /** The kept points, or the newest `limit` of them. */
   route(limit = Infinity): RoutePoint[] {
     const points: RoutePoint[] = [];
-    for (const track of this.tracks().reverse())
-      for (let kept = track.kept; kept && points.length < limit; kept = kept.before)
+    for (const line of this.lines().reverse())
+      for (let kept = line.kept; kept && points.length < limit; kept = kept.before)
         points.push({ lat: kept.fix.lat, lng: kept.fix.lng, t: kept.fix.t, after: kept.after });
     return points.reverse();
   }
@@ -62,7 +62,7 @@ export class TripMeter {
     return (this.meters[index] ??= new SegmentMeter());
   }
 
-  private tracks() {
+  private lines() {
     return this.segments.map(({ start, end }, index) => this.meterOf(index).read(start, end));
   }
 }

@@ -17,11 +17,13 @@ const STALE_SECONDS = 45;
 export interface JumpFilter {
   trusted: Fix | null;
   doubted: readonly Fix[];
+  /** The doubted run began where the car could be after a jump. So does, by chance, one of many scattered fixes. */
+  isBack: boolean;
   /** The speed over the last step that followed, for phones that report none. */
   pace: number;
 }
 
-export const NO_JUMPS: JumpFilter = { trusted: null, doubted: [], pace: 0 };
+export const NO_JUMPS: JumpFilter = { trusted: null, doubted: [], isBack: false, pace: 0 };
 
 const speedBetween = (a: Fix, b: Fix) => metresBetween(a, b) / secondsBetween(a, b);
 const errorBetween = (a: Fix, b: Fix) => a.accuracy + b.accuracy + 10;
@@ -66,17 +68,17 @@ export function filterJumps(filter: JumpFilter, fix: Fix): [JumpFilter, readonly
   if (previous && follows(previous, fix, filter.pace)) {
     const run = [...doubted, fix];
     const proven =
-      !doubted[0] || (run.length >= PROOF_FIXES && secondsBetween(doubted[0], fix) >= PROOF_SECONDS);
-    return proven ? [{ trusted: fix, doubted: [], pace }, run] : [{ trusted, doubted: run, pace }, []];
+      !doubted[0] ||
+      (run.length >= PROOF_FIXES && (filter.isBack || secondsBetween(doubted[0], fix) >= PROOF_SECONDS));
+    return proven ? [{ ...NO_JUMPS, trusted: fix, pace }, run] : [{ ...filter, doubted: run, pace }, []];
   }
   if (liesOnTheWay(filter, fix))
-    return [{ trusted: previous, doubted: [fix], pace: paceOf(filter) }, doubted];
-  if (trusted && follows(trusted, fix, filter.pace)) return [{ ...filter, trusted: fix, doubted: [] }, [fix]];
-  return [{ ...filter, doubted: [fix] }, []];
+    return [{ trusted: previous, doubted: [fix], isBack: false, pace: paceOf(filter) }, doubted];
+  return [{ ...filter, doubted: [fix], isBack: !!trusted && follows(trusted, fix, filter.pace) }, []];
 }
 
 /** The doubted fixes that are believed when no more will come. */
-export function lastBelieved({ trusted, doubted }: JumpFilter): readonly Fix[] {
-  if (!trusted || !doubted[0]) return doubted;
+export function lastBelieved({ trusted, doubted, isBack }: JumpFilter): readonly Fix[] {
+  if (!trusted || !doubted[0] || isBack) return doubted;
   return doubted.length >= PROOF_FIXES && isDrivable(trusted, doubted[0]) ? doubted : [];
 }
