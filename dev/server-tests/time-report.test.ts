@@ -141,6 +141,29 @@ describe('time that turns up late', () => {
   });
 });
 
+it('charges flex leave on a day that was filled from the schedule, before and after approval', async () => {
+  const { org, september } = await afterSeptember('anna');
+  const takeOff = async (date, more) => {
+    const { id } = await applyFor(org.as('anna'), date, date, { typeId: 'flex', ...more });
+    await decide(org.as('maria'), 'approve_absence', id);
+  };
+  await september.fill();
+  await september.addRow('2026-09-05', { minutes: 900 });
+  await takeOff(MON, { fromTime: '15:00' });
+  await takeOff('2026-09-08');
+  await september.addRow('2026-09-08', { start: '09:00', end: '10:00' });
+  expect((await september.read()).review).toMatchObject({
+    flexMinutes: 900 - 120 - 420,
+    workedWhileAbsent: [],
+  });
+
+  await september.submit();
+  await september.decide();
+  await takeOff('2026-09-09', { toTime: '09:00' });
+  const ctx = await org.context('anna');
+  expect((await balanceSummary(ctx, ctx.caller)).flex.value).toBe(360 - 60);
+});
+
 it('settles the flex that the review showed, the same for the same month in all three modes', async () => {
   const { org } = await afterSeptember('anna');
   const [day, period, discrepancy] = ['anna', 'bo', 'cia'].map((person) => reportTime(org, person, MON));

@@ -4,7 +4,7 @@ import type { PlannedDay, TimeAway } from '../schedule';
 import type { TimeCode } from './settings';
 import { isEditable, type TimeReport } from './TimeReport';
 import type { TimeRow } from './TimeRow';
-import { workedRows } from './workedRows';
+import { rowsLessAbsence, workedRows } from './workedRows';
 
 export interface SheetAbsence extends TimeAway, Pick<AbsenceType, 'name' | 'draws'> {
   id: string;
@@ -47,11 +47,17 @@ const isSettled = ({ approvedThrough }: Timesheet, date: CalendarDate) =>
 export const isOpen = (sheet: Timesheet) =>
   isEditable(sheet.report) && !isSettled(sheet, sheet.report.periodEnd);
 
-export function workedOn(sheet: Timesheet, date: CalendarDate) {
+const countedBy = (rule: typeof workedRows) => (sheet: Timesheet, date: CalendarDate) => {
   const day = plannedOn(sheet, date);
   const rows = rowsOn(sheet, date);
-  return day && !isSettled(sheet, date) ? workedRows(day, rows, approvedAbsences(sheet), sheet.zone) : rows;
-}
+  return day && !isSettled(sheet, date) ? rule(day, rows, approvedAbsences(sheet), sheet.zone) : rows;
+};
+
+/** What counts of the stored rows. */
+export const enteredOn = countedBy(rowsLessAbsence);
+
+/** That, and the standing schedule of discrepancy mode. */
+export const workedOn = countedBy(workedRows);
 
 export const withReport = (sheet: Timesheet, changes: Partial<TimeReport>): Timesheet => ({
   ...sheet,

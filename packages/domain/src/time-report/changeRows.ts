@@ -4,7 +4,7 @@ import type { Refusal } from '../refusal';
 import { isCorrection } from './TimeReport';
 import { timeRefusal } from './timeRefusal';
 import { isPunched, rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
-import { plannedOn, rowsOn, type Timesheet, withReport, workedOn } from './Timesheet';
+import { enteredOn, plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
 
 export const MAX_ROWS_PER_REPORT = 400;
 
@@ -13,7 +13,7 @@ const withRow = (sheet: Timesheet, row: TimeRow) => withReport(sheet, { rows: [.
 function overlapRefusal(sheet: Timesheet, row: TimeRow): Refusal | null {
   if (row.startsAt === null) return null;
   const around = [addDays(row.date, -1), addDays(row.date, 1)];
-  const stored = [row.date, ...around].flatMap((date) => rowsOn(sheet, date));
+  const stored = [row.date, ...around].flatMap((date) => enteredOn(sheet, date));
   // A row takes its time out of a standing shift of its own date, but not of another date or another report.
   const fixed = isCorrection(row, sheet.report) ? [row.date, ...around] : around;
   const other = [...stored, ...fixed.flatMap((date) => workedOn(sheet, date))].find((held) =>
@@ -44,8 +44,8 @@ export function rowRefusal(sheet: Timesheet, row: TimeRow): Refusal | null {
 export function checkRestoredShifts(before: Timesheet, after: Timesheet) {
   const gone = before.report.rows.filter((row) => row.replacesShiftId && !after.report.rows.includes(row));
   for (const { date } of gone) {
-    const stored = rowsOn(after, date);
-    const standing = workedOn(after, date).filter((row) => !stored.includes(row));
+    const stored = enteredOn(after, date).map(({ id }) => id);
+    const standing = workedOn(after, date).filter(({ id }) => !stored.includes(id));
     const refusal = standing
       .map((row) => overlapRefusal(after, row) ?? limitRefusal(after, date))
       .find(Boolean);

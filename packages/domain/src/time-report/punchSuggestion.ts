@@ -73,7 +73,7 @@ function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], row
     return { ...pair, ...booked, replacesShiftId: shift?.id ?? null };
   });
   return take(
-    removeRows(sheet, (row) => displaced.includes(row)),
+    removeRows(sheet, (row) => displaced.some(({ id }) => id === row.id)),
     rows,
   );
 }

@@ -6,6 +6,7 @@ import {
   clockSpan,
   instantFrom,
   lengthOf,
+  overlapOf,
   type PlannedDay,
   type Shift,
   type Span,
@@ -44,6 +45,34 @@ export function scheduledRows(shift: Shift, gaps: readonly Span[], zone: string)
   });
 }
 
+/** A row filled from the schedule says no more than the schedule did, so absence approved since takes its place. */
+export function rowsLessAbsence(
+  { date, shifts }: PlannedDay,
+  rows: readonly TimeRow[],
+  absences: readonly TimeAway[],
+  zone: string,
+): readonly TimeRow[] {
+  return rows.flatMap((row) => {
+    const shift = row.source === 'schedule' && shifts.find(({ id }) => id === row.replacesShiftId);
+    if (!shift) return row;
+    // Another row lies inside it only if that was entered during an absence that has been cancelled.
+    const others = rows.flatMap((other) => (other === row ? [] : rowSpans(date, other, zone)));
+    const gaps = [...awaySpans(date, absences), ...others];
+    const [span] = gaps.length > 0 ? rowSpans(date, row, zone) : [];
+    if (!span || gaps.every((gap) => overlapOf(span, gap) === 0)) return row;
+    const { id, timeCode, dimensions, comment } = row;
+    return scheduledRows(shift, [...gaps, ...without([clockSpan(shift)], [span])], zone).map(
+      (part, index) => ({
+        ...part,
+        id: index === 0 ? id : `${id}_${index}`,
+        timeCode,
+        dimensions,
+        comment,
+      }),
+    );
+  });
+}
+
 /** In discrepancy mode, the shifts that count as worked because no row replaces them. */
 export const standingShifts = (day: PlannedDay, rows: readonly TimeRow[]) =>
   day.mode === 'discrepancy' && day.counted
@@ -61,7 +90,7 @@ export function workedRows(
   zone: string,
 ): readonly TimeRow[] {
   const standing = standingShifts(day, rows);
-  if (standing.length === 0) return rows;
+  if (standing.length === 0) return rowsLessAbsence(day, rows, absences, zone);
   const gaps = [...awaySpans(day.date, absences), ...rows.flatMap((row) => rowSpans(day.date, row, zone))];
   return [...standing.flatMap((shift) => scheduledRows(shift, gaps, zone)), ...rows];
 }
