@@ -1,3 +1,4 @@
+import { requestAbsenceChange } from '@hourwell/api/absence';
 import { editTimeReport } from '@hourwell/api/time-report';
 import { balanceSummary } from '@hourwell/backend/features/balances/balanceSummary';
 import { describe, expect, it } from 'vitest';
@@ -129,6 +130,22 @@ describe('time that turns up late', () => {
     const [{ date, pairs }] = (await october.read()).review.suggestions;
     const { rows } = await october.edit({ kind: 'punches', date, ids: [pairs[0].id], choice: 'replace' });
     expect(rows).toMatchObject([{ date: '2026-09-30', minutes: 90 }]);
+  });
+
+  it('pays a day of cancelled leave once in discrepancy mode, and gives no flex for it', async () => {
+    const { org, september, october } = await afterSeptember('cia');
+    const { id } = await applyFor(org.as('cia'), MON, MON, { typeId: 'unpaid' });
+    await decide(org.as('maria'), 'approve_absence', id);
+    await september.submit();
+    await september.decide();
+    await org
+      .as('cia')
+      .call(requestAbsenceChange, { absenceId: id, id: 'undo', kind: 'cancel', from: MON, to: MON });
+    await decide(org.as('maria'), 'approve_absence', id);
+    await october.addRow(MON, { minutes: 480 });
+    const ctx = await org.context('cia');
+    expect((await balanceSummary(ctx, ctx.caller)).flex.value).toBe(0);
+    expect((await september.read()).review.days[6]).toMatchObject({ workedMinutes: 480, flexMinutes: 0 });
   });
 
   it('leaves a submitted report as the approver sees it, and returns to it if it is rejected', async () => {

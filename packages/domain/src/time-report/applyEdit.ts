@@ -1,22 +1,40 @@
+import { matchingShift } from '../schedule';
 import { addRows, checkRestoredShifts, removeRows, setAside } from './changeRows';
 import { lineKey } from './gridLines';
 import { answerSuggestion } from './punchSuggestion';
 import { type EditOf, MAX_ROW_COMMENT, type ReportEdit, type RowEntry } from './ReportEdit';
 import { rowsFromSchedule } from './reportDays';
 import { rowFromEntry } from './rowFromEntry';
+import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
 import { orRefusal, timeRefusal } from './timeRefusal';
 import { isPunched, ordinaryRow, type TimeRow } from './TimeRow';
-import { isOpen, type Timesheet, withReport } from './Timesheet';
+import { isOpen, plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
+import { standingShifts } from './workedRows';
 
 const EDITS_REMEMBERED = 50;
 
+/**
+ * A correction only adds, since the shifts of its date belong to another report. But ordinary time for a shift that
+ * was handed in with no hours, as for leave since cancelled, is that shift, which the balances would count as well.
+ */
+function shiftOfCorrection(sheet: Timesheet, { id, date, time, timeCode }: RowEntry) {
+  const day = plannedOn(sheet, date);
+  if (!day || timeCode !== ORDINARY) return null;
+  const unworked = standingShifts(
+    day,
+    workedOn(sheet, date).filter((row) => row.id !== id),
+  );
+  return ('minutes' in time ? unworked[0] : matchingShift({ date, ...time }, unworked))?.id ?? null;
+}
+
 function saveRow(sheet: Timesheet, entry: RowEntry) {
   if (entry.date > sheet.report.periodEnd) throw timeRefusal('other-period', { date: entry.date });
-  // A correction only adds: the shifts of its date belong to another report.
   const row = rowFromEntry(
     sheet,
-    isCorrection(entry, sheet.report) ? { ...entry, replacesShiftId: null } : entry,
+    isCorrection(entry, sheet.report)
+      ? { ...entry, replacesShiftId: shiftOfCorrection(sheet, entry) }
+      : entry,
   );
   const clear = isPunched(row) ? removeRows : setAside;
   return addRows(
