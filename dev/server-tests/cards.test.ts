@@ -37,7 +37,7 @@ describe('import', () => {
     await load({ ...garage, reference: '001' });
     expect(await anna.unmatched()).toHaveLength(1);
     await load({ ...garage, reference: '002' });
-    await load({ ...garage, reference: '2' }, { ...garage, reference: '1' }, { ...garage, reference: '1' });
+    await load({ ...garage, reference: '2' }, { ...garage, reference: '1' }, { ...garage, reference: '1.0' });
     await load(garage, garage);
     expect(await anna.unmatched()).toHaveLength(2);
   });
@@ -143,6 +143,19 @@ test('a late transaction that resembles an own-paid expense is flagged to operat
     .as('maria')
     .call(getTask, { id: taskId({ kind: 'approve_claim', refId: claimId }) });
   expect(detail.warnings).toMatchObject([{ kind: 'resembles-card' }]);
+});
+
+test('the flag stays when the transaction is turned into an expense on next month’s claim', async () => {
+  const { anna, load, claimId } = await setUp();
+  await anna.addExpense(claimId);
+  await anna.submit(claimId);
+  await load({ ...garage, date: '2026-04-02' });
+  const [{ id: cardTxId, date, merchant }] = await anna.unmatched();
+  const next = await anna.newClaim({ from: date, to: date });
+  await anna.addExpense(next, { date, merchant, cardTxId });
+
+  expect((await anna.view(claimId)).warnings).toMatchObject([{ kind: 'resembles-card' }]);
+  expect((await anna.view(next)).warnings).toMatchObject([{ kind: 'duplicate' }]);
 });
 
 test('a late statement is matched to a submitted card expense, and never to an own-paid one', async () => {

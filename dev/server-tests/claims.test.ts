@@ -12,6 +12,7 @@ import {
 } from '@hourwell/api/claims';
 import { getReceiptImage, listReceiptInbox } from '@hourwell/api/receipts';
 import { getTask } from '@hourwell/api/tasks';
+import { deleteTrip, getTrip } from '@hourwell/api/trips';
 import { taskId } from '@hourwell/domain/tasks';
 import { describe, expect, test } from 'vitest';
 import { uploadDrawnReceipt } from '../receipts/uploadDrawnReceipt';
@@ -188,6 +189,29 @@ test('a trip is in one claim at most, and can be claimed again once it is taken 
   expect((await anna.call(listClaimableTrips, { id })).trips).toMatchObject([{ id: tripId }]);
 });
 
+test('a deleted trip that another phone saves again is paid by one claim only', async () => {
+  const { anna, id } = await setUp();
+  const [tripId, other] = [await anna.logTrip(20), await anna.newClaim()];
+  await anna.call(addClaimTrips, { id, tripIds: [tripId] });
+  await anna.call(deleteTrip, { id: tripId });
+  await anna.logTrip(20, 'Inspection', tripId);
+  await anna.call(addClaimTrips, { id: other, tripIds: [tripId] });
+  await anna.submit(other);
+
+  await expect(anna.submit(id)).rejects.toThrow('claims/empty');
+  await anna.call(deleteClaim, { id });
+  expect((await anna.call(getTrip, { id: tripId })).trip.claimId).toBe(other);
+});
+
+test('a drive that is logged twice is pointed out to the approver, also across claims', async () => {
+  const { anna, id, task } = await setUp();
+  for (const claimId of [await anna.newClaim(), id]) {
+    await anna.call(addClaimTrips, { id: claimId, tripIds: [await anna.logTrip(20)] });
+    await anna.submit(claimId);
+  }
+  expect((await task()).detail.warnings).toMatchObject([{ kind: 'duplicate', item: { type: 'trip' } }]);
+});
+
 test('the hints come from the person’s own history', async () => {
   const { org, anna, id } = await setUp();
   const expenseId = await anna.addExpense(id, { merchant: 'Pressbyrån Uppsala', category: 'meals' });
@@ -221,6 +245,12 @@ describe('import', () => {
   test.each([['0'], ['-11'], ['n/a']])('the rate %s stops the import', async (rate) => {
     const { org } = await setUp();
     expect(await org.tryImport(rates([DAY, rate]))).toMatchObject({ stored: false, errors: [{ row: 2 }] });
+  });
+
+  test.each(['1,000', '1.000'])('%s units could be one or a thousand, and stop the import', async (units) => {
+    const { org } = await setUp();
+    const files = { 'rates.csv': [{ date: DAY, currency: 'KRW', rate: '7.1', units }] };
+    expect(await org.tryImport({ files })).toMatchObject({ stored: false, errors: [{ row: 2 }] });
   });
 
   test('the home currency cannot change under existing claims', async () => {

@@ -3,6 +3,7 @@ import { type CardTransaction, isRefund, parseStatementAmount } from '@hourwell/
 import { groupBy, partition, uniqBy } from 'es-toolkit';
 import { plainWord } from '../../importing/column';
 import { column, defineImport, type ImportContext, type Row, type Transaction } from '../../server';
+import { withoutDecimal } from '../people/personIdOf';
 import { findCardTransaction, putCardTransaction } from './cardRepository';
 import { flagLookalikes } from './readCards';
 
@@ -56,9 +57,9 @@ const fingerprintOf = ({ transaction: { userId, date, amount, merchant } }: Line
     .digest('hex')
     .slice(0, 32);
 
-/** Excel drops leading zeros. */
+/** Spreadsheets drop leading zeros and add decimals. */
 const referenceOf = ({ reference }: Pick<CardTransaction, 'reference'>) =>
-  reference && plainWord(reference).replace(/^0+/, '');
+  reference && plainWord(withoutDecimal(reference)).replace(/^0+/, '');
 
 /**
  * Lines that look the same are numbered, so two real purchases stay two while a repeated file adds nothing.

@@ -4,7 +4,7 @@ import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell
 import { unionBy } from 'es-toolkit';
 import type { CallContext, Context } from '../../server';
 import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
-import { monthsIn } from '../claims/monthsOf';
+import { monthsIn } from '../claims/monthsIn';
 import { ratesFor } from '../claims/rateRepository';
 import { ownTransaction } from './cardMatching';
 import { pageUnmatched } from './cardRepository';

@@ -4,7 +4,7 @@ import { taskRefusal } from '@hourwell/domain/tasks';
 import { unlockTrip } from '@hourwell/domain/trips';
 import type { Database } from '../../server';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
-import { findTrips, putTrip } from '../trips/tripRepository';
+import { findClaimedTrips, putTrip } from '../trips/tripRepository';
 import { gatherFacts } from './claimFacts';
 import { findClaim, putClaim } from './claimRepository';
 
@@ -32,6 +32,6 @@ export const claimApproval: ApprovalHandler<ClaimStatement> = {
     const claim = await awaitingDecision(tx, refId);
     putClaim(tx, decidedClaim(claim, decision));
     if (decision.outcome === 'rejected')
-      for (const trip of await findTrips(tx, claim.tripIds)) putTrip(tx, unlockTrip(trip));
+      for (const trip of await findClaimedTrips(tx, [claim])) putTrip(tx, unlockTrip(trip));
   },
 };

@@ -1,4 +1,4 @@
-import { earlierDate, laterDate } from '@hourwell/domain/calendar';
+import { earlierDate, laterDate, sharedDates } from '@hourwell/domain/calendar';
 import { bookingWindow } from '@hourwell/domain/cards';
 import {
   claimedExpenses,
@@ -8,11 +8,12 @@ import {
   type RateTable,
 } from '@hourwell/domain/claims';
 import { byTimeDriven, mileageTerms, type PricedTrip, priceTrip, type Trip } from '@hourwell/domain/trips';
+import { uniq } from 'es-toolkit';
 import type { Context } from '../../server';
 import { listUnmatchedIn } from '../cards/cardRepository';
-import { findTrips } from '../trips/tripRepository';
+import { findClaimedTrips } from '../trips/tripRepository';
 import { listClaimsInMonths } from './claimRepository';
-import { monthsOf } from './monthsOf';
+import { monthsIn } from './monthsIn';
 import { ratesFor } from './rateRepository';
 
 export const pricedInOrder = ({ organisation }: Context, trips: Trip[]) =>
@@ -24,20 +25,24 @@ export const totalsOf = (ctx: Context, claim: ExpenseClaim, trips: PricedTrip[],
 
 /** Everything that a review looks at. */
 export async function gatherFacts(ctx: Context, claim: ExpenseClaim): Promise<ClaimFacts> {
-  const dates = claim.expenses.map(({ date }) => date);
+  const dates = uniq(claim.expenses.map(({ date }) => date));
   const span = { from: dates.reduce(earlierDate, claim.from), to: dates.reduce(laterDate, claim.to) };
+  const near = dates.map((date) => bookingWindow({ from: date, to: date }));
+  const months = monthsIn(claim.tripIds.length > 0 ? [...near, claim] : near);
   const [linkedTrips, rates, unmatched, neighbours] = await Promise.all([
-    findTrips(ctx.db, claim.tripIds),
+    findClaimedTrips(ctx.db, [claim]),
     ratesFor(ctx, [claim]),
     listUnmatchedIn(ctx.db, claim.userId, bookingWindow(span)),
-    listClaimsInMonths(ctx.db, claim.userId, monthsOf(dates), claim.id),
+    listClaimsInMonths(ctx.db, claim.userId, months, claim.id),
   ]);
   const trips = pricedInOrder(ctx, linkedTrips);
+  const alongside = neighbours.filter((other) => trips.length > 0 && sharedDates(other, claim));
   return {
     claim,
     trips,
     unmatched,
     totals: totalsOf(ctx, claim, trips, rates),
     claimed: claimedExpenses([claim, ...neighbours], rates, ctx.organisation),
+    claimedTrips: [...trips, ...(await findClaimedTrips(ctx.db, alongside))],
   };
 }

@@ -45,7 +45,7 @@ export async function pageClaims(
 export const listNewestOpenClaims = async (db: Database, userId: string) =>
   (await db.list(newestOpen({ userId, open: true }), MOST_OPEN_CLAIMS)).map(claimOf);
 
-/** Files a claim under the month of one of its expenses. It stays there if the expense goes, which costs one read. */
+/** Files a claim under a month of its expenses or trips. It stays there if they go, which costs one read. */
 export async function fileClaimUnder(tx: Transaction, { id, userId }: ExpenseClaim, month: string) {
   const key = monthId(userId, month);
   const { claimIds = [] } = (await tx.get(months, key)) ?? {};

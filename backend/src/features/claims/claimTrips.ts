@@ -5,9 +5,11 @@ import { commonRefusal } from '@hourwell/domain/refusal';
 import { linkTrip, unlinkTrip } from '@hourwell/domain/trips';
 import { union, without } from 'es-toolkit';
 import type { CallContext } from '../../server';
-import { findTrip, findTrips, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
+import { findClaimedTrips, findTrip, findTrips, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
 import { changeClaim, ownClaim } from './claimAccess';
 import { pricedInOrder } from './claimFacts';
+import { fileClaimUnder } from './claimRepository';
+import { monthsIn } from './monthsIn';
 
 export async function readClaimableTrips(ctx: CallContext, { id }: { id: string }) {
   const claim = await ownClaim(ctx, id);
@@ -16,9 +18,16 @@ export async function readClaimableTrips(ctx: CallContext, { id }: { id: string 
 
 export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof addClaimTrips>) {
   await changeClaim(ctx, id, async ({ db }, claim) => {
-    const all = union(claim.tripIds, tripIds);
+    const [held, added] = await Promise.all([
+      findClaimedTrips(db, [claim]),
+      findTrips(db, tripIds),
+      ...monthsIn([claim]).map((month) => fileClaimUnder(db, claim, month)),
+    ]);
+    const all = union(
+      held.map((trip) => trip.id),
+      tripIds,
+    );
     if (all.length > MAX_CLAIM_TRIPS) throw claimRefusal('too-many-trips', { limit: MAX_CLAIM_TRIPS });
-    const added = await findTrips(db, tripIds);
     if (added.length < tripIds.length) throw commonRefusal('not-found');
     for (const trip of added) putTrip(db, linkTrip(trip, claim));
     return { ...claim, tripIds: all };

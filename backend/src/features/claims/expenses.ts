@@ -18,7 +18,7 @@ import { linkReceipt } from '../receipts/linkReceipt';
 import { findUsualCategory, rememberCategory } from './categoryRepository';
 import { changeClaim, type ChangeContext } from './claimAccess';
 import { fileClaimUnder, listClaimsInMonths } from './claimRepository';
-import { monthKey } from './monthsOf';
+import { monthKey } from './monthsIn';
 
 export async function storeExpense(
   call: CallContext,

@@ -1,7 +1,7 @@
 import { addDays } from '@hourwell/domain/calendar';
 import type { ExpenseClaim, RateTable } from '@hourwell/domain/claims';
 import { type Context, defineCollection, type Transaction } from '../../server';
-import { monthsIn } from './monthsOf';
+import { monthsIn } from './monthsIn';
 
 /** A month of one currency's rates into the home currency, by date. */
 export interface RateMonth {

@@ -2,7 +2,7 @@ import { parseRate, rateOn } from '@hourwell/domain/claims';
 import { parseDecimal } from '@hourwell/domain/input';
 import { groupBy } from 'es-toolkit';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
-import { monthKey } from './monthsOf';
+import { monthKey } from './monthsIn';
 import { getRateMonth, putRateMonth } from './rateRepository';
 
 const UNITS = [1, 10, 100, 1000] as const;
@@ -10,14 +10,15 @@ const UNITS = [1, 10, 100, 1000] as const;
 /** A step this large is more often a rate for 100 units, or one turned upside down, than a real one. */
 const SUSPECT_FACTOR = 1.3;
 
+/** `1,000` could be one or a thousand. */
+const parseUnits = (text: string) =>
+  /^1[.,]000$/.test(text) ? undefined : UNITS.find((units) => units === parseDecimal(text));
+
 const columns = {
   date: column.date().alias('Datum'),
   currency: column.currency().alias('Valuta'),
   rate: column.text(30).alias('Exchange rate', 'Kurs', 'Växelkurs'),
-  units: column
-    .custom('1, 10, 100 or 1000', (text) => UNITS.find((units) => units === parseDecimal(text)))
-    .optional()
-    .alias('Unit', 'Enheter', 'Enhet'),
+  units: column.custom('1, 10, 100 or 1000', parseUnits).optional().alias('Unit', 'Enheter', 'Enhet'),
 };
 
 async function applyMonth(ctx: ImportContext, currency: string, month: string, rows: Row<typeof columns>[]) {

@@ -8,7 +8,7 @@ import {
 } from '@hourwell/domain/claims';
 import type { Page } from '@hourwell/domain/input';
 import type { CallContext } from '../../server';
-import { findTrips } from '../trips/tripRepository';
+import { findClaimedTrips } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts, pricedInOrder, totalsOf } from './claimFacts';
 import { listNewestOpenClaims, pageClaims } from './claimRepository';
@@ -28,8 +28,10 @@ export async function readClaimPage(
   { cursor }: { cursor: string | null },
 ): Promise<Page<ClaimSummary>> {
   const page = await pageClaims(ctx.db, ctx.caller.id, cursor);
-  const openTripIds = page.items.filter(isClaimOpen).flatMap(({ tripIds }) => tripIds);
-  const [rates, openTrips] = await Promise.all([ratesFor(ctx, page.items), findTrips(ctx.db, openTripIds)]);
+  const [rates, openTrips] = await Promise.all([
+    ratesFor(ctx, page.items),
+    findClaimedTrips(ctx.db, page.items.filter(isClaimOpen)),
+  ]);
 
   const items = page.items.map((claim) => {
     const trips = openTrips.filter(({ claimId }) => claimId === claim.id);

@@ -5,7 +5,7 @@ import { lockTrip, mileageTerms, unlinkTrip } from '@hourwell/domain/trips';
 import { isEqual } from 'es-toolkit';
 import type { CallContext } from '../../server';
 import { closeTask, openTask } from '../tasks/taskWrites';
-import { findTrips, putTrip } from '../trips/tripRepository';
+import { findClaimedTrips, putTrip } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts } from './claimFacts';
 import { dropClaim, findClaim, putClaim } from './claimRepository';
@@ -25,7 +25,7 @@ export const removeClaim = (ctx: CallContext, { id }: { id: string }) =>
     if (!(await findClaim(db, id))) return { id };
     const claim = requireOpen(await ownClaim({ ...ctx, db }, id));
     const [trips] = await Promise.all([
-      findTrips(db, claim.tripIds),
+      findClaimedTrips(db, [claim]),
       ...claim.expenses.map((expense) => releaseExpense({ ...ctx, db }, expense)),
     ]);
     for (const trip of trips) putTrip(db, unlinkTrip(trip));

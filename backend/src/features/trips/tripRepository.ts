@@ -13,6 +13,12 @@ export const findTrips = (db: Database, ids: readonly string[]) => db.getMany(tr
 export const putTrip = (tx: Transaction, trip: Trip) => tx.put(trips, trip.id, trip);
 export const removeTrip = (tx: Transaction, id: string) => tx.delete(trips, id);
 
+/** A claim still names a trip that was deleted. If another phone saves that trip again, it is on no claim. */
+export async function findClaimedTrips(db: Database, claims: readonly { id: string; tripIds: string[] }[]) {
+  const named = await findTrips(db, [...new Set(claims.flatMap(({ tripIds }) => tripIds))]);
+  return named.filter(({ claimId }) => claims.some(({ id }) => id === claimId));
+}
+
 export const listUnclaimedTrips = async (db: Database, userId: string, { from, to }: DateRange) =>
   (await db.list(byDate({ userId, status: 'logged' }, { from, to }))).filter((trip) => trip.claimId === null);
 

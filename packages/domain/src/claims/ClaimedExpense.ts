@@ -6,7 +6,8 @@ import type { Expense } from './Expense';
 import { type ClaimStatus, type ExpenseClaim, isClaimOpen } from './ExpenseClaim';
 
 /** An expense as it is named outside its own claim. */
-export interface ClaimedExpense extends ValuedPayment, Pick<Expense, 'id' | 'paidBy' | 'cardTxId'> {
+export interface ClaimedExpense
+  extends ValuedPayment, Pick<Expense, 'id' | 'paidBy' | 'cardTxId' | 'cardCharge'> {
   claim: { id: string; title: string; status: ClaimStatus };
 }
 
@@ -16,7 +17,7 @@ export const claimedExpenses = (
   terms: ClaimTerms,
 ): ClaimedExpense[] =>
   claims.flatMap(({ submission, expenses, ...claim }) =>
-    expenses.map(({ id, date, merchant, amount, paidBy, cardTxId }) => {
+    expenses.map(({ id, date, merchant, amount, paidBy, cardTxId, cardCharge }) => {
       const home = submission?.totals.homeAmounts[id] ?? homeAmountOf({ amount, date }, rates, terms);
       return {
         id,
@@ -25,6 +26,7 @@ export const claimedExpenses = (
         amount,
         paidBy,
         cardTxId,
+        cardCharge,
         homeAmount: home?.amount ?? null,
         claim: { id: claim.id, title: claim.title, status: claim.status },
       };

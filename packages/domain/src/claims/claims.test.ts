@@ -61,6 +61,7 @@ const factsOf = (claim, { trips = [], unmatched = [], others = [] } = {}) => ({
   unmatched,
   totals: claimTotals({ expenses: claim.expenses, trips, rates }, terms),
   claimed: claimedExpenses([claim, ...others], rates, terms),
+  claimedTrips: trips,
 });
 const warningsOf = (...args) => reviewClaim(factsOf(...args), terms).map(({ kind }) => kind);
 const submit = (...args) => submittedClaim(factsOf(...args), terms, 1);
@@ -173,7 +174,7 @@ describe('review', () => {
 
   test('two identical purchases with a transaction each are no duplicates', () => {
     const first = matchCard(claimOf({}, {}), 'e0', charge).claim;
-    expect(warningsOf(first)).toEqual(['duplicate', 'duplicate']);
+    expect(warningsOf(first)).toEqual(['duplicate', 'duplicate', 'resembles-card']);
     expect(warningsOf(matchCard(first, 'e1', { ...charge, id: 'u' }).claim)).toEqual([]);
   });
 

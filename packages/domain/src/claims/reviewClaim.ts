@@ -1,7 +1,7 @@
 import { type CalendarDate, isWithin } from '../calendar';
 import { amountAgreement, type CardTransaction, resembles } from '../cards';
 import type { Money } from '../money';
-import type { PricedTrip } from '../trips';
+import { isSameDrive, type PricedTrip, type Trip } from '../trips';
 import { type ClaimedExpense, duplicateOf } from './ClaimedExpense';
 import { CLAIM_BLOCKERS } from './claimRefusal';
 import { categoryOf, type ClaimTerms } from './claimTotals';
@@ -36,6 +36,8 @@ export interface ClaimFacts {
   unmatched: CardTransaction[];
   /** The owner's expenses from the same months, this claim's included. */
   claimed: ClaimedExpense[];
+  /** The trips of the owner's claims that share a date with this one, its own included. */
+  claimedTrips: Trip[];
 }
 
 /** Unmatched transactions within an open claim's dates belong to it, until they are taken off. */
@@ -45,26 +47,41 @@ export function unmatchedTransactions({ claim, unmatched }: Pick<ClaimFacts, 'cl
   return { linked: within.filter((transaction) => !isOff(transaction)), takenOff: within.filter(isOff) };
 }
 
+type Check = [kind: ClaimWarning['kind'], applies: unknown];
+
+const warningsAbout = (item: ClaimWarning['item'], checks: Check[]): ClaimWarning[] =>
+  checks.filter(([, applies]) => applies).map(([kind]) => ({ kind, item }));
+
 function expenseWarnings(expense: Expense, facts: ClaimFacts, terms: ClaimTerms): ClaimWarning[] {
   const { id, merchant, date, amount, paidBy, cardCharge } = expense;
   const category = categoryOf(expense, terms);
   const valued = { merchant, date, amount, homeAmount: facts.totals.homeAmounts[id]?.amount ?? null };
-  const checks: [ClaimWarning['kind'], unknown][] = [
+  // A transaction that was turned into an expense of its own may still have paid one that is claimed back.
+  const charges = [...facts.unmatched, ...facts.claimed.flatMap((other) => other.cardCharge ?? [])];
+  const isClaimedBack =
+    cardCharge && facts.claimed.some((other) => other.paidBy === 'employee' && resembles(cardCharge, other));
+  return warningsAbout({ type: 'expense', id, name: merchant, date, amount }, [
     ['unknown-category', !category],
     ['missing-receipt', category && !category.receiptFree && !expense.receiptId],
     ['missing-rate', !valued.homeAmount],
-    ['duplicate', duplicateOf(expense, facts.claimed)],
-    ['resembles-card', paidBy === 'employee' && facts.unmatched.some((charge) => resembles(charge, valued))],
+    ['duplicate', isClaimedBack || duplicateOf(expense, facts.claimed)],
+    ['resembles-card', paidBy === 'employee' && charges.some((charge) => resembles(charge, valued))],
     [
       'card-amount-differs',
       cardCharge && ['tipped', 'different'].includes(amountAgreement(cardCharge, valued)),
     ],
     ['no-card-transaction', paidBy === 'company_card' && !cardCharge],
     ['outside-dates', !isWithin(date, facts.claim)],
-  ];
-  return checks
-    .filter(([, applies]) => applies)
-    .map(([kind]) => ({ kind, item: { type: 'expense', id, name: merchant, date, amount } }));
+  ]);
+}
+
+function tripWarnings(trip: PricedTrip, { claim, claimedTrips }: ClaimFacts): ClaimWarning[] {
+  const { id, from, to, date } = trip;
+  return warningsAbout({ type: 'trip', id, name: `${from} – ${to}`, date, amount: null }, [
+    ['missing-mileage-rate', !trip.allowance],
+    ['duplicate', claimedTrips.some((other) => other.id !== id && isSameDrive(trip, other))],
+    ['outside-dates', !isWithin(date, claim)],
+  ]);
 }
 
 /** What the owner and the approver should know, blockers first. Nothing blocks a claim that is handed in. */
@@ -76,12 +93,7 @@ export function reviewClaim(facts: ClaimFacts, terms: ClaimTerms): ClaimWarning[
       item: { type: 'card', id, name: merchant, date, amount },
     })),
     ...claim.expenses.flatMap((expense) => expenseWarnings(expense, facts, terms)),
-    ...trips
-      .filter(({ allowance }) => !allowance)
-      .map(({ id, from, to, date }): ClaimWarning => ({
-        kind: 'missing-mileage-rate',
-        item: { type: 'trip', id, name: `${from} – ${to}`, date, amount: null },
-      })),
+    ...trips.flatMap((trip) => tripWarnings(trip, facts)),
   ];
   if (claim.expenses.length + trips.length === 0) warnings.push({ kind: 'empty', item: null });
 

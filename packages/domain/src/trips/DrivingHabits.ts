@@ -12,7 +12,7 @@ export interface DrivingHabits {
 
 export const NO_HABITS: DrivingHabits = { places: [], purposes: [], cars: [] };
 
-const plain = (text: string) => text.toLowerCase().replace(/\s+/g, '');
+export const plainName = (text: string) => text.toLowerCase().replace(/\s+/g, '');
 
 const distinct = <Item>(items: Item[], keyOf: (item: Item) => string) =>
   items
@@ -23,7 +23,10 @@ export const rememberTrip = (
   habits: DrivingHabits,
   { from, to, purpose, vehicle, registration }: Trip,
 ): DrivingHabits => ({
-  places: distinct([to, from, ...habits.places], plain),
-  purposes: distinct([purpose, ...habits.purposes], plain),
-  cars: distinct([{ vehicle, registration }, ...habits.cars], (car) => car.vehicle + plain(car.registration)),
+  places: distinct([to, from, ...habits.places], plainName),
+  purposes: distinct([purpose, ...habits.purposes], plainName),
+  cars: distinct(
+    [{ vehicle, registration }, ...habits.cars],
+    (car) => car.vehicle + plainName(car.registration),
+  ),
 });

@@ -2,6 +2,7 @@ export * from './claimRules';
 export * from './distance/Fix';
 export * from './distance/TripMeter';
 export * from './DrivingHabits';
+export * from './isSameDrive';
 export * from './logTrip';
 export * from './mileageAllowance';
 export * from './packedPoints';

@@ -23,7 +23,6 @@ export type FillableField =
   'merchant' | 'date' | 'amount' | 'currency' | 'vat' | 'refund' | 'category' | 'claimId';
 
 export interface ExpenseValues {
-  id: string;
   claimId: string | null;
   merchant: string;
   date: CalendarDate | null;
@@ -67,14 +66,13 @@ export const expenseValuesSchema = z
     const { currency, refund, settled, ...same } = values;
     return { ...same, amount: amountOf(values), vat: vatOf(values) };
   })
-  .pipe(expenseEntrySchema.safeExtend({ id: idSchema, claimId: idSchema }));
+  .pipe(expenseEntrySchema.safeExtend({ claimId: idSchema }));
 
 export function startingValues(
   { claimId, expense, receiptId, transaction }: ExpenseSource,
-  { id, currency, today, format }: { id: string; currency: string; today: CalendarDate; format: Format },
+  { currency, today, format }: { currency: string; today: CalendarDate; format: Format },
 ): ExpenseValues {
   const blank: ExpenseValues = {
-    id,
     claimId: claimId ?? null,
     merchant: '',
     // A receipt has a date of its own, and today would pass for it unnoticed.
@@ -105,7 +103,6 @@ export function startingValues(
   if (!expense) return { ...known, paidBy: 'company_card' };
   return {
     ...known,
-    id: expense.id,
     claimId: expense.claimId,
     vat: expense.vat ? unsignedText(expense.vat, format) : '',
     category: expense.category,

@@ -13,7 +13,7 @@ const fields = {
 };
 const blank = startingValues(
   { receiptId: 'r', claimId: 'c' },
-  { id: 'e', currency: 'SEK', today: '2026-03-02', format },
+  { currency: 'SEK', today: '2026-03-02', format },
 );
 
 function filled(typed, read = fields) {

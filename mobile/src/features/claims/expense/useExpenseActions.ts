@@ -15,7 +15,7 @@ import type { ExpenseFormState } from './useExpenseForm';
 
 export function useExpenseActions(
   { expense, transaction, claimId: openedOn }: ExpenseSource,
-  { form, discardDraft }: ExpenseFormState,
+  { id, form, discardDraft }: ExpenseFormState,
 ) {
   const t = useTexts(expenseTexts);
   const common = useTexts(commonTexts);
@@ -49,7 +49,7 @@ export function useExpenseActions(
   });
   const deletion = useWrite(deleteExpense, { onSuccess: (_, { claimId }) => finish(claimId) });
 
-  const submit = form.submit(async ({ id, claimId, ...entry }) => {
+  const submit = form.submit(async ({ claimId, ...entry }) => {
     const unsent = () => outbox.itemsOf(receiptOutbox).find((item) => item.id === entry.receiptId);
     if (unsent()) await outbox.flush(receiptOutbox);
     const stuck = unsent();

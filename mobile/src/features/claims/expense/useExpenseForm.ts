@@ -32,7 +32,9 @@ export function useExpenseForm(openedFor: ExpenseSource) {
   const format = useFormat();
   const today = useToday();
   const { currency } = useProfile().organisation;
-  const [start] = useState(() => startingValues(source, { id: uuid(), currency, today, format }));
+  // The id stays out of the draft: one that was saved with no reply, and is later typed over, must not replace that expense.
+  const [id] = useState(() => source.expense?.id ?? uuid());
+  const [start] = useState(() => startingValues(source, { currency, today, format }));
   const { form, restored, discardDraft } = useDraftForm(expenseDraftKey(source), expenseValuesSchema, start);
   const values = useWatch({ control: form.control }) as ExpenseValues;
 
@@ -51,7 +53,7 @@ export function useExpenseForm(openedFor: ExpenseSource) {
     if (fields) fillIn(form, fillingFrom(fields, form.getValues(), format));
   }, [form, fields, format]);
 
-  const hints = useExpenseHints(values);
+  const hints = useExpenseHints(id, values);
   const category = hints?.category;
   useEffect(() => {
     if (category !== undefined) fillIn(form, { category });
@@ -71,6 +73,7 @@ export function useExpenseForm(openedFor: ExpenseSource) {
   }
 
   return {
+    id,
     form,
     values,
     restored,

@@ -4,7 +4,7 @@ import { useRead } from '../../../data/useRead';
 import { amountOf, type ExpenseValues } from './expenseValues';
 
 /** The usual category for the merchant, and any expense that this one repeats. */
-export function useExpenseHints({ id, claimId, date, currency, refund, ...typed }: ExpenseValues) {
+export function useExpenseHints(id: string, { claimId, date, currency, refund, ...typed }: ExpenseValues) {
   const merchant = useDebounced(typed.merchant.trim());
   const amount = amountOf({ amount: useDebounced(typed.amount), currency, refund });
   return useRead(
