@@ -111,7 +111,7 @@ export const absenceTexts = defineTexts('absence', {
       withTimesHint: 'Börja eller sluta ett visst klockslag',
       fromTime: 'Från klockan',
       toTime: 'Till klockan',
-      dayStart: 'Dagens början',
+      dayStart: 'Dagens start',
       dayEnd: 'Dagens slut',
       comment: 'Kommentar',
       commentHint: 'Valfri. Bara din chef ser den.',

@@ -1,13 +1,4 @@
-import {
-  addDays,
-  type CalendarDate,
-  type ClockTime,
-  type DateRange,
-  datesIn,
-  isWithin,
-  minuteOfDay,
-  sharedDates,
-} from '../calendar';
+import { addDays, type CalendarDate, type DateRange, datesIn, isWithin, sharedDates } from '../calendar';
 import { type Minutes, MINUTES_PER_DAY, sumMinutes } from '../minutes';
 import { awaySpan, overlapOf, type Shift, workingSpans } from '../schedule';
 import type { AbsenceExtent, AbsenceSpan } from './Absence';
@@ -39,10 +30,6 @@ function partOfDate(absence: AbsenceExtent, date: CalendarDate) {
   const { from, to } = awaySpan(date, absence) ?? { from: 0, to: 0 };
   return { from: Math.max(from, 0), to: Math.min(to, MINUTES_PER_DAY) };
 }
-
-/** Whether the person is away at this time of this date. */
-export const coversMoment = (absence: AbsenceExtent, date: CalendarDate, time: ClockTime) =>
-  overlapOf(partOfDate(absence, date), { from: minuteOfDay(time), to: minuteOfDay(time) + 1 }) > 0;
 
 /** The first date on which both claim the same time. A morning and an afternoon do not overlap. */
 export function firstOverlap(a: AbsenceExtent, b: AbsenceExtent): CalendarDate | null {
