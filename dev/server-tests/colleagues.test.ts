@@ -26,16 +26,14 @@ const punch = (person, type) =>
   org.as(person).call(syncPunches, { punches: [{ id: `${person}-${type}`, type, at: org.now() }] });
 
 const apply = (person, typeId) =>
-  org
-    .as(person)
-    .call(applyForAbsence, {
-      id: person,
-      typeId,
-      from: '2026-03-02',
-      to: '2026-03-06',
-      comment: 'Migraine',
-      acceptsUnpaid: true,
-    });
+  org.as(person).call(applyForAbsence, {
+    id: person,
+    typeId,
+    from: '2026-03-02',
+    to: '2026-03-06',
+    comment: 'Migraine',
+    acceptsUnpaid: true,
+  });
 
 async function approveAll() {
   for (const { id, revision } of (await org.as('maria').call(listTasks, {})).items) {
@@ -79,6 +77,14 @@ test('a punch shows at once', async () => {
   expect(await statusOf('rolf')).toBe('at_work');
   org.setTime('2026-03-02 11:00');
   await punch('rolf', 'out');
+  expect(await statusOf('rolf')).toBeNull();
+});
+
+test('a forgotten punch-out does not keep someone at work all the next day', async () => {
+  await punch('rolf', 'in');
+  org.setTime('2026-03-03 01:59');
+  expect(await statusOf('rolf')).toBe('at_work');
+  org.setTime('2026-03-03 02:00');
   expect(await statusOf('rolf')).toBeNull();
 });
 

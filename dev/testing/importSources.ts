@@ -2,8 +2,7 @@ import type { ImportSource } from '@hourwell/backend/importing/ImportSource';
 import Papa from 'papaparse';
 import type { CsvRow, ImportFiles } from './TestOrganisation';
 
-export const csvOf = (rows: CsvRow[]) =>
-  Papa.unparse(rows, { columns: [...new Set(rows.flatMap(Object.keys))] });
+const csvOf = (rows: CsvRow[]) => Papa.unparse(rows, { columns: [...new Set(rows.flatMap(Object.keys))] });
 
 /** Like a folder given to the import: tables and settings are read, and other files are there to be named. */
 export function importSources(files: ImportFiles): ImportSource[] {

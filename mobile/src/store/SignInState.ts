@@ -4,6 +4,7 @@ import type { DeviceServices } from '../services/DeviceServices';
 import { forgetLastLists } from './lastLists';
 import { openSession, runSession, type Session } from './Session';
 import { deviceShelf } from './Shelf';
+import { takeTurns } from './takeTurns';
 
 export type SignInState =
   | { status: 'starting' }
@@ -26,12 +27,10 @@ export function createSignInState(services: DeviceServices, features: readonly F
   let current: { session: Session; stop(): void } | null = null;
   /** The account that Firebase named last; undefined until it has restored one. */
   let reported: string | null | undefined;
-  let lastStep = Promise.resolve();
+  const takeTurn = takeTurns();
 
   const inTurn = (step: () => Promise<void>) =>
-    (lastStep = lastStep
-      .then(step)
-      .catch((error: unknown) => store.setState({ status: 'failed', error }, true)));
+    takeTurn(step).catch((error: unknown) => store.setState({ status: 'failed', error }, true));
 
   function close() {
     current?.stop();

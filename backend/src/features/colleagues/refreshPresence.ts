@@ -1,5 +1,5 @@
 import { addDays } from '@hourwell/domain/calendar';
-import { expectedAt } from '@hourwell/domain/colleagues';
+import { expectedAt, nextChange } from '@hourwell/domain/colleagues';
 import { isEmployedOn } from '@hourwell/domain/people';
 import { chunk } from 'es-toolkit';
 import type { Context, ImportChanges, Transaction } from '../../server';
@@ -32,7 +32,7 @@ async function refreshTogether(ctx: Context, tx: Transaction, userIds: string[])
       settings: organisation.colleagues,
     });
     putPresence(tx, { userId, name: person.name, expected }, punch, now);
-    recheckPresence(tx, userId, holdsUntil);
+    recheckPresence(tx, userId, nextChange(holdsUntil, punch, now));
   }
 
   await Promise.all(userIds.map(refresh));

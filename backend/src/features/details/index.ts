@@ -1,5 +1,5 @@
 import { getMyDetails } from '@hourwell/api/details';
 import { route, type ServerFeature } from '../../server';
-import { describeCaller } from './describeCaller';
+import { myDetails } from './myDetails';
 
-export const detailsFeature: ServerFeature = { routes: [route(getMyDetails, describeCaller)] };
+export const detailsFeature: ServerFeature = { routes: [route(getMyDetails, myDetails)] };

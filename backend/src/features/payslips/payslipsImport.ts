@@ -18,7 +18,7 @@ const columns = {
   currency: column.currency().optional().alias('Valuta'),
   file: column.text(400).alias('Fil', 'PDF'),
   run: column
-    .custom('a number from 1 to 9', (text) => (/^[1-9]$/.test(text) ? Number(text) : null))
+    .custom('a number from 1 to 9', (text) => (/^[1-9]([.,]0+)?$/.test(text) ? parseInt(text) : null))
     .optional()
     .alias('Körning'),
 };

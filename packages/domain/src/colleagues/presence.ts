@@ -1,7 +1,15 @@
 import { type Absence, stretchesOf } from '../absence';
-import { addDays, addMinutes, type CalendarDate, dateAt, type Instant, instant } from '../calendar';
+import {
+  addDays,
+  addMinutes,
+  type CalendarDate,
+  dateAt,
+  type Instant,
+  instant,
+  MS_PER_HOUR,
+} from '../calendar';
 import { MINUTES_PER_DAY } from '../minutes';
-import { forgotToPunchOut, type PunchState } from '../punch';
+import { FORGOTTEN_AFTER_HOURS, forgotToPunchOut, type PunchState } from '../punch';
 import { awaySpan, clockSpan, instantFrom, type PlannedDay, type Span } from '../schedule';
 import type { Colleague, ColleagueStatus } from './Colleague';
 import type { ColleagueSettings } from './settings';
@@ -69,6 +77,12 @@ export function expectedAt(now: Instant, { days, absences, zone, settings }: Pre
   const edges = [...shifts, ...timesAway].flatMap(({ from, to }) => [from, to]).filter((edge) => edge > now);
   return { expected, holdsUntil: instant(Math.min(instantFrom(addDays(today, 1), 0, zone), ...edges)) };
 }
+
+/** `holdsUntil`, or the moment before it at which a punch-in counts as forgotten. */
+export const nextChange = (holdsUntil: Instant, punch: PunchState, now: Instant) =>
+  punch?.type === 'in' && !forgotToPunchOut(punch, now)
+    ? instant(Math.min(holdsUntil, punch.at + FORGOTTEN_AFTER_HOURS * MS_PER_HOUR))
+    : holdsUntil;
 
 /** What colleagues are shown, or null for someone who is simply off duty. */
 export function presenceOf(

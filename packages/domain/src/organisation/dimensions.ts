@@ -7,7 +7,7 @@ export const MAX_DIMENSION_KINDS = 8;
 export const dimensionKindIdSchema = z
   .string()
   .regex(/^[a-z][a-z0-9-]{0,29}$/, 'Use small letters, digits and hyphens');
-export const dimensionCodeSchema = textSchema(40).min(1);
+const dimensionCodeSchema = textSchema(40).min(1);
 
 export const dimensionKindSchema = z.strictObject({ id: dimensionKindIdSchema, name: textSchema(40).min(1) });
 

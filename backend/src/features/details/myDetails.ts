@@ -3,7 +3,7 @@ import { termsOn } from '@hourwell/domain/people';
 import type { CallContext } from '../../server';
 import { getPerson } from '../people/peopleRepository';
 
-export async function describeCaller({ db, caller, today }: CallContext): Promise<MyDetails> {
+export async function myDetails({ db, caller, today }: CallContext): Promise<MyDetails> {
   const { name, employeeNumber, email, role, hired, left, managerId } = caller;
   const manager = managerId ? await getPerson(db, managerId) : null;
   const terms = termsOn(caller, today);
