@@ -19,7 +19,7 @@ const folderOf = ({ accountId }: Session) => `receipts-1/${encodeURIComponent(ac
 export const photoPath = (session: Session, { id, takenAt }: KeptPhoto) =>
   `${folderOf(session)}/${takenAt}.${id}.jpg`;
 
-export function uploadSize({ width, height }: PhotoSize): PhotoSize {
+function uploadSize({ width, height }: PhotoSize): PhotoSize {
   const scale = Math.min(1, receiptLimits.longestEdge / Math.max(width, height));
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
   return { width: scaled(width), height: scaled(height) };

@@ -130,9 +130,9 @@ export const tripTexts = defineTexts('trips', {
     finishHint: 'Ange platser och syfte',
     noRate: 'Belopp saknas',
     withoutRate_one:
-      'En resa saknar belopp för milersättning och ingår inte i summan. Be löneavdelningen lägga till det.',
+      'En resa saknar belopp för milersättning och ingår inte i summan. Be lönekontoret lägga till det.',
     withoutRate_other:
-      '{{count}} resor saknar belopp för milersättning och ingår inte i summan. Be löneavdelningen lägga till det.',
+      '{{count}} resor saknar belopp för milersättning och ingår inte i summan. Be lönekontoret lägga till det.',
     rate: '{{rate}} {{currency}} per km',
     empty: {
       title: 'Inga resor den här månaden',
@@ -232,7 +232,7 @@ export const tripTexts = defineTexts('trips', {
       'in-another-claim': 'Resan ingår redan i en annan reseräkning.',
       locked: 'Resan ingår i en inskickad reseräkning och kan inte ändras.',
       'no-rate':
-        'Det finns ingen milersättning för resan den {{date, date}}. Be löneavdelningen lägga till en, eller ta bort resan från reseräkningen.',
+        'Det finns ingen milersättning för resan den {{date, date}}. Be lönekontoret lägga till en, eller ta bort resan från reseräkningen.',
     },
   },
 });

@@ -5,11 +5,11 @@ import { idSchema, textSchema } from '../input';
 import { type Money, moneySchema } from '../money';
 import { dimensionsSchema } from '../organisation';
 
-export const paidBySchema = z.enum(['employee', 'company_card']);
+const paidBySchema = z.enum(['employee', 'company_card']);
 export type PaidBy = z.infer<typeof paidBySchema>;
 
 /** VAT is a part of the amount: the same currency and sign, and no larger. */
-export const vatFits = (vat: Money, amount: Money) =>
+const vatFits = (vat: Money, amount: Money) =>
   vat.currency === amount.currency &&
   vat.minor * Math.sign(amount.minor) >= 0 &&
   Math.abs(vat.minor) <= Math.abs(amount.minor);

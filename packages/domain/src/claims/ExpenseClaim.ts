@@ -6,7 +6,7 @@ import type { Decision } from '../tasks';
 import type { ExchangeRate } from './exchangeRates';
 import type { Expense } from './Expense';
 
-export const MAX_CLAIM_DAYS = 366;
+const MAX_CLAIM_DAYS = 366;
 export const MAX_CLAIM_EXPENSES = 100;
 export const MAX_CLAIM_TRIPS = 100;
 

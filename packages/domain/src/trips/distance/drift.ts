@@ -48,7 +48,7 @@ function wayOut(anchor: Fix, recent: readonly Fix[], exit: Fix): Fix[] {
 }
 
 /** The speed vouches for a step that it explains. One reading alone may be a glitch. */
-function speedExplains(a: Fix, b: Fix): boolean {
+export function speedExplains(a: Fix, b: Fix): boolean {
   const expected = (((a.speed ?? 0) + (b.speed ?? 0)) / 2) * secondsBetween(a, b);
   return hasSpeed(a) && hasSpeed(b) && metresBetween(a, b) <= 1.1 * expected + 1;
 }

@@ -1,3 +1,4 @@
+import { speedExplains } from './drift';
 import { type Fix, metresBetween, secondsBetween, WORST_ACCURACY_M } from './Fix';
 import { isDrivable } from './jumps';
 import { extendLine, GAP_SECONDS, isLeap, type Line } from './Line';
@@ -6,11 +7,17 @@ const LONGEST_EXCURSION_SECONDS = 120;
 const SILENCE_SECONDS = 3;
 const GLIMPSE_SECONDS = 5;
 
-/** A long step with no believed fix on the way, and the line as it was before it. */
+/** A doubtful step, and the line as it was before it. */
 export interface Fork {
   line: Line;
   from: Fix;
   to: Fix;
+}
+
+function isDoubtful(from: Fix, to: Fix): boolean {
+  if (metresBetween(from, to) <= WORST_ACCURACY_M) return false;
+  const seconds = secondsBetween(from, to);
+  return seconds < SILENCE_SECONDS ? isLeap(from, to) : seconds > GAP_SECONDS || !speedExplains(from, to);
 }
 
 /** A step out and a step back, with only a glimpse between them or one of them more than a car could make. */
@@ -27,8 +34,7 @@ const metresTo = ({ metres, kept }: Line, fix: Fix) => metres + metresBetween(ke
 export function filterExcursions(forks: readonly Fork[], line: Line, fix: Fix): [readonly Fork[], Line] {
   const from = line.last;
   let shortest = extendLine(line, fix);
-  if (!from || metresBetween(from, fix) <= WORST_ACCURACY_M) return [forks, shortest];
-  if (secondsBetween(from, fix) < SILENCE_SECONDS && !isLeap(from, fix)) return [forks, shortest];
+  if (!from || !isDoubtful(from, fix)) return [forks, shortest];
 
   const recent = forks.filter(({ to }) => secondsBetween(to, from) <= LONGEST_EXCURSION_SECONDS);
   let left = [...recent, { line, from, to: fix }];
