@@ -19,7 +19,6 @@ const newest = defineQuery(claims, { where: ['userId'], orderBy: 'createdAt', de
 const newestOpen = defineQuery(claims, { where: ['userId', 'open'], orderBy: 'createdAt', descending: true });
 const all = defineQuery(claims);
 const byStatus = defineQuery(claims, { where: ['status'] });
-const byExport = defineQuery(claims, { where: ['payrollExportId'] });
 
 const claimOf = ({ open, ...claim }: StoredClaim): ExpenseClaim => claim;
 
@@ -66,9 +65,6 @@ export const hasAnyClaim = async (db: Database) => (await db.first(all({}))) !==
 
 export const listApprovedClaims = async (db: Database) =>
   (await db.list(byStatus({ status: 'approved' }))).map(claimOf);
-
-export const listClaimsPaidBy = async (db: Database, payrollExportId: string) =>
-  (await db.list(byExport({ payrollExportId }))).map(claimOf);
 
 export const markClaimPaid = (tx: Transaction, claim: ExpenseClaim, payrollExportId: string) =>
   putClaim(tx, { ...claim, status: 'paid', payrollExportId });

@@ -1,5 +1,5 @@
 import { getReceipt, uploadReceipt } from '@hourwell/api/receipts';
-import { defineRefusals } from '@hourwell/domain/refusal';
+import { commonRefusal, defineRefusals } from '@hourwell/domain/refusal';
 import { queryKeyOf } from '../../data/queryKeyOf';
 import type { OutboxKind } from '../../outbox/OutboxKind';
 import type { Session } from '../../store/Session';
@@ -11,10 +11,16 @@ async function readPhoto(session: Session, photo: KeptPhoto) {
   try {
     return await session.services.files.read(photoPath(session, photo));
   } catch (error) {
-    const exists = (await listKeptPhotos(session)).some(({ id }) => id === photo.id);
-    throw exists ? error : photoRefusal('photo-lost');
+    if ((await listKeptPhotos(session)).some(({ id }) => id === photo.id)) throw error;
+    return null;
   }
 }
+
+/** A photo can be queued again in the moment between its upload and the removal of its file. */
+const alreadySent = ({ client }: Session, id: string) =>
+  client.call(getReceipt, { id }).catch((error: unknown) => {
+    throw commonRefusal.is(error, 'not-found') ? photoRefusal('photo-lost') : error;
+  });
 
 export const receiptOutbox: OutboxKind<KeptPhoto> = {
   name: 'receipt',
@@ -22,7 +28,10 @@ export const receiptOutbox: OutboxKind<KeptPhoto> = {
   async send(photo, session, onProgress) {
     const { id, takenAt } = photo;
     const image = await readPhoto(session, photo);
-    const receipt = await session.client.call(uploadReceipt, { id, takenAt, image }, { onProgress });
+    const receipt =
+      image === null
+        ? await alreadySent(session, id)
+        : await session.client.call(uploadReceipt, { id, takenAt, image }, { onProgress });
     session.queryClient.setQueryData(queryKeyOf(getReceipt, { id }), receipt);
   },
   release: (photo, session) => removePhoto(session, photo),

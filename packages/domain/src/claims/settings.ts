@@ -16,8 +16,6 @@ const categorySchema = z.strictObject({
   payrollCode: payrollCodeSchema.default('EXPENSE'),
 });
 
-export type ExpenseCategory = z.infer<typeof categorySchema>;
-
 const USUAL_CATEGORIES = [
   { id: 'meals', name: { en: 'Meals', sv: 'Måltider' } },
   { id: 'transport', name: { en: 'Tickets and taxi', sv: 'Biljetter och taxi' } },

@@ -10,6 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { Tracking, TripFix } from '../../../services/trips';
 import type { Session } from '../../../store/Session';
+import { takeTurns } from '../../../store/takeTurns';
 import { queueTrip, waitingChange } from '../tripOutbox';
 import { canRecord } from './AccessState';
 import { type Drive, endSegments, isRunning } from './Drive';
@@ -36,7 +37,7 @@ export class Recorder {
   private readonly session: Session;
   private meter: TripMeter;
   private faked = false;
-  private lastStep: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takeTurns();
 
   constructor(session: Session) {
     const drive = session.drafts.get<Drive>(DRIVE);
@@ -103,12 +104,6 @@ export class Recorder {
       await this.apply((drive) => ({ ...drive, segments: endSegments(drive, this.now()), stopped: true }));
       return this.handOver();
     });
-  }
-
-  private inTurn<Result>(step: () => Promise<Result>) {
-    const result = this.lastStep.then(step);
-    this.lastStep = result.catch(() => undefined);
-    return result;
   }
 
   private change(next: (drive: Drive) => Drive) {
