@@ -109,7 +109,7 @@ describe('submitting and deciding', () => {
 
 describe('time that turns up late', () => {
   it('goes on the open report with its original date, shows on that date, and is not taken twice', async () => {
-    const { september, october } = await afterSeptember('anna');
+    const { org, september, october } = await afterSeptember('anna');
     await september.fill();
     await september.submit();
     await september.decide();
@@ -120,6 +120,12 @@ describe('time that turns up late', () => {
     expect([rows.length, review.days[25].workedMinutes]).toEqual([22, 180]);
     await expect(october.addRow('2026-09-26', { start: '11:00', end: '13:00' })).rejects.toThrow('overlap');
     await expect(october.addRow(MON, { start: '16:00', end: '18:00' })).rejects.toThrow('overlap');
+
+    await october.fill();
+    await october.submit();
+    await october.decide();
+    const ctx = await org.context('anna');
+    expect((await balanceSummary(ctx, ctx.caller)).flex.value).toBe(180);
   });
 
   it('adds only the time beyond an approved day that it overlaps', async () => {

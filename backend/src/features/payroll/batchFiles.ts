@@ -5,7 +5,7 @@ import type { PayrollLines } from './PayrollLines';
 import type { Batch, BatchPart } from './payrollRepository';
 
 /** With a semicolon, as Swedish Excel expects, numbers get a decimal comma. */
-export type Separator = ',' | ';';
+type Separator = ',' | ';';
 
 /** Whatever a spreadsheet would take for a formula. A negative number stays a number. */
 const FORMULA = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;

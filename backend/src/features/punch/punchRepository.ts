@@ -2,7 +2,7 @@ import type { Instant } from '@hourwell/domain/calendar';
 import { type Punch, type PunchState, stateAfter } from '@hourwell/domain/punch';
 import { type Database, defineCollection, type Transaction } from '../../server';
 
-export interface StoredPunch extends Punch {
+interface StoredPunch extends Punch {
   userId: string;
   /** By the server's clock. */
   receivedAt: Instant;

@@ -14,7 +14,7 @@ import { readRoster, replaceRoster } from './rosterRepository';
 import { placeOf, shiftOfRow, type ShiftRow } from './shiftRows';
 
 /** What a file is the whole roster of. */
-export interface RosterScope {
+interface RosterScope {
   range: DateRange;
   places: ReadonlySet<string>;
 }

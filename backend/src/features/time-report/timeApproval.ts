@@ -50,7 +50,7 @@ async function approve(
   if (reviewOf(sheet).hasPendingAbsence) throw timeRefusal('absence-pending');
 
   const report = decided({ ...sheet.report, rows: rowsToSettle(sheet) }, decision);
-  const settle = await prepareSettlement(ctx, tx, employee, report);
+  const settle = await prepareSettlement(ctx, tx, facts, report);
   await putReportWithStatus(tx, report);
   settle();
 }

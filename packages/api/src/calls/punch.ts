@@ -3,7 +3,7 @@ import type { RefusalData } from '@hourwell/domain/refusal';
 import { z } from 'zod';
 import { defineWrite } from '../Call';
 
-export const MAX_PUNCHES_PER_SYNC = 100;
+const MAX_PUNCHES_PER_SYNC = 100;
 
 export interface PunchAnswer {
   id: string;

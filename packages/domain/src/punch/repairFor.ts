@@ -8,7 +8,7 @@ import { checkPunch, nextPunchType } from './punchRules';
  * - `send-again`: what stood in its way has been repaired.
  * - `report-by-hand`: other punches have taken its place, so the time goes on the report as a row.
  */
-export type PunchRepair = 'add-out' | 'add-in' | 'change-time' | 'send-again' | 'report-by-hand';
+type PunchRepair = 'add-out' | 'add-in' | 'change-time' | 'send-again' | 'report-by-hand';
 
 const WRONG_CLOCK = ['punch/in-future', 'punch/too-old'];
 

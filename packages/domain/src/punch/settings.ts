@@ -4,5 +4,3 @@ export const punchSettingsSchema = z.strictObject({
   /** Whether a punch carries the phone's position. */
   position: z.boolean().default(false),
 });
-
-export type PunchSettings = z.output<typeof punchSettingsSchema>;

@@ -9,7 +9,7 @@ export interface OpenShift extends Shift {
   userId: string | null;
 }
 
-export type ShiftRequestStatus = 'pending' | 'granted' | 'denied' | 'cancelled';
+type ShiftRequestStatus = 'pending' | 'granted' | 'denied' | 'cancelled';
 
 export interface ShiftRequest {
   id: string;

@@ -4,7 +4,7 @@ import type { Refusal } from '../refusal';
 import { matchingShift, type Shift } from '../schedule';
 import { shiftRefusal } from './OpenShift';
 
-export interface Commitments {
+interface Commitments {
   person: Pick<Person, 'hired' | 'left'>;
   /** The person's own shifts, from the day before to the day after. */
   shifts: readonly Shift[];

@@ -34,7 +34,7 @@ export interface Timesheet {
 export const plannedOn = (sheet: Timesheet, date: CalendarDate) =>
   sheet.days.find((day) => day.date === date) ?? null;
 
-export const approvedAbsences = (sheet: Timesheet) => sheet.absences.filter(({ pending }) => !pending);
+const approvedAbsences = (sheet: Timesheet) => sheet.absences.filter(({ pending }) => !pending);
 
 /** What is stored for a work date, in this report and in others. */
 export const rowsOn = (sheet: Timesheet, date: CalendarDate) =>

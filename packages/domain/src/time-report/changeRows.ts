@@ -6,7 +6,7 @@ import { timeRefusal } from './timeRefusal';
 import { isPunched, rowsOverlap, type TimeRow, totalMinutes } from './TimeRow';
 import { enteredOn, plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
 
-export const MAX_ROWS_PER_REPORT = 400;
+const MAX_ROWS_PER_REPORT = 400;
 
 const withRow = (sheet: Timesheet, row: TimeRow) => withReport(sheet, { rows: [...sheet.report.rows, row] });
 

@@ -1,7 +1,6 @@
 export * from './applyEdit';
-export { MAX_ROWS_PER_REPORT } from './changeRows';
 export * from './gridLines';
-export { type PunchSuggestion, suggestionOn } from './punchSuggestion';
+export type { PunchSuggestion } from './punchSuggestion';
 export * from './recordStay';
 export * from './reportDays';
 export * from './ReportEdit';
