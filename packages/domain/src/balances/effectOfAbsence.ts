@@ -14,6 +14,9 @@ import { leaveYearOutlook } from './vacation/outlook';
 
 const isLeave = ({ reason }: Line) => reason.kind === 'absence' || reason.kind === 'workday';
 
+const spent = ({ course }: Ledger, account: Account) =>
+  negated(sumLines(linesOf(course.lines, account).filter(isLeave)));
+
 /** The first date from `from` on which the balance ends below the floor, and the most that it lacks. */
 function shortfall({ course }: Ledger, balance: Account, floor: Amount, from: CalendarDate) {
   const lines = linesOf(course.lines, balance).filter(
@@ -64,22 +67,22 @@ export function effectOfAbsence(
   if (balance === 'none') return null;
   const today = dateAt(now, settings.zone);
   const others = facts.absences.filter(({ id }) => id !== candidate.id);
-  const absences = [
-    ...others,
-    { ...candidate, status: candidate.status === 'approved' ? 'approved' : 'pending' } as const,
-  ];
-  const until = forecastEnd(absences, today);
-  const after = ledger({ ...facts, absences }, settings, now, until);
+  const asHeld: Absence = { ...candidate, status: candidate.status === 'approved' ? 'approved' : 'pending' };
+  const until = forecastEnd([...others, asHeld], today);
+  const ledgerWith = (absences: readonly Absence[]) => ledger({ ...facts, absences }, settings, now, until);
+  const after = ledgerWith([...others, asHeld]);
   const policy = after.rules.policyOn(candidate.from);
   if (balance === 'vacation' && !policy.vacation.enabled) return null;
 
-  const spent = (book: Ledger, account: Account) =>
-    negated(sumLines(linesOf(book.course.lines, account).filter(isLeave)));
-  const spentBecauseOfIt = (account: Account) =>
-    minus(
-      spent(after, account),
-      spent(ledger({ ...facts, absences: others }, settings, now, until), account),
-    );
+  function spentBecauseOfIt(account: Account, beside: readonly Absence[]) {
+    const withIt = beside.length === others.length ? after : ledgerWith([...beside, asHeld]);
+    return minus(spent(withIt, account), spent(ledgerWith(beside), account));
+  }
+  // Unpaid days that a later application brought about were agreed to with that one.
+  const isStored = others.length < facts.absences.length;
+  const cameFirst = others.filter(
+    ({ acceptsUnpaid, createdAt }) => !(isStored && acceptsUnpaid && createdAt >= candidate.createdAt),
+  );
   const days = after.days.flatMap((day) => {
     const covered = day.away.find(({ absence }) => absence.id === candidate.id);
     return covered ? { ...day, covered: covered.minutes } : [];
@@ -88,7 +91,7 @@ export function effectOfAbsence(
     ({ reason }) => reason.kind === 'absence' && reason.id === candidate.id,
   );
   // On a day already reported, flex leave has no line: the shortfall has been charged.
-  const cost = balance === 'flex' ? spentBecauseOfIt('flex') : negated(sumLines(own));
+  const cost = balance === 'flex' ? spentBecauseOfIt('flex', others) : negated(sumLines(own));
 
   const refusal = () => {
     if (candidate.to > lastForecastDate(today))
@@ -118,7 +121,9 @@ export function effectOfAbsence(
         ? vacationParts(after, own)
         : [{ leaveYear: null, cost, left: timeLeft(after, balance) }],
     unpaid:
-      balance === 'vacation' && spent(after, 'unpaid') !== 0 ? atLeastZero(spentBecauseOfIt('unpaid')) : 0,
+      balance === 'vacation' && spent(after, 'unpaid') !== 0
+        ? atLeastZero(spentBecauseOfIt('unpaid', cameFirst))
+        : 0,
     estimated: days.some(({ estimate }) => estimate !== null),
     refusal: refusal()?.toJSON() ?? null,
   };

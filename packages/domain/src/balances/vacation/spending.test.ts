@@ -165,6 +165,17 @@ describe('unpaid days', () => {
     expect(() => assertAffordable(effect, { acceptsUnpaid: true })).not.toThrow();
   });
 
+  it.each(['pending', 'approved'])('of a later, %s application do not hold up an earlier one', (status) => {
+    const anna = employee('SE', { hired: '2027-01-11' })
+      .away('vacation', '2027-07-05', '2027-07-09', { status: 'pending', createdAt: 1 })
+      .away('vacation', '2027-08-02', '2027-08-06', { status, createdAt: 2, acceptsUnpaid: true });
+    const [july, august] = anna.absences.map((one) =>
+      anna.ask('2027-05-03', 'vacation', one.from, one.to, one),
+    );
+    expect([july.unpaid, august.unpaid]).toEqual([0, 4]);
+    expect(() => assertAffordable(july, { acceptsUnpaid: false })).not.toThrow();
+  });
+
   it('run out too', () => {
     expect(
       employee('SE', { hired: '2027-01-11' }).ask('2027-01-12', 'vacation', '2027-02-01', '2027-02-08')
