@@ -8,7 +8,7 @@ import {
 import { getTask, listTasks } from '@hourwell/api/tasks';
 import { submitTimeReport } from '@hourwell/api/time-report';
 import { listAbsencesIn } from '@hourwell/backend/features/absence/absenceRepository';
-import { addDays } from '@hourwell/domain/calendar';
+import { addDays, datesIn } from '@hourwell/domain/calendar';
 import { reportIdOf } from '@hourwell/domain/time-report';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
@@ -225,6 +225,23 @@ describe('finding absence', () => {
     const second = await anna.call(listAbsences, { cursor: first.next });
     expect(first.items[0].from).toBe('2026-07-27');
     expect(second).toMatchObject({ items: [{ from: '2026-07-02' }, { from: '2026-07-01' }], next: null });
+  });
+
+  it('knows old absence however many have come since, and whichever are withdrawn', async () => {
+    const dates = datesIn({ from: '2026-07-01', to: '2026-07-23' });
+    const made = [];
+    for (const date of dates) made.push(await applyFor(anna, date, date, { typeId: 'other' }));
+    for (const { id } of [made[1], ...made.slice(-4)]) await anna.call(withdrawAbsence, { id });
+    await applyFor(anna, '2026-06-30');
+
+    const held = ['2026-06-30', dates[0], ...dates.slice(2, -4)];
+    const { db } = await org.context();
+    for (const from of ['2026-06-01', '2026-07-02', '2026-07-03', '2026-07-04']) {
+      const found = await listAbsencesIn(db, 'anna', { from, to: '2026-07-31' });
+      expect(found.map(({ to }) => to)).toEqual(held.filter((date) => date >= from));
+    }
+    expect((await preview('2026-07-01', '2026-07-01')).refusal.code).toBe('absence/overlap');
+    expect((await preview('2026-07-02', '2026-07-02')).refusal).toBeNull();
   });
 
   it('finds leave from 03:00 on New Year’s Day for the night shift of the year before', async () => {

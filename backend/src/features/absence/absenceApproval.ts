@@ -5,6 +5,7 @@ import { assertAffordable } from '@hourwell/domain/balances';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { Task } from '@hourwell/domain/tasks';
 import type { Database } from '../../server';
+import { readAhead } from '../balances/readAhead';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
 import { findAbsence } from './absenceRepository';
 import { saveAbsence } from './absenceWrites';
@@ -20,13 +21,20 @@ async function absenceOf(db: Database, { refId }: Task) {
 /** Decides whatever waits: the application itself, or a change to it. */
 export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
   kind: 'approve_absence',
-  describe: async (ctx, { task, employee }) => figuresOf(ctx, employee, await absenceOf(ctx.db, task)),
+
+  async describe(ctx, { task, employee }) {
+    const [absence, ready] = await Promise.all([absenceOf(ctx.db, task), readAhead(ctx, employee.id)]);
+    return figuresOf(ready, employee, absence);
+  },
 
   async decide(ctx, tx, { task, employee, decision }) {
-    const absence = await absenceOf(tx, task);
+    const [absence, ready] = await Promise.all([
+      absenceOf(tx, task),
+      readAhead({ ...ctx, db: tx }, employee.id),
+    ]);
     const isNew = absence.status === 'pending';
     if (isNew && decision.outcome === 'approved') {
-      const costing = await loadCosting({ ...ctx, db: tx }, employee, absence);
+      const costing = await loadCosting(ready, employee, absence);
       assertAffordable(costing && costing.effectOf(absence), absence);
     }
     const decided = isNew

@@ -9,12 +9,14 @@ import { putAbsence } from './absenceRepository';
 
 /** Stores it, and tells the features that are worked out from it. */
 export async function saveAbsence(tx: Transaction, absence: Absence) {
-  putAbsence(tx, absence);
   if (absence.status === 'approved' || absence.status === 'cancelled') {
     recheckPresence(tx, absence.userId);
     noteAbsenceForPayroll(tx, absence);
   }
-  await noteBalanceChange(tx, absence.userId, workDatesReached(absence).from);
+  await Promise.all([
+    putAbsence(tx, absence),
+    noteBalanceChange(tx, absence.userId, workDatesReached(absence).from),
+  ]);
   return absence;
 }
 

@@ -3,6 +3,7 @@ import type { AbsenceDetail, requestAbsenceChange, withdrawAbsence } from '@hour
 import { absenceRefusal, closeChange, ownerActions, requestChange } from '@hourwell/domain/absence';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { CallContext, Database } from '../../server';
+import { readAhead } from '../balances/readAhead';
 import { closeTask } from '../tasks/taskWrites';
 import { findAbsence } from './absenceRepository';
 import { askForApproval, saveAbsence } from './absenceWrites';
@@ -15,9 +16,9 @@ async function ownAbsence({ caller }: CallContext, db: Database, id: string) {
 }
 
 export async function show(ctx: CallContext, { id }: { id: string }): Promise<AbsenceDetail> {
-  const absence = await ownAbsence(ctx, ctx.db, id);
+  const [absence, ready] = await Promise.all([ownAbsence(ctx, ctx.db, id), readAhead(ctx, ctx.caller.id)]);
   return {
-    ...(await figuresOf(ctx, ctx.caller, absence)),
+    ...(await figuresOf(ready, ctx.caller, absence)),
     actions: ownerActions(absence, ctx.organisation.absence),
   };
 }

@@ -15,7 +15,7 @@ import {
   monthAround,
   sharedDates,
 } from '@hourwell/domain/calendar';
-import { periodAround, periodBefore, periodsIn } from '@hourwell/domain/organisation';
+import { periodAround, periodsIn } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
 import { openPeriodFor } from '@hourwell/domain/time-report';
 import type { Context } from '../../server';
@@ -31,6 +31,7 @@ import {
   getPayrollFigures,
   listAdjustmentsFrom,
 } from './balanceRepository';
+import { readAhead } from './readAhead';
 
 /** The shifts ahead that leave will be charged by. For rostered staff, also enough to see where the roster ends. */
 async function readRosterAhead(
@@ -69,21 +70,18 @@ interface Reach {
   changedDates?: CalendarDate[];
 }
 
-/** The first round trip, which finds the date from which everything else is needed. */
+/** Finds the date from which everything else is needed. */
 async function loadBearings(
   { db, organisation, today }: Context,
   person: Person,
   { candidate, changedDates = [] }: Reach,
 ) {
   const { periods } = organisation;
-  // Nearly always far enough back, and asking at once saves a round trip.
-  const lately = periodBefore(periodAround(today, periods), periods).from;
-  const [{ last, changedFrom, importsSettled }, figures, punch, progress, recent] = await Promise.all([
+  const [{ last, changedFrom, importsSettled }, figures, punch, progress] = await Promise.all([
     getAccount(db, person.id),
     getPayrollFigures(db, person.id),
     getPunchState(db, person.id),
     getProgress(db, person.id),
-    listAbsencesFrom(db, person.id, lately),
   ]);
   const changed = [
     ...changedDates,
@@ -96,13 +94,13 @@ async function loadBearings(
     replayDate ?? (last ? addDays(last.through, 1) : person.balancesFrom),
     periods,
   );
-  const absences =
-    from < lately ? await listAbsencesFrom(db, person.id, from) : recent.filter(({ to }) => to >= from);
+  const absences = await listAbsencesFrom(db, person.id, from);
   return { from, reportsEnd: openPeriodFor(today, progress, periods).to, last, figures, punch, absences };
 }
 
 /** Reads from the last settlement on, or from the last one before a back-dated change. */
-export async function loadFacts(ctx: Context, person: Person, reach: Reach = {}): Promise<Facts> {
+export async function loadFacts(given: Context, person: Person, reach: Reach = {}): Promise<Facts> {
+  const ctx = await readAhead(given, person.id);
   const { db, organisation, today } = ctx;
   const { candidate, changedDates = [] } = reach;
   const { from, reportsEnd, last, figures, punch, absences } = await loadBearings(ctx, person, reach);

@@ -10,7 +10,8 @@ const stored = (value: Fraction) =>
   (Number(value.d) === 1 ? value.valueOf() + 0 : value.toFraction()) as Amount;
 
 /** A decimal from settings or a file: 16.8 is 84/5. */
-export const amountOf = (decimal: number) => stored(new Fraction(decimal.toFixed(6)));
+export const amountOf = (decimal: number) =>
+  Number.isInteger(decimal) ? decimal + 0 : stored(new Fraction(decimal.toFixed(6)));
 
 export const plus = (a: Amount, b: Amount) =>
   typeof a === 'number' && typeof b === 'number' ? a + b : stored(new Fraction(a).add(b));
@@ -19,7 +20,8 @@ export const minus = (a: Amount, b: Amount) =>
   typeof a === 'number' && typeof b === 'number' ? a - b : stored(new Fraction(a).sub(b));
 
 export const negated = (amount: Amount) => minus(0, amount);
-export const times = (a: Amount, b: Amount) => stored(new Fraction(a).mul(b));
+export const times = (a: Amount, b: Amount) =>
+  typeof a === 'number' && typeof b === 'number' ? a * b + 0 : stored(new Fraction(a).mul(b));
 export const ratio = (a: Amount, b: Amount) => stored(new Fraction(a).div(b));
 export const sumAmounts = (amounts: readonly Amount[]) => amounts.reduce(plus, 0);
 

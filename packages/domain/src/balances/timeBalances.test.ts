@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { parseDuration as hours } from '../minutes';
+import { parseDuration as hours, sumMinutes } from '../minutes';
 import { emptySheet, punched } from '../time-report/timesheet.fixture';
+import { creditDay } from './creditDay';
 import { employee, sumOf, weekOf } from './employee.fixture';
 import { payrollLines } from './payrollLines';
 
@@ -61,6 +62,7 @@ it('adds minutes without drift', () => {
     anna.work(`2026-09-${String(7 + day).padStart(2, '0')}`, hours(worked)),
   );
   expect([anna.on('2026-09-10').totals.flex, anna.on('2026-09-11').totals.flex]).toEqual([40, 0]);
+  expect(sumMinutes(anna.on('2026-09-11').days.map(({ ordinary }) => ordinary))).toBe(hours('40:00'));
 });
 
 describe('overtime', () => {
@@ -162,6 +164,7 @@ describe('absence for part of a day', () => {
 
   it('credits sickness only with what the day lacks', () => {
     expect(leavingAt(null, 'sick', 120).totals.flex).toBe(0);
+    expect(creditDay(480, 120, [{ draws: 'none', minutes: 480 }]).credits).toEqual([hours('6:00')]);
   });
 });
 

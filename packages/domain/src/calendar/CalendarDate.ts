@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
+import { twoDigits } from './twoDigits';
 
 export const calendarDateSchema = z.iso
   .date()
@@ -12,8 +13,7 @@ export type CalendarDate = z.infer<typeof calendarDateSchema>;
 export const calendarDate = (text: string) => calendarDateSchema.parse(text);
 
 const MS_PER_DAY = 86_400_000;
-
-const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+const SHORTEST_MONTH = 28;
 
 // Stepping through days is the ledger's inner loop, so it counts on UTC midnights without moment.
 function atUtcMidnight(ms: number) {
@@ -25,8 +25,12 @@ function atUtcMidnight(ms: number) {
 export const dateOf = (year: number, month: number, day: number) =>
   atUtcMidnight(Date.UTC(year, month - 1, day));
 
-export const addDays = (date: CalendarDate, days: number) =>
-  atUtcMidnight(Date.parse(date) + days * MS_PER_DAY);
+export function addDays(date: CalendarDate, days: number) {
+  const day = Math.floor(dayOfMonth(date) + days);
+  return day >= 1 && day <= SHORTEST_MONTH
+    ? (`${date.slice(0, 8)}${twoDigits(day)}` as CalendarDate)
+    : atUtcMidnight(Date.parse(date) + days * MS_PER_DAY);
+}
 
 /** Keeps within the month reached: a month after 31 January is the last of February. */
 export const addMonths = (date: CalendarDate, months: number) =>

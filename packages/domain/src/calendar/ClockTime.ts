@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { minutes, MINUTES_PER_DAY } from '../minutes';
+import { twoDigits } from './twoDigits';
 
 export const clockTimeSchema = z
   .string()
@@ -19,9 +20,7 @@ export const minuteOfDay = (time: ClockTime) =>
 /** Wraps around midnight in both directions. */
 export function timeAtMinute(minute: number): ClockTime {
   const inDay = ((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return [Math.floor(inDay / 60), inDay % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':') as ClockTime;
+  return `${twoDigits(Math.floor(inDay / 60))}:${twoDigits(inDay % 60)}` as ClockTime;
 }
 
 /** Reads `8`, `0830`, `8.30`, `08:30:00` and `8:30 pm`. `24:00` is midnight. */

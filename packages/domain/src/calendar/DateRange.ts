@@ -18,8 +18,11 @@ export interface DateRange {
 
 export const dayCount = ({ from, to }: DateRange) => Math.max(0, daysBetween(from, to) + 1);
 
-export const datesIn = (range: DateRange) =>
-  Array.from({ length: dayCount(range) }, (_, day) => addDays(range.from, day));
+export function datesIn({ from, to }: DateRange) {
+  const dates: CalendarDate[] = [];
+  for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
 
 export const isWithin = (date: CalendarDate, { from, to }: DateRange) => from <= date && date <= to;
 

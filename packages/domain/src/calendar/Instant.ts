@@ -17,9 +17,13 @@ export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 /** An IANA zone name, such as `Europe/Stockholm`. */
 export const zoneSchema = z.string().refine((name) => moment.tz.zone(name) !== null, 'Unknown time zone');
 
+// Moment normalises the name at every look-up, and the ledger makes two for each shift.
+const knownZones = new Map<string, moment.MomentZone>();
+
 function zoneRules(zone: string) {
-  const rules = moment.tz.zone(zone);
+  const rules = knownZones.get(zone) ?? moment.tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone ${zone}`);
+  knownZones.set(zone, rules);
   return rules;
 }
 

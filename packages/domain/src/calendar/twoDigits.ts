@@ -1,0 +1,1 @@
+export const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
