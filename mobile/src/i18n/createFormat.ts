@@ -43,8 +43,9 @@ const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(
 /** Dates and numbers in the reader's language. Instants are shown in the organisation's zone. */
 export function createFormat(language: Language, zone: string, thisYear: number) {
   const spell = (date: CalendarDate, pattern: string) => capitalised(formatDate(language, date, pattern));
-  const dated = (date: CalendarDate, pattern: string) =>
-    spell(date, yearOf(date) === thisYear ? pattern : `${pattern} YYYY`);
+  const inSentence = (date: CalendarDate, pattern: string) =>
+    formatDate(language, date, yearOf(date) === thisYear ? pattern : `${pattern} YYYY`);
+  const dated = (date: CalendarDate, pattern: string) => capitalised(inSentence(date, pattern));
   const withDecimalMark = (text: string) => (language === 'sv' ? text.replace('.', ',') : text);
 
   return {
@@ -70,7 +71,7 @@ export function createFormat(language: Language, zone: string, thisYear: number)
     /** `08:05` */
     time: (at: Instant): string => timeAt(at, zone),
     /** `Thu 7 Jan 08:05` */
-    dayAndTime: (at: Instant) => `${dated(dateAt(at, zone), 'ddd D MMM')} ${timeAt(at, zone)}`,
+    dayAndTime: (at: Instant) => `${inSentence(dateAt(at, zone), 'ddd D MMM')} ${timeAt(at, zone)}`,
     /** `5 minutes ago`, `in 2 days` */
     relative: (at: Instant, now: Instant) => moment(at).locale(language).from(now),
     number: (value: number, mostDecimals?: number, leastDecimals?: number) =>

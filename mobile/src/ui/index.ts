@@ -12,7 +12,7 @@ export type { IconName } from './foundation/icons';
 export type { Ink } from './foundation/ink';
 export { useTheme } from './foundation/useTheme';
 export { useHaptic, useUi } from './foundation/useUi';
-export type { DatePickerProps, Haptic, SkeletonProps, UiDevice, UiLabels } from './foundation/useUi';
+export type { DatePickerProps, Haptic, SkeletonProps, UiDevice } from './foundation/useUi';
 
 export * from './layout/Columns';
 export * from './layout/Divider';
@@ -26,7 +26,6 @@ export * from './layout/sectionsBy';
 export * from './layout/SideBySide';
 export * from './layout/Stack';
 export { Card } from './layout/Card';
-export type { ListSection } from './layout/listLines';
 
 export * from './controls/Button';
 export * from './controls/CheckboxRow';
