@@ -1,9 +1,12 @@
 import { previewAbsence, requestAbsenceChange, withdrawAbsence } from '@hourwell/api/absence';
 import { getBalances, getBalancesOn, getStatement } from '@hourwell/api/balances';
 import { syncPunches } from '@hourwell/api/punch';
+import { editTimeReport, submitTimeReport } from '@hourwell/api/time-report';
 import { payrollLinesOf } from '@hourwell/backend/features/balances/payrollLinesOf';
+import { createBatch } from '@hourwell/backend/features/payroll/createBatch';
 import { sumLines } from '@hourwell/domain/balances';
 import { addMonths } from '@hourwell/domain/calendar';
+import { reportIdOf } from '@hourwell/domain/time-report';
 import { describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
@@ -186,6 +189,60 @@ describe('after a period is approved', () => {
     expect((await balancesOf(org, 'rolf')).vacation.thisYear.leftToBook).toBe(20);
     await org.import({ files: { 'shifts.csv': ['2026-10-03', '2026-10-04', '2026-10-09'].map(shift) } });
     expect((await balancesOf(org, 'rolf')).vacation.thisYear.leftToBook).toBe(23);
+  });
+});
+
+it('knows next month’s shifts when a week that reaches into it is approved early', async () => {
+  const org = await createOrganisation({ now: '2026-09-28', settings: { periods: { every: 'week' } } });
+  const [rolf, periodStart] = [org.as('rolf'), '2026-09-28'];
+  await org.import({
+    files: { 'shifts.csv': [{ person: 'rolf', date: '2026-10-02', start: '08:00', end: '16:00' }] },
+  });
+  await rolf.call(editTimeReport, { id: 'fill', periodStart, edit: { kind: 'fill', dates: ['2026-10-02'] } });
+  await rolf.call(submitTimeReport, { periodStart });
+  await decide(org.as('maria'), 'approve_time', reportIdOf('rolf', periodStart));
+  expect(await balancesOf(org, 'rolf')).toMatchObject({ approvedThrough: '2026-10-04', flex: { value: 0 } });
+});
+
+describe('someone who is hired again', () => {
+  const files = {
+    'opening-balances.csv': [
+      { person: 'cia', balance: 'flex', amount: 10 },
+      { person: 'cia', balance: 'vacation', amount: 7 },
+      { person: 'cia', balance: 'absence', amount: 91, absenceType: 'unpaid' },
+    ],
+    'adjustments.csv': [
+      { person: 'cia', date: '2026-09-01', balance: 'comp', kind: 'correction', amount: 2, reason: 'Owed' },
+    ],
+  };
+  const afresh = {
+    flex: { value: 0 },
+    comp: { value: 0 },
+    vacation: { value: 0, nextYear: { parts: { granted: 13 } } },
+  };
+
+  async function hiredAgain() {
+    const org = await inSeptember({ people: { cia: { left: '2026-09-15' } }, files });
+    await approveMonth(org, 'cia', '2026-09');
+    await createBatch(await org.context(), '2026-09-01');
+    await org.import({ people: { cia: { hired: '2026-10-01', left: null } } });
+    return org;
+  }
+
+  it('does not get the opening balances again that went to payroll at leaving', async () => {
+    const org = await hiredAgain();
+    expect(await balancesOf(org, 'cia')).toMatchObject(afresh);
+    await org.import({ files });
+    expect(await balancesOf(org, 'cia')).toMatchObject(afresh);
+  });
+
+  it('sees no line of the earlier employment, also after a back-dated change', async () => {
+    const org = await hiredAgain();
+    expect(await linesOf(org, 'cia', 'flex')).toEqual([]);
+    await approveMonth(org, 'cia', '2026-10');
+    await grant(org, 'cia', '2026-10-05', '2026-10-05', { typeId: 'sick' });
+    expect(await corrections(org, 'cia', 'vacation')).toEqual([]);
+    expect(await balancesOf(org, 'cia')).toMatchObject(afresh);
   });
 });
 

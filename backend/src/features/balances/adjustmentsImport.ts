@@ -104,18 +104,24 @@ function differenceTo(
   return minus(given, plus(course.opening[balance], sumLines(lines)));
 }
 
+/** A booked row may come again, also once its date lies outside the person's employment. */
+function checkRepeat(row: AdjustmentRow, booked: StoredAdjustment) {
+  const given = readAmount(row, 'amount', row.amount, row.balance);
+  if (given !== null && given !== booked.given)
+    row.error(
+      'amount',
+      `A ${row.kind} for this date was booked with another amount; add a row with its own Reference to change it`,
+    );
+}
+
 /** The rows that have not been booked before, in the order in which the ledger takes them. */
 async function newAmong(ctx: ImportContext, rows: readonly AdjustmentRow[]) {
   const found = await Promise.all(
     rows.map(async (row) => {
-      const adjustment = adjustmentOf(ctx, row);
-      const earlier = adjustment && (await findAdjustment(ctx.db, adjustment.id));
-      if (earlier && earlier.given !== adjustment.given)
-        row.error(
-          'amount',
-          `A ${row.kind} for this date was booked with another amount; add a row with its own Reference to change it`,
-        );
-      return adjustment && !earlier ? [{ row, adjustment }] : [];
+      const earlier = await findAdjustment(ctx.db, idOf(row));
+      if (earlier) checkRepeat(row, earlier);
+      const adjustment = earlier ? null : adjustmentOf(ctx, row);
+      return adjustment ? [{ row, adjustment }] : [];
     }),
   );
   return found

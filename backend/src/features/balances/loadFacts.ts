@@ -11,13 +11,13 @@ import {
   addDays,
   type CalendarDate,
   type DateRange,
-  laterDate,
   monthAround,
   sharedDates,
 } from '@hourwell/domain/calendar';
 import { periodAround, periodsIn } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
 import { openPeriodFor } from '@hourwell/domain/time-report';
+import { difference } from 'es-toolkit';
 import type { Context } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
 import { loadHolidays } from '../holidays/loadHolidays';
@@ -31,6 +31,7 @@ import {
   getPayrollFigures,
   listAdjustmentsFrom,
 } from './balanceRepository';
+import { spentOpenings, unlessHiredAgain } from './earlierEmployment';
 import { readAhead } from './readAhead';
 
 /** The shifts ahead that leave will be charged by. For rostered staff, also enough to see where the roster ends. */
@@ -77,12 +78,14 @@ async function loadBearings(
   { candidate, changedDates = [] }: Reach,
 ) {
   const { periods } = organisation;
-  const [{ last, changedFrom, importsSettled }, figures, punch, progress] = await Promise.all([
+  const [account, figures, punch, progress] = await Promise.all([
     getAccount(db, person.id),
     getPayrollFigures(db, person.id),
     getPunchState(db, person.id),
     getProgress(db, person.id),
   ]);
+  const { changedFrom, importsSettled } = account;
+  const last = unlessHiredAgain(account.last, person);
   const changed = [
     ...changedDates,
     ...figures.importedDates.slice(importsSettled),
@@ -107,9 +110,10 @@ export async function loadFacts(given: Context, person: Person, reach: Reach = {
   const replayedEnds = last
     ? periodsIn({ from, to: last.through }, organisation.periods).map(({ to }) => to)
     : [];
-  const monthEnd = monthAround(laterDate(today, last?.through ?? today)).to;
+  // Today's period can be approved early, and can reach into next month.
+  const monthEnd = monthAround(periodAround(today, organisation.periods).to).to;
 
-  const [start, settled, reports, roster, rosterAhead, adjustments, holidayOn] = await Promise.all([
+  const [start, settled, reports, roster, rosterAhead, adjustments, spent, holidayOn] = await Promise.all([
     replayedEnds.length > 0 ? findSettlement(db, person.id, addDays(from, -1)) : last,
     findSettlements(db, person.id, replayedEnds),
     Promise.all(
@@ -120,6 +124,7 @@ export async function loadFacts(given: Context, person: Person, reach: Reach = {
     readRoster(db, person.id, { from, to: monthEnd }),
     readRosterAhead(ctx, person, addDays(monthEnd, 1), candidate ? [...absences, candidate] : absences),
     figures.importedDates.some((date) => date >= from) ? listAdjustmentsFrom(db, person.id, from) : [],
+    spentOpenings(ctx, person, figures.openings),
     loadHolidays(ctx, person, { from, to: lastForecastDate(today) }),
   ]);
 
@@ -128,17 +133,18 @@ export async function loadFacts(given: Context, person: Person, reach: Reach = {
   if (earlier.length > 0)
     return loadFacts(ctx, person, { candidate, changedDates: [...changedDates, ...earlier] });
 
+  const daysAway = person.hired < person.balancesFrom ? figures.absentBefore : {};
   return {
     person,
-    start,
+    start: unlessHiredAgain(start, person),
     settled,
     reports,
     roster: [...roster, ...rosterAhead],
     holidayOn,
     absences,
-    adjustments: [...figures.openings, ...adjustments],
+    adjustments: [...difference(figures.openings, spent), ...adjustments],
     absentBefore: organisation.absence.types.reduce(
-      (tally, type) => withDaysAway(tally, type, figures.absentBefore[type.id] ?? 0),
+      (tally, type) => withDaysAway(tally, type, daysAway[type.id] ?? 0),
       NO_ABSENCE,
     ),
     punchedInAt: punch?.type === 'in' ? punch.at : null,

@@ -12,6 +12,7 @@ import {
   vacationPolicyOn,
 } from './balanceColumns';
 import { getPayrollFigures, type PayrollFigures, putPayrollFigures } from './balanceRepository';
+import { spentOpenings } from './earlierEmployment';
 import { forEachPerson } from './forEachPerson';
 
 const columns = {
@@ -50,11 +51,20 @@ function withAbsence(ctx: ImportContext, figures: PayrollFigures, row: OpeningRo
   return figures;
 }
 
-function withRow(ctx: ImportContext, figures: PayrollFigures, row: OpeningRow): PayrollFigures {
+function withRow(
+  ctx: ImportContext,
+  figures: PayrollFigures,
+  row: OpeningRow,
+  spent: readonly Adjustment[],
+): PayrollFigures {
   const { person, balance, lastDay } = row;
   if (balance === 'absence') return withAbsence(ctx, figures, row);
-  checkLot(ctx.organisation, row, balance, person.balancesFrom);
   const amount = readAmount(row, 'amount', row.amount, balance) ?? 0;
+  if (spent.some((earlier) => earlier.balance === balance && earlier.amount === amount)) {
+    row.warn('amount', 'Left out, since it opened an earlier employment; use a correction to give it again');
+    return figures;
+  }
+  checkLot(ctx.organisation, row, balance, person.balancesFrom);
   const granted =
     balance === 'vacation' && row.granted ? readAmount(row, 'granted', row.granted, balance) : null;
   if (granted !== null && numberOf(granted) < numberOf(amount))
@@ -108,7 +118,8 @@ export const openingBalancesImport = defineImport({
       ].join();
     await forEachPerson(refuseRepeats(rows, 'balance', keyOf), async (person, ownRows) => {
       const before = await getPayrollFigures(ctx.db, person.id);
-      const after = ownRows.reduce((figures, row) => withRow(ctx, figures, row), before);
+      const spent = await spentOpenings(ctx, person, before.openings);
+      const after = ownRows.reduce((figures, row) => withRow(ctx, figures, row, spent), before);
       if (getsWholeGrant(ctx, person, after))
         ownRows[0]?.warn(
           'balance',

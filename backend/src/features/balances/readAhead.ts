@@ -1,4 +1,3 @@
-import { monthAround } from '@hourwell/domain/calendar';
 import { periodAround, periodBefore } from '@hourwell/domain/organisation';
 import { rememberingGets } from '../../database/rememberingGets';
 import type { Context } from '../../server';
@@ -24,7 +23,7 @@ export async function readAhead(ctx: Context, userId: string): Promise<Context> 
     getLatestAbsences(db, userId),
     getReport(db, userId, previous),
     getReport(db, userId, current),
-    readRoster(db, userId, { from: previous.from, to: monthAround(ctx.today).to }),
+    readRoster(db, userId, { from: previous.from, to: current.to }),
   ]);
   return { ...ctx, db };
 }

@@ -1,6 +1,7 @@
 import { type Instant } from '@hourwell/domain/calendar';
 import type { LocalNotification } from '../../services/notifications';
 import type { Session } from '../../store/Session';
+import { takeTurns } from '../../store/takeTurns';
 
 const TIMES = 'notifications/alarms';
 const MOST_REMEMBERED = 200;
@@ -14,7 +15,7 @@ export interface Alarm {
 export function createAlarms({ drafts, services }: Pick<Session, 'drafts' | 'services'>) {
   const { notifier, now } = services;
   const remembered = () => drafts.get<{ id: string; at: Instant }[]>(TIMES) ?? [];
-  let lastChange: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function replace(alarms: readonly Alarm[]) {
     const wantedIds = alarms.map(({ notification }) => notification.id);
@@ -32,7 +33,6 @@ export function createAlarms({ drafts, services }: Pick<Session, 'drafts' | 'ser
   return {
     has: (id: string) => remembered().some((alarm) => alarm.id === id),
     /** Makes these the only alarms. If that fails, the server's reminders still come. */
-    set: (alarms: readonly Alarm[]) =>
-      (lastChange = lastChange.then(() => replace(alarms)).catch(() => undefined)),
+    set: (alarms: readonly Alarm[]) => inTurn(() => replace(alarms)).catch(() => undefined),
   };
 }

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../input';
 
-export const ABSENCE_KINDS = ['vacation', 'sick', 'parental', 'unpaid', 'other'] as const;
-export type AbsenceKind = (typeof ABSENCE_KINDS)[number];
+const ABSENCE_KINDS = ['vacation', 'sick', 'parental', 'unpaid', 'other'] as const;
 
 const nameSchema = textSchema(60).min(1);
 

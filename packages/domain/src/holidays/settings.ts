@@ -74,7 +74,7 @@ const COUNTRY_OF_SHARED_ZONE: Record<string, string> = {
 };
 
 /** Null when the zone does not tell. */
-export function countryOfZone(zone: string): string | null {
+function countryOfZone(zone: string): string | null {
   const [country = null, ...others] = moment.tz.zone(zone)?.countries() ?? [];
   return COUNTRY_OF_SHARED_ZONE[zone] ?? (others.length === 0 ? country : null);
 }
