@@ -91,6 +91,8 @@ export const timeReportTexts = defineTexts('time-report', {
         'Your schedule for {{date, date}} has changed. Check the day and enter the time again.',
       'too-many-rows': 'A report holds at most {{limit}} rows. Combine some of them.',
       'punches-changed': 'The punches of {{date, date}} have changed. Look at the day again.',
+      'punches-too-short':
+        'The punches of {{date, date}} do not cover the overtime and other rows of that day. Shorten those first.',
       'read-only': 'This report is already submitted. Add missing time as a correction.',
       'no-such-period': 'The reporting periods have changed. Close the app and open it again.',
       'not-started': 'This period has not started yet.',
@@ -190,6 +192,8 @@ export const timeReportTexts = defineTexts('time-report', {
       'unknown-shift': 'Ditt schema för {{date, date}} har ändrats. Kontrollera dagen och ange tiden igen.',
       'too-many-rows': 'En rapport rymmer högst {{limit}} rader. Slå ihop några av dem.',
       'punches-changed': 'Stämplingarna den {{date, date}} har ändrats. Titta på dagen igen.',
+      'punches-too-short':
+        'Stämplingarna den {{date, date}} räcker inte till dagens övertid och övriga rader. Minska dem först.',
       'read-only': 'Rapporten är redan inskickad. Lägg till tid som saknas som en rättelse.',
       'no-such-period': 'Rapportperioderna har ändrats. Stäng appen och öppna den igen.',
       'not-started': 'Perioden har inte börjat än.',

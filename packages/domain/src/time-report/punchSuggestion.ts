@@ -3,6 +3,8 @@ import { type Minutes, minutes } from '../minutes';
 import { Refusal } from '../refusal';
 import { liesMostlyIn, matchingShift, without } from '../schedule';
 import { addRows, removeRows } from './changeRows';
+import { lineKey } from './gridLines';
+import { punchedRemainder } from './punchedRemainder';
 import type { EditOf, PunchChoice } from './ReportEdit';
 import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
@@ -55,6 +57,15 @@ function isOffSchedule(sheet: Timesheet, pair: TimeRow) {
   return !!times && !plannedOn(sheet, pair.date)?.shifts.some((shift) => liesMostlyIn(times, shift));
 }
 
+const isBookedAlike = (a: TimeRow, b: TimeRow) => lineKey(a) === lineKey(b) && a.comment === b.comment;
+
+/** Punches say nothing of overtime or projects, so they correct plain ordinary time, or else the longest ordinary row. */
+function rowToGiveWay(rows: readonly TimeRow[]) {
+  const ordinary = rows.filter(({ timeCode }) => timeCode === ORDINARY);
+  const plain = ordinary.find(({ dimensions, comment }) => !comment && Object.keys(dimensions).length === 0);
+  return plain ?? ordinary.sort((a, b) => b.minutes - a.minutes)[0];
+}
+
 function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], rowId: string) {
   const displaced = workedOn(sheet, date).filter((row) => mayBeSameTime(row, pairs));
   const late = isCorrection({ date }, sheet.report);
@@ -65,17 +76,23 @@ function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], row
     const rows = beyond > 0 ? [ordinaryRow({ id: rowId, date, minutes: beyond, source })] : [];
     return dismiss(addRows(sheet, rows), pairs);
   }
-  const [only] = displaced.length === 1 ? displaced : [];
-  const booked = only?.timeCode === ORDINARY ? { dimensions: only.dimensions, comment: only.comment } : {};
-  const rows = pairs.map((pair) => {
+  const yielding = rowToGiveWay(displaced);
+  const replaced = displaced.filter((row) => yielding && isBookedAlike(row, yielding));
+  const kept = displaced.filter((row) => !replaced.includes(row));
+  const booked = yielding && { dimensions: yielding.dimensions, comment: yielding.comment };
+  const rows = inClockOrder(pairs).map((pair) => {
     const times = late ? null : clockTimesOf(pair, sheet.zone);
     const shift = times && matchingShift(times, plannedOn(sheet, date)?.shifts ?? []);
     return { ...pair, ...booked, replacesShiftId: shift?.id ?? null };
   });
-  return take(
-    removeRows(sheet, (row) => displaced.some(({ id }) => id === row.id)),
-    rows,
-  );
+  const cleared = removeRows(sheet, (row) => replaced.some(({ id }) => id === row.id));
+  if (kept.length === 0) return take(cleared, rows);
+
+  const remainder = punchedRemainder(rows, kept, rowId);
+  if (remainder.length === 0 && (yielding || totalMinutes(kept) > totalMinutes(pairs)))
+    throw timeRefusal('punches-too-short', { date });
+  // The pairs stay whole among the suggestions, so that a later one is weighed together with them.
+  return dismiss(addRows(cleared, remainder), pairs);
 }
 
 function take(sheet: Timesheet, pairs: TimeRow[]) {

@@ -159,6 +159,60 @@ describe('a suggestion', () => {
   });
 });
 
+describe('using the punches', () => {
+  const overtime = { timeCode: 'overtime', comment: 'Outage' };
+  const project = (code) => ({ dimensions: { project: code } });
+  const typed = (mode, ...rows) => rows.reduce((sheet, row) => entered(sheet, MON, ...row), emptySheet(mode));
+  const used = (sheet) => answered(sheet, dayOf(sheet, MON).suggestion, 'replace');
+  const booked = (sheet) =>
+    dayOf(sheet, MON).rows.reduce((sums, { dimensions, timeCode, minutes }) => {
+      const key = dimensions.project ?? timeCode;
+      return { ...sums, [key]: (sums[key] ?? 0) + minutes };
+    }, {});
+
+  it.each([
+    ['hours beside typed hours', typed('period', [{ minutes: 480 }], [{ minutes: 120 }, overtime])],
+    ['the day’s only row', typed('day', [{ minutes: 120 }, overtime])],
+    ['clock times', typed('day', [{ start: '17:00', end: '19:00' }, overtime])],
+    ['hours beside a standing shift', typed('discrepancy', [{ minutes: 120 }, overtime])],
+    ['times after a standing shift', typed('discrepancy', [{ start: '17:00', end: '19:00' }, overtime])],
+  ])('keeps overtime typed as %s, and counts it once', (_, sheet) => {
+    const after = used(stays(sheet, ['08:00', '19:20']));
+    expect(booked(after)).toEqual({ ordinary: 500, overtime: 120 });
+    expect(after.report.rows).toContainEqual(sheet.report.rows.at(-1));
+    expect(dayOf(after, MON).suggestion).toBeNull();
+  });
+
+  it('takes from the punches only the part of the overtime that they cover', () => {
+    const sheet = typed('day', [{ start: '17:00', end: '20:00' }, overtime]);
+    expect(booked(used(stays(sheet, ['08:00', '18:00'])))).toEqual({ ordinary: 480, overtime: 180 });
+  });
+
+  it('takes the overtime off once when more punches follow', () => {
+    const first = used(stays(typed('day', [{ minutes: 120 }, overtime]), ['08:00', '19:00']));
+    expect(booked(used(stays(first, ['21:00', '21:30'])))).toEqual({ ordinary: 510, overtime: 120 });
+  });
+
+  it.each([
+    ['17:20', 320],
+    ['16:40', 280],
+  ])('keeps a split between projects when the day ends at %s', (end, longest) => {
+    const sheet = typed('period', [{ minutes: 180 }, project('P-1')], [{ minutes: 300 }, project('P-2')]);
+    expect(booked(used(stays(sheet, ['08:00', end])))).toEqual({ 'P-1': 180, 'P-2': longest });
+  });
+
+  it('is not offered when they are shorter than what would stay', () => {
+    const sheet = stays(typed('day', [{ minutes: 240 }, overtime]), ['08:00', '11:00']);
+    expect(dayOf(sheet, MON).suggestion.choices).toEqual([{ choice: 'add', total: 420 }]);
+    expect(() => used(sheet)).toThrow('punches-too-short');
+  });
+
+  it('is not asked about a call-out that is already typed as overtime', () => {
+    const sheet = stays(typed('discrepancy', [{ minutes: 120 }, overtime]), ['19:00', '21:00']);
+    expect(dayOf(sheet, MON)).toMatchObject({ suggestion: null, workedMinutes: 600 });
+  });
+});
+
 describe('time that turns up for a period that is handed in', () => {
   const LAST = '2026-08-31';
   const late = (mode, elsewhere) =>

@@ -13,6 +13,7 @@ export const timeRefusal = defineRefusals('time-report', [
   'unknown-shift',
   'too-many-rows',
   'punches-changed',
+  'punches-too-short',
   'read-only',
   'no-such-period',
   'not-started',
