@@ -4,10 +4,11 @@ import {
   setTransactionLink,
   unmatchTransaction,
 } from '@hourwell/api/cards';
-import { deleteExpense } from '@hourwell/api/claims';
+import { deleteExpense, listClaims } from '@hourwell/api/claims';
 import { getTask } from '@hourwell/api/tasks';
 import { taskId } from '@hourwell/domain/tasks';
 import { describe, expect, test } from 'vitest';
+import { uploadDrawnReceipt } from '../receipts/uploadDrawnReceipt';
 import { claimant, claimTestSettings, kronor } from '../testing/claimant';
 import { createOrganisation } from '../testing/createOrganisation';
 
@@ -23,6 +24,14 @@ async function setUp(...rows) {
   if (rows.length > 0) await load(...rows);
   return { org, anna, load, claimId, ids: (await anna.unmatched()).map(({ id }) => id) };
 }
+
+test('the list of claims counts its owner’s waiting receipts and transactions', async () => {
+  const { org, anna, claimId, ids } = await setUp(garage, garage, hotel);
+  await uploadDrawnReceipt(org, 'anna');
+  await anna.call(matchTransaction, { id: ids[0], claimId, expenseId: await anna.addExpense(claimId) });
+  expect((await anna.call(listClaims, {})).waiting).toEqual({ receipts: 1, cards: 2 });
+  expect((await org.as('bo').call(listClaims, {})).waiting).toEqual({ receipts: 0, cards: 0 });
+});
 
 describe('import', () => {
   test('two identical purchases stay two, and repeated or overlapping statements add nothing', async () => {

@@ -18,6 +18,9 @@ export const putCardTransaction = (tx: Transaction, transaction: CardTransaction
 export const pageUnmatched = (db: Database, userId: string, cursor: string | null) =>
   db.page(newest({ userId, matchedExpenseId: null }), cursor);
 
+export const countUnmatched = (db: Database, userId: string) =>
+  db.count(newest({ userId, matchedExpenseId: null }));
+
 export const listUnmatchedIn = (db: Database, userId: string, { from, to }: DateRange) =>
   db.list(newest({ userId, matchedExpenseId: null }, { from, to }));
 

@@ -1,4 +1,4 @@
-import type { ClaimLabel, ClaimSummary, ClaimView } from '@hourwell/api/claims';
+import type { ClaimLabel, ClaimPage, ClaimView } from '@hourwell/api/claims';
 import {
   blocksSubmission,
   type ExpenseClaim,
@@ -6,8 +6,9 @@ import {
   reviewClaim,
   unmatchedTransactions,
 } from '@hourwell/domain/claims';
-import type { Page } from '@hourwell/domain/input';
 import type { CallContext } from '../../server';
+import { countUnmatched } from '../cards/cardRepository';
+import { countInboxReceipts } from '../receipts/receiptRepository';
 import { findClaimedTrips } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts, pricedInOrder, totalsOf } from './claimFacts';
@@ -23,11 +24,22 @@ const labelOf = ({ id, title, from, to, destination, status }: ExpenseClaim): Cl
   status,
 });
 
+async function countWaiting({ db, caller }: CallContext) {
+  const [receipts, cards] = await Promise.all([
+    countInboxReceipts(db, caller.id),
+    countUnmatched(db, caller.id),
+  ]);
+  return { receipts, cards };
+}
+
 export async function readClaimPage(
   ctx: CallContext,
   { cursor }: { cursor: string | null },
-): Promise<Page<ClaimSummary>> {
-  const page = await pageClaims(ctx.db, ctx.caller.id, cursor);
+): Promise<ClaimPage> {
+  const [page, waiting] = await Promise.all([
+    pageClaims(ctx.db, ctx.caller.id, cursor),
+    cursor ? null : countWaiting(ctx),
+  ]);
   const [rates, openTrips] = await Promise.all([
     ratesFor(ctx, page.items),
     findClaimedTrips(ctx.db, page.items.filter(isClaimOpen)),
@@ -38,7 +50,7 @@ export async function readClaimPage(
     const { total, toBePaid, complete, tripCount } = totalsOf(ctx, claim, pricedInOrder(ctx, trips), rates);
     return { ...labelOf(claim), total, toBePaid, complete, tripCount, expenseCount: claim.expenses.length };
   });
-  return { items, next: page.next };
+  return { items, next: page.next, waiting };
 }
 
 export const readOpenClaims = async ({ db, caller }: CallContext) => ({

@@ -33,6 +33,9 @@ export const removeReceipt = (tx: Transaction, id: string) => tx.delete(receipts
 export const pageInboxReceipts = (db: Database, userId: string, cursor: string | null) =>
   db.page(byExpense({ userId, expenseId: null }), cursor);
 
+export const countInboxReceipts = (db: Database, userId: string) =>
+  db.count(byExpense({ userId, expenseId: null }));
+
 /** The user's receipts with this image or with this date and total, oldest first. */
 export async function listReceiptsLike(
   db: Database,

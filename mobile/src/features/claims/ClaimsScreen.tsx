@@ -26,7 +26,7 @@ export function ClaimsScreen() {
         keyOf={({ id }) => id}
         header={
           <>
-            <ExpenseShortcuts />
+            <ExpenseShortcuts waiting={query.data?.waiting} />
             {claims?.length !== 0 && <Section title={t('claims')} action={create} />}
           </>
         }

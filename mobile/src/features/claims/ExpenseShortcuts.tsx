@@ -1,6 +1,4 @@
-import { listUnmatchedTransactions } from '@hourwell/api/cards';
-import { listReceiptInbox } from '@hourwell/api/receipts';
-import { usePagedRead } from '../../data/usePagedRead';
+import type { ClaimPage } from '@hourwell/api/claims';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOutboxItems } from '../../outbox/useOutboxItems';
@@ -11,16 +9,14 @@ import { claimTexts } from './claimTexts';
 interface ShortcutProps {
   to: 'ReceiptCapture' | 'ReceiptInbox' | 'Cards' | 'Trips';
   icon: IconName;
-  /** How many wait there, of the pages that are loaded. */
   waiting?: number;
-  hasMore?: boolean;
 }
 
-function Shortcut({ to, icon, waiting, hasMore }: ShortcutProps) {
+function Shortcut({ to, icon, waiting }: ShortcutProps) {
   const t = useTexts(claimTexts);
   const navigation = useAppNavigation();
   const label = t(`shortcuts.${to}`);
-  const number = waiting ? `${waiting}${hasMore ? '+' : ''}` : null;
+  const number = waiting ? String(waiting) : null;
   return (
     <Card
       aria-label={number ? t('waiting', { label, number }) : label}
@@ -35,21 +31,14 @@ function Shortcut({ to, icon, waiting, hasMore }: ShortcutProps) {
   );
 }
 
-/** Where the things come from that claims are made of. Their lists are read here, so they open at once. */
-export function ExpenseShortcuts() {
+/** Where the things come from that claims are made of. */
+export function ExpenseShortcuts({ waiting }: Partial<Pick<ClaimPage, 'waiting'>>) {
   const unsent = useOutboxItems(receiptOutbox).length;
-  const inbox = usePagedRead(listReceiptInbox, {});
-  const cards = usePagedRead(listUnmatchedTransactions, {});
   return (
     <Grid>
       <Shortcut to="ReceiptCapture" icon="camera" />
-      <Shortcut
-        to="ReceiptInbox"
-        icon="inbox"
-        waiting={unsent + (inbox.data?.items.length ?? 0)}
-        hasMore={inbox.hasMore}
-      />
-      <Shortcut to="Cards" icon="credit-card" waiting={cards.data?.items.length} hasMore={cards.hasMore} />
+      <Shortcut to="ReceiptInbox" icon="inbox" waiting={unsent + (waiting?.receipts ?? 0)} />
+      <Shortcut to="Cards" icon="credit-card" waiting={waiting?.cards} />
       <Shortcut to="Trips" icon="car" />
     </Grid>
   );

@@ -42,10 +42,16 @@ export interface ClaimView extends ClaimStatement {
   allowed: { edit: boolean; submit: boolean };
 }
 
+export interface ClaimPage extends Page<ClaimSummary> {
+  /** How many receipts and card transactions are on no expense. Null after the first page. */
+  waiting: { receipts: number; cards: number } | null;
+}
+
 /** The caller's claims, newest first. */
-export const listClaims = defineRead('claims/list', z.strictObject({ cursor: cursorSchema })).returns<
-  Page<ClaimSummary>
->();
+export const listClaims = defineRead(
+  'claims/list',
+  z.strictObject({ cursor: cursorSchema }),
+).returns<ClaimPage>();
 
 /** The caller's newest claims that can take another expense. */
 export const listOpenClaims = defineRead('claims/open', z.strictObject({})).returns<{
