@@ -2,6 +2,7 @@ import { getAbsence, requestAbsenceChange, withdrawAbsence } from '@hourwell/api
 import { listNotices } from '@hourwell/api/notifications';
 import { decideTask, getTask, listTasks } from '@hourwell/api/tasks';
 import { submitTimeReport } from '@hourwell/api/time-report';
+import { submitReport } from '@hourwell/backend/features/time-report/submitReport';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
@@ -96,6 +97,18 @@ describe('a change of manager', () => {
     expect(await statusOf(task)).toBe('approved');
   });
 
+  it('moves a task that was being opened during the import, at the next scheduled run', async () => {
+    await org.runScheduled();
+    const begun = await org.context('cia');
+    await org.import({ people: { cia: { manager: 'olof' } } });
+    await submitReport(begun, { periodStart: '2026-06-01' });
+    expect(await inbox('olof')).toEqual([]);
+
+    await org.runScheduled();
+    expect(await inbox('maria')).toEqual([]);
+    expect(await inbox('olof')).toMatchObject([{ kind: 'approve_time', employeeId: 'cia' }]);
+  });
+
   it('hands over what was sent while there was none', async () => {
     await org.import({ people: { anna: { manager: null } } });
     expect(await annasTask()).toBeUndefined();
@@ -135,6 +148,14 @@ describe('the task to submit a time report', () => {
     await runAt('2026-07-01 08:00');
     expect(await inbox('anna')).toEqual(opened);
     expect([(await inbox('eva')).length, (await inbox('finn')).length]).toEqual([1, 0]);
+  });
+
+  it('opens for each ended period of someone who is imported late, with one notice', async () => {
+    await org.import({ people: { eva: { hired: '2026-03-16', balancesFrom: '2026-03-16' } } });
+    await org.as('eva').call(submitTimeReport, { periodStart: '2026-03-01' });
+    await runAt('2026-06-01 09:15');
+    expect((await inbox('eva')).map(({ dates }) => dates.from)).toEqual(['2026-04-01', '2026-05-01']);
+    expect(await notices('eva')).toMatchObject([{ task: { dates: { from: '2026-04-01' } } }]);
   });
 
   it('closes on submitting, returns on a rejection, and cannot be decided', async () => {

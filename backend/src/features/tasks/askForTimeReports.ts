@@ -1,32 +1,31 @@
-import { addDays, sharedDates } from '@hourwell/domain/calendar';
-import { periodAround, periodBefore } from '@hourwell/domain/organisation';
+import { addDays, addMonths, type DateRange, sharedDates } from '@hourwell/domain/calendar';
+import { periodsIn } from '@hourwell/domain/organisation';
+import type { Person } from '@hourwell/domain/people';
 import { taskId } from '@hourwell/domain/tasks';
-import { openPeriodFor, reportIdOf } from '@hourwell/domain/time-report';
+import { reportIdOf, statusOf } from '@hourwell/domain/time-report';
 import type { Context } from '../../server';
-import { listActivePeople } from '../people/peopleRepository';
 import { getProgress } from '../time-report/reportRepository';
 import { inTransactions } from './inTransactions';
-import { getAskedThrough, putAskedThrough } from './roundRepository';
 import { findOpenTask } from './taskRepository';
 import { openTask } from './taskWrites';
 
-/** From a period's last day, everyone who has not submitted it gets a task to do so. */
-export async function askForTimeReports(ctx: Context) {
-  const { periods } = ctx.organisation;
-  const period = periodBefore(periodAround(addDays(ctx.today, 1), periods), periods);
-  if ((await getAskedThrough(ctx.db)) === period.to) return;
+const MONTHS_ASKED_FOR = 12;
 
-  const employed = (await listActivePeople(ctx.db)).filter(({ balancesFrom, left }) =>
-    sharedDates(period, { from: balancesFrom, to: left ?? period.to }),
-  );
-  await inTransactions(ctx.db, employed, async (tx, employee) => {
-    const ref = { kind: 'submit_time', refId: reportIdOf(employee.id, period.from) } as const;
-    const [task, progress] = await Promise.all([findOpenTask(tx, taskId(ref)), getProgress(tx, employee.id)]);
-    const isUnsubmitted = openPeriodFor(period.from, progress, periods).from === period.from;
-    if (isUnsubmitted && !task) openTask(ctx, tx, { ...ref, employee, dates: period });
+/** Gives each person a task for every period up to `latest` that they have not submitted. */
+export function askForTimeReports(ctx: Context, people: readonly Person[], latest: DateRange) {
+  const from = addMonths(addDays(latest.to, 1), -MONTHS_ASKED_FOR);
+  const ended = periodsIn({ from, to: latest.to }, ctx.organisation.periods);
+
+  return inTransactions(ctx.db, people, async (tx, employee) => {
+    const employed = { from: employee.balancesFrom, to: employee.left ?? latest.to };
+    const progress = await getProgress(tx, employee.id);
+    const owed = ended
+      .filter((period) => sharedDates(period, employed) && statusOf(period, progress) === 'draft')
+      .map((dates) => ({ kind: 'submit_time', refId: reportIdOf(employee.id, dates.from), dates }) as const);
+    const open = await Promise.all(owed.map((ref) => findOpenTask(tx, taskId(ref))));
+    // Periods are submitted in order, so a backlog needs a notice only for its first.
+    owed
+      .filter((_, index) => !open[index])
+      .forEach((task, index) => openTask(ctx, tx, { ...task, employee, quiet: index > 0 }));
   });
-  await ctx.db.transaction((tx) => putAskedThrough(tx, period.to));
 }
-
-/** For when people have been added since everyone was asked. */
-export const askAgainAtNextRun = ({ db }: Context) => db.transaction((tx) => putAskedThrough(tx, null));

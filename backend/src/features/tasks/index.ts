@@ -1,10 +1,10 @@
 import { decideTask, getTask, listTasks } from '@hourwell/api/tasks';
 import { route, type ServerFeature } from '../../server';
 import { decideApproval, describeApproval } from './approvals';
-import { askAgainAtNextRun, askForTimeReports } from './askForTimeReports';
 import { reassignOpenTasks } from './reassignOpenTasks';
 import { sendReminders } from './reminders';
 import { pageOpenTasks } from './taskRepository';
+import { makeRoundIfDue, requestRound } from './taskRound';
 
 export const tasksFeature: ServerFeature = {
   routes: [
@@ -13,10 +13,10 @@ export const tasksFeature: ServerFeature = {
     route(decideTask, decideApproval),
   ],
   async afterImport(ctx, { people }) {
-    if (people.length > 0) await Promise.all([reassignOpenTasks(ctx, people), askAgainAtNextRun(ctx)]);
+    if (people.length > 0) await Promise.all([reassignOpenTasks(ctx, people), requestRound(ctx)]);
   },
   async scheduled(ctx) {
     await sendReminders(ctx);
-    await askForTimeReports(ctx);
+    await makeRoundIfDue(ctx);
   },
 };
