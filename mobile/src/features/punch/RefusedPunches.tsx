@@ -1,12 +1,12 @@
 import { dateAt } from '@hourwell/domain/calendar';
 import { useShowError } from '../../data/useShowError';
-import { commonTexts } from '../../i18n/commonTexts';
 import { useErrorText } from '../../i18n/useErrorText';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDiscard } from '../../outbox/useDiscard';
 import { useProfile, useSession } from '../../providers/SessionContext';
-import { Banner, useConfirm } from '../../ui';
+import { Banner } from '../../ui';
 import { punchTexts } from './punchTexts';
 import { repairOf, sendAgain } from './repairPunch';
 import { usePunchState } from './usePunchState';
@@ -14,25 +14,14 @@ import { usePunchState } from './usePunchState';
 /** Each punch that the server refused, with why and the way to put it right. */
 export function RefusedPunches() {
   const t = useTexts(punchTexts);
-  const common = useTexts(commonTexts);
   const format = useFormat();
   const errorText = useErrorText();
   const showError = useShowError();
-  const confirm = useConfirm();
   const navigation = useAppNavigation();
   const { outbox } = useSession();
   const { zone } = useProfile().organisation;
   const { state, refused } = usePunchState();
-
-  async function discard(id: string) {
-    const question = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: common('discard'),
-      destructive: true,
-    };
-    if (await confirm(question)) await outbox.discard(id).catch(showError);
-  }
+  const discard = useDiscard({ title: t('discard.title'), message: t('discard.message') });
 
   return refused.map((item) => {
     const { type, at } = item.payload;
@@ -49,7 +38,7 @@ export function RefusedPunches() {
         title={t(`refused.${type}`, { time: format.dayAndTime(at) })}
         message={errorText(item.refusal)}
         action={{ label: t(`repair.${repair}`), onPress: putRight }}
-        secondaryAction={{ label: common('discard'), onPress: () => void discard(item.id) }}
+        secondaryAction={discard(item.id)}
       />
     );
   });

@@ -1,14 +1,14 @@
 import { rangeOver } from '@hourwell/domain/schedule';
 import { datesOfEdit, openPeriodFor, type ReportProgress } from '@hourwell/domain/time-report';
-import { useShowError } from '../../data/useShowError';
 import { commonTexts } from '../../i18n/commonTexts';
 import { useErrorText } from '../../i18n/useErrorText';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDiscard } from '../../outbox/useDiscard';
 import { useOutboxItems } from '../../outbox/useOutboxItems';
-import { useProfile, useSession } from '../../providers/SessionContext';
-import { Banner, useConfirm } from '../../ui';
+import { useProfile } from '../../providers/SessionContext';
+import { Banner } from '../../ui';
 import { editOutbox } from './editOutbox';
 import { entryOfEdit } from './row/rowValues';
 import { timeReportTexts } from './timeReportTexts';
@@ -19,20 +19,9 @@ export function RefusedEdits({ progress }: { progress: ReportProgress }) {
   const common = useTexts(commonTexts);
   const format = useFormat();
   const errorText = useErrorText();
-  const showError = useShowError();
-  const confirm = useConfirm();
   const navigation = useAppNavigation();
-  const { outbox } = useSession();
   const { periods } = useProfile().organisation;
-
-  async function discard(id: string) {
-    const question = {
-      title: t('refused.discard'),
-      message: t('refused.discardHint'),
-      confirmLabel: common('discard'),
-    };
-    if (await confirm({ ...question, destructive: true })) await outbox.discard(id).catch(showError);
-  }
+  const discard = useDiscard({ title: t('refused.discard'), message: t('refused.discardHint') });
 
   return useOutboxItems(editOutbox).map(({ id, payload, refusal }) => {
     if (!refusal) return null;
@@ -47,7 +36,7 @@ export function RefusedEdits({ progress }: { progress: ReportProgress }) {
         title={t('refused.title', { dates: format.range(dates) })}
         message={errorText(refusal)}
         action={entryOfEdit(payload) ? { label: common('edit'), onPress: repair } : undefined}
-        secondaryAction={{ label: common('discard'), onPress: () => discard(id) }}
+        secondaryAction={discard(id)}
       />
     );
   });
