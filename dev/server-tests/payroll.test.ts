@@ -1,84 +1,19 @@
-import { requestAbsenceChange } from '@hourwell/api/absence';
 import { addClaimTrips, getClaim, saveClaim, saveExpense, submitClaim } from '@hourwell/api/claims';
 import { saveTrip } from '@hourwell/api/trips';
-import { batchFiles } from '@hourwell/backend/features/payroll/batchFiles';
 import { createBatch } from '@hourwell/backend/features/payroll/createBatch';
 import { markBatchPaid } from '@hourwell/backend/features/payroll/markBatchPaid';
-import { listParts } from '@hourwell/backend/features/payroll/payrollRepository';
-import { requireBatch } from '@hourwell/backend/features/payroll/requireBatch';
-import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { applyFor } from '../testing/applyFor';
-import { createOrganisation } from '../testing/createOrganisation';
 import { decide } from '../testing/decide';
+import {
+  approvedAbsence,
+  approvedChange,
+  approvedReport,
+  exportBatch,
+  FEBRUARY,
+  filesOf,
+  setUp,
+} from '../testing/payrollMonth';
 import { reportTime } from '../testing/reportTime';
-
-// February 2027 has 20 weekdays and no holiday: 160 hours.
-const FEBRUARY = '2027-02-01';
-
-const setUp = (people = {}) =>
-  createOrganisation({
-    now: `${FEBRUARY} 07:00`,
-    people,
-    settings: {
-      dimensionKinds: [{ id: 'project', name: 'Project' }],
-      timeReport: {
-        timeCodes: [
-          { id: 'ordinary', name: 'Ordinary', payrollCode: '100' },
-          { id: 'overtime', name: 'Overtime', payrollCode: '310', countsAsOvertime: true, compFactor: 1.5 },
-        ],
-      },
-      trips: { mileageRates: [{ vehicle: 'private_car', from: '2027-01-01', perKm: 2.5 }] },
-      claims: { categories: [{ id: 'parking', name: 'Parking', receiptFree: true }] },
-    },
-    files: {
-      'dimensions.csv': 'Kind;Code;Name\nProject;P-100;Solar park',
-      'opening-balances.csv': [{ person: 'anna', balance: 'vacation', amount: 20 }],
-    },
-  });
-
-async function filesOf(org, number, separator) {
-  const { db } = await org.context('maria');
-  const files = batchFiles(await requireBatch(db, number), await listParts(db, number), separator);
-  return Object.fromEntries(files.map(({ name, text }) => [name.replace('.csv', ''), text]));
-}
-
-/** Makes the next batch. `lines('time', 'anna')` gives her rows of that file, without number and name. */
-async function exportBatch(org, period = FEBRUARY) {
-  const { number } = await createBatch(await org.context('maria'), period);
-  const files = await filesOf(org, number);
-  const rows = (file, person) =>
-    Papa.parse(files[file].trim())
-      .data.slice(1)
-      .filter(([who]) => !person || who === person);
-  return {
-    number,
-    files,
-    lines: (file, person) => rows(file, person).map((cells) => cells.slice(2).join()),
-    hours: (person, code) =>
-      rows('time', person).reduce((sum, cells) => sum + (cells[3] === code ? Number(cells[5]) : 0), 0),
-  };
-}
-
-async function approvedAbsence(org, person, from, to, more) {
-  const { id } = await applyFor(org.as(person), from, to, more);
-  await decide(org.as('maria'), 'approve_absence', id);
-  return id;
-}
-
-async function approvedChange(org, person, absenceId, kind, date) {
-  await org
-    .as(person)
-    .call(requestAbsenceChange, { absenceId, id: `change-${date}`, kind, from: date, to: date });
-  await decide(org.as('maria'), 'approve_absence', absenceId);
-}
-
-async function approvedReport(org, person, month = FEBRUARY) {
-  const report = reportTime(org, person, month);
-  if (person !== 'cia') await report.fill();
-  await report.submit();
-  await report.decide();
-}
 
 /** 120.50 kronor of parking, and 42 km at 2.50. */
 async function approvedClaim(org, title = 'Site visit') {
@@ -241,36 +176,6 @@ test('hours that turn up later for a sick day are taken off it', async () => {
   ]);
 });
 
-test('a change to a leaver’s balances goes out once, whether or not another report follows', async () => {
-  const org = await setUp({ anna: { left: '2027-02-26' } });
-  const vacation = await approvedAbsence(org, 'anna', '2027-02-08', '2027-02-09');
-  org.setTime('2027-03-02 09:00');
-  await approvedReport(org, 'anna');
-  await exportBatch(org);
-  await approvedChange(org, 'anna', vacation, 'sick', '2027-02-09');
-  const events = async () =>
-    (await exportBatch(org, '2027-03-01')).lines('balances').filter((line) => !line.includes('closing'));
-
-  expect(await events()).toEqual([
-    '2027-03-01,vacation,taken,-1,,,2026,2027-02-09',
-    '2027-03-01,vacation,left-employment,1,,,2026,2027-02-26',
-  ]);
-  expect(await events()).toEqual([]);
-  await approvedReport(org, 'anna', '2027-03-01');
-  expect(await events()).toEqual([]);
-});
-
-test('a leaving date that comes after the last report was exported sends what was left', async () => {
-  const org = await setUp();
-  org.setTime('2027-03-02 09:00');
-  await approvedReport(org, 'anna');
-  await exportBatch(org);
-  await org.import({ people: { anna: { left: '2027-02-28', active: false } } });
-  expect((await exportBatch(org)).lines('balances')).toContain(
-    '2027-03-01,vacation,left-employment,20,,,2026,2027-02-28',
-  );
-});
-
 test('cancelling an absence that was added afterwards gives the worked time back', async () => {
   const org = await setUp();
   org.setTime('2027-03-01 09:00');
@@ -282,37 +187,6 @@ test('cancelling an absence that was added afterwards gives the worked time back
   const { lines } = await exportBatch(org);
   expect(lines('time')).toEqual(['2027-02-23,100,,8.00,480,yes']);
   expect(lines('absence')).toEqual(['2027-02-23,UNPAID,-8.00,-480,8.00,-1,yes']);
-});
-
-test('a leaver’s last hours go out after they are locked out, and nobody owes a report outside their employment', async () => {
-  const org = await setUp({
-    cia: { left: '2027-02-05' },
-    bo: { hired: '2027-04-01' },
-    rolf: { left: '2027-01-15' },
-  });
-  org.setTime('2027-04-01 09:00');
-  await approvedReport(org, 'cia');
-  await org.import({ people: { cia: { active: false } } });
-
-  const { hours, lines } = await exportBatch(org, '2027-03-01');
-  expect(hours('cia', '100')).toBe(40);
-  expect(['cia', 'bo', 'rolf'].flatMap((person) => lines('unreported', person))).toEqual([]);
-  expect(lines('unreported', 'anna')).toHaveLength(2);
-});
-
-test('someone is hired again only once their earlier time is exported, and the gap exports nothing', async () => {
-  const org = await setUp({ cia: { left: '2027-02-05' } });
-  org.setTime('2027-05-03 09:00');
-  await approvedReport(org, 'cia');
-  const hiredAgain = { people: { cia: { hired: '2027-04-26', left: undefined } } };
-  await expect(org.import(hiredAgain)).rejects.toThrow('export the approved time first');
-  expect((await exportBatch(org)).hours('cia', '100')).toBe(40);
-
-  await org.import(hiredAgain);
-  await approvedReport(org, 'cia', '2027-04-01');
-  const { hours, lines } = await exportBatch(org, '2027-04-01');
-  expect([hours('cia', '100'), lines('unreported', 'cia')]).toEqual([40, []]);
-  expect(lines('balances', 'cia').filter((line) => !line.includes('closing'))).toEqual([]);
 });
 
 test('an interrupted export is finished by the next, and two at once export nothing twice', async () => {
