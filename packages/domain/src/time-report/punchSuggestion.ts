@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { liesMostlyIn, matchingShift, without } from '../schedule';
 import { addRows, removeRows } from './changeRows';
 import { lineKey } from './gridLines';
-import { punchedRemainder } from './punchedRemainder';
+import { punchedRemainder, sourceOf } from './punchedRemainder';
 import type { EditOf, PunchChoice } from './ReportEdit';
 import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
@@ -72,7 +72,7 @@ function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], row
   // What another report holds cannot be changed, so only the time beyond it is added.
   if (late && displaced.some((row) => !sheet.report.rows.includes(row))) {
     const beyond = minutes(totalMinutes(pairs) - totalMinutes(displaced));
-    const source = pairs.some((pair) => pair.source === 'stated') ? 'stated' : 'punch';
+    const source = sourceOf(pairs);
     const rows = beyond > 0 ? [ordinaryRow({ id: rowId, date, minutes: beyond, source })] : [];
     return dismiss(addRows(sheet, rows), pairs);
   }

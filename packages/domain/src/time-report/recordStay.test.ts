@@ -188,6 +188,16 @@ describe('using the punches', () => {
     expect(booked(used(stays(sheet, ['08:00', '18:00'])))).toEqual({ ordinary: 480, overtime: 180 });
   });
 
+  it('replaces both halves of a split shift when the overtime is longer than one', () => {
+    const roster = [
+      shiftOn(MON, '08:00', '12:00', { id: 'early' }),
+      shiftOn(MON, '16:00', '18:00', { id: 'late' }),
+    ];
+    const sheet = entered(emptySheet('discrepancy', { roster }), MON, { minutes: 180 }, overtime);
+    const after = used(stays(sheet, ['07:00', '13:00'], ['16:00', '18:00']));
+    expect(booked(after)).toEqual({ ordinary: 300, overtime: 180 });
+  });
+
   it('takes the overtime off once when more punches follow', () => {
     const first = used(stays(typed('day', [{ minutes: 120 }, overtime]), ['08:00', '19:00']));
     expect(booked(used(stays(first, ['21:00', '21:30'])))).toEqual({ ordinary: 510, overtime: 120 });
