@@ -1,17 +1,9 @@
 import type { ClaimLabel } from '@hourwell/api/claims';
-import type { ClaimStatus } from '@hourwell/domain/claims';
+import { statusTones } from '../../components/statusTones';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { Row, Stack, StatusPill, Text, type Tone } from '../../ui';
+import { Row, Stack, StatusPill, Text } from '../../ui';
 import { claimTexts } from './claimTexts';
-
-const TONES: Record<ClaimStatus, Tone> = {
-  draft: 'neutral',
-  submitted: 'warning',
-  approved: 'success',
-  rejected: 'danger',
-  paid: 'success',
-};
 
 export function ClaimHeadline({ claim }: { claim: ClaimLabel }) {
   const t = useTexts(claimTexts);
@@ -22,7 +14,7 @@ export function ClaimHeadline({ claim }: { claim: ClaimLabel }) {
         <Text variant="heading" grow>
           {claim.title}
         </Text>
-        <StatusPill label={t(`status.${claim.status}`)} tone={TONES[claim.status]} />
+        <StatusPill label={t(`status.${claim.status}`)} tone={statusTones[claim.status]} />
       </Row>
       <Text variant="small" color="muted">
         {[format.range(claim), claim.destination].filter(Boolean).join(' · ')}

@@ -1,18 +1,11 @@
 import { formatMinutes } from '@hourwell/domain/minutes';
-import type { ReportStatus } from '@hourwell/domain/time-report';
+import { statusTones } from '../../components/statusTones';
 import { useTexts } from '../../i18n/useTexts';
 import { useOutboxItems } from '../../outbox/useOutboxItems';
-import { Card, Icon, ProgressBar, Row, StatusPill, Text, type Tone } from '../../ui';
+import { Card, Icon, ProgressBar, Row, StatusPill, Text } from '../../ui';
 import { editOutbox } from './editOutbox';
 import { timeReportTexts } from './timeReportTexts';
 import type { Report } from './useReport';
-
-const TONES: Record<ReportStatus, Tone> = {
-  draft: 'neutral',
-  submitted: 'warning',
-  approved: 'success',
-  rejected: 'danger',
-};
 
 export function ReportSummary({ report: { sheet, review } }: { report: Report }) {
   const t = useTexts(timeReportTexts);
@@ -27,7 +20,7 @@ export function ReportSummary({ report: { sheet, review } }: { report: Report })
           {` ${t('ofExpected', { expected })}`}
         </Text>
         {unsent > 0 && <Icon name="cloud-upload" color="muted" label={t('unsent', { count: unsent })} />}
-        <StatusPill label={t(`status.${status}`)} tone={TONES[status]} />
+        <StatusPill label={t(`status.${status}`)} tone={statusTones[status]} />
       </Row>
       <ProgressBar value={Math.min(1, review.workedMinutes / Math.max(1, expected))} label={t('progress')} />
     </Card>
