@@ -55,8 +55,8 @@ function roleOf({ meanings, knownLetters, unknownLetters }: Wording): Role {
   if (unknownLetters > (isTotal || meanings.includes('vat') ? 3 : 1) * knownLetters + 2) return 'item';
   if (meanings.includes('vat')) return roleBesideVat(meanings);
   // What follows `incl.` is not what the row is: `Total incl. tip`.
-  const head =
-    meanings.includes('including') && isTotal ? meanings.slice(0, meanings.indexOf('including')) : meanings;
+  const including = meanings.indexOf('including');
+  const head = isTotal && including > 0 ? meanings.slice(0, including) : meanings;
   if (isTotal && meanings.includes('excluding')) return 'subtotal';
   return PRECEDENCE.find((role) => head.includes(role)) ?? 'item';
 }

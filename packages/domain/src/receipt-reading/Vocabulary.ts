@@ -53,13 +53,15 @@ export function vocabularyOf(languages: readonly Language[]): Vocabulary {
       for (let end = start + 1; end <= Math.min(letters.length, start + LONGEST_TERM); end++) {
         const text = letters.slice(start, end);
         const isWhole = breaks.has(start) && breaks.has(end);
+        // `Total tax` is not `Totalt ax`.
+        const borrowsLetter = breaks.has(end - 1) && !breaks.has(end);
         const terms = meaningsByTerm.has(text) ? [text] : isWhole ? resembling(text) : [];
         for (const term of terms) {
           matches.push({
             start,
             end,
             term,
-            score: term.length - 2.1 * distance(term, text) + (isWhole ? 0.5 : 0),
+            score: term.length - 2.1 * distance(term, text) + (isWhole ? 0.5 : 0) - Number(borrowsLetter),
           });
         }
       }

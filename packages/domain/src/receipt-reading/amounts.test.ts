@@ -18,6 +18,8 @@ describe('the total', () => {
     ['180', 18000],
     ['kr180,00', 18000],
     ['18O,0C', 18000],
+    ['1O8,00', 10800],
+    ['180:00', 18000],
     ['3 038,14', 303814],
     ['3.038,14', 303814],
     ['3,038.14', 303814],
@@ -35,6 +37,7 @@ describe('the total', () => {
     ['a total before the discount', 'Summa  200,00 / Rabatt  20,00 / Summa  180,00'],
     ['cash or change', 'Totalt  180,00 / Kontant  500,00 / Växel  320,00'],
     ['the total tendered', 'Total  180.00 / Total paid  200.00 / Change due  20.00'],
+    ['the total tendered in Sweden', 'Org.nr 556000-0000 / Total  180.00 / Total tendered  200.00'],
     ['the total saved', 'Total  180.00 / Total savings  250.00'],
     ['the total VAT', 'Total incl. VAT  180.00 / Total VAT  36.00 / Total excl. VAT  144.00'],
     ['a net total', 'Net total  144.00 / VAT  36.00 / Total  180.00'],
@@ -61,10 +64,19 @@ describe('the total', () => {
     ],
     ['rounding without a leading zero', 'Total  179.98 / Rounding  .02 / Rounding  180.00'],
     ['rounding that cannot be read', 'Subtotal  179.98 / Total  179.98 / Total  180.00'],
+    ['a charge of unknown name', 'Ramen  160.00 / Total  160.00 / Cover  20.00 / Total to pay  180.00'],
     ['a tip', 'Totalt  160,00 / Dricks  20,00 / Kort  180,00'],
     [
       'a tip on the card slip',
       'Att betala  160,00 / Moms 12%  17,14 / Köp  160,00 / Extra  20,00 / Totalt  180,00',
+    ],
+    [
+      'a tip after tax',
+      'Pasta  150.00 / Subtotal  150.00 / Tax  12.00 / Total  162.00 / Tip  18.00 / Paid  180.00',
+    ],
+    [
+      'rounding after tax',
+      'Meal  169.80 / Subtotal  169.80 / SST  10.19 / Total  179.99 / Rounding  0.01 / Visa  180.00',
     ],
     ['a tip printed after the payment', 'Totalt  160,00 / Kort  180,00 / Varav dricks  20,00'],
   ])('counts in %s', (_, rows) => {
@@ -86,6 +98,7 @@ describe('the total', () => {
 
   test.each([
     ['the card slip disagrees', 'Totalt  180,00 / Kort  130,00'],
+    ['the amount due cannot be read', 'Lunch  145,00 / Summa  145,00 / Att betala  18,'],
     ['it has no label', 'Lunch  145,00 / Kaffe  35,00'],
     ['it is printed nowhere', 'Kontant  200,00 / Växel  20,00'],
     ['it has no decimals', 'Totalt  18000'],
@@ -99,7 +112,22 @@ describe('the total', () => {
     expect(unsure).not.toContain('total');
   });
 
+  test.each(['Att återbetala  180,00', 'Total  (180.00)'])('is negative, and unsure, in "%s"', (rows) => {
+    const { fields, unsure } = read(rows);
+    expect(fields.total.minor).toBe(-18000);
+    expect(unsure).toContain('total');
+  });
+
+  test('is found after a count of articles', () => {
+    expect(read('2 article(s) total à payer  180,00 / CB  30,00').fields.total.minor).toBe(18000);
+  });
+
+  test('is the fee when nothing else is charged', () => {
+    expect(read('Avgift  180 kr / Varav moms 25%  36 kr').fields.total.minor).toBe(18000);
+  });
+
   test.each([
+    ['Paris / Total  8e40', money(840, 'EUR')],
     ['Tokyo / Total  ¥1,280', money(1280, 'JPY')],
     ['Total  KWD 3.250', money(3250, 'KWD')],
     ['Budapest / Total  4 590 Ft', money(459000, 'HUF')],

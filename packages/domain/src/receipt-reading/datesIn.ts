@@ -11,17 +11,21 @@ export interface PrintedDate {
   confidence: number;
   /** `full` has a year of four digits or the month's name. `loose` lacks a separator, or has an odd one. */
   form: 'full' | 'short' | 'loose';
+  /** Where it stands in its row. */
+  start: number;
+  end: number;
 }
 
-/** A time often follows with no space between. */
-const END = String.raw`(?=$|\D|\d\d:\d\d)`;
+/** A time often stands before or after with no space between. */
+const START = String.raw`(?:(?<!\d)|(?<=\d:\d\d))`;
+const END = String.raw`(?=$|\D|\d\d?:\d\d|[0-2]\d[.h][0-5]\d(?!\d))`;
 const YEAR = String.raw`(20\d\d|\d\d${END}(?!:\d))`;
 const SEPARATOR = ' ?[./-] ?';
 
-const YEAR_FIRST = new RegExp(String.raw`(?<!\d)(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)${END}`, 'g');
-const YEAR_LAST = new RegExp(String.raw`(?<!\d)(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}`, 'g');
+const YEAR_FIRST = new RegExp(String.raw`${START}(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)${END}`, 'g');
+const YEAR_LAST = new RegExp(String.raw`${START}(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}`, 'g');
 const DAY_THEN_NAME = new RegExp(
-  String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([a-z0][a-z]{2,10})[\s.,/'-]{0,3}(?:de )?${YEAR}`,
+  String.raw`${START}(\d\d?)(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([a-z0][a-z]{2,10})[\s.,/'-]{0,3}(?:de )?${YEAR}`,
   'g',
 );
 const NAME_THEN_DAY = new RegExp(
@@ -33,11 +37,21 @@ const LOOSE_YEAR_FIRST = /(?<!\d)(20\d\d)[ .,/-]?(\d\d)[ .,/-]?(\d\d)/g;
 const SIX_DIGITS = /(?<![\w.,/-])(\d\d)( ?)(\d\d)( ?)(\d\d)(?=\s+\d\d:\d\d)/g;
 const THREE_PAIRS = /(?<![\d:]|\b\d\d )(\d\d)[^\w\t:]{1,2}(\d\d)[^\w\t:]{1,2}(\d\d)(?![\d:])/g;
 
+/** Six digits with no time beside them are a date only straight after a word for it. */
+function sixDigitsLabelled(languages: readonly Language[]): RegExp {
+  const labels = languages.flatMap(({ words }) => entriesOf(words.date)).join('|');
+  return new RegExp(String.raw`(?<=\b(?:${labels})\W{0,3})(\d\d) ?(\d\d) ?(\d\d)${END}`, 'g');
+}
+
 export const TIME = /([01]?\d|2[0-3]) ?: ?[0-5]\d/;
 
 /** A zero with a slash is often read as 6 or 8. These are the places in a date where neither can stand. */
 const SLASHED_ZERO =
-  /(?<!\d)[68](?=\d([./])\d\d\1(2[068])?\d\d)|(?<=\d\d[./])[68](?=\d[./]2[068]\d\d)|(?<=\d[./-]\d\d[./-]2)[68](?=\d\d(?!\d|:))/g;
+  /(?<!\d)[68](?=\d([./])\d\d\1(2[068])?\d\d)|(?<=\d\d[./])[68](?=\d[./]2[068]\d\d)|(?<=\d[./-]\d\d[./-]2)[68](?=\d\d(?!\d|:|[.h]\d))/g;
+
+/** A date or a time in which a zero may have been read as the letter. */
+const WITH_LETTER_O =
+  /2[o0][\do]{2}([./-])[\do]{2}\1[\do]{2}|[\do]{1,2}([./-])[\do]{1,2}\2(2[o0])?[\do]{2}|\d[\do]?:[\do]{2}|2o[12]\d/g;
 
 function existing(...candidates: [year: string, month: string | number, day: string][]): CalendarDate[] {
   const twoDigits = (part: string | number) => String(part).padStart(2, '0');
@@ -63,8 +77,11 @@ function monthNamed(word: string, languages: readonly Language[]): number {
   return languages.map(({ months }) => entriesOf(months).findIndex(begins) + 1).find(Boolean) ?? 0;
 }
 
+/** The dates of a row, from left to right. */
 export function datesIn(row: Row, order: DateOrder, languages: readonly Language[]): PrintedDate[] {
-  let text = withDigitsRepaired(row.folded).replace(SLASHED_ZERO, '0');
+  let text = withDigitsRepaired(row.folded)
+    .replace(WITH_LETTER_O, (found) => found.replaceAll('o', '0'))
+    .replace(SLASHED_ZERO, '0');
   const dates: PrintedDate[] = [];
 
   /** What one pattern has taken for a date is hidden from the patterns after it. */
@@ -73,7 +90,8 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
       const readings = read(...match.slice(1));
       if (readings.length === 0) continue;
       const form = isLoose ? 'loose' : /\d{4}|[a-z]/.test(match[0]) ? 'full' : 'short';
-      dates.push({ readings, confidence: confidenceOf(row, match), form });
+      const [start, end] = [match.index, match.index + match[0].length];
+      dates.push({ readings, confidence: confidenceOf(row, match), form, start, end });
       text = text.replace(match[0], '#'.repeat(match[0].length));
     }
   }
@@ -85,6 +103,7 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
   take(LOOSE_YEAR_LAST, (a, b, year) => inOrder(a, b, year, order, '.'), true);
   take(LOOSE_YEAR_FIRST, (year, month, day) => existing([year, month, day]), true);
   take(SIX_DIGITS, (a, gap, b, otherGap, c) => inOrder(a, b, c, order, gap || otherGap || '-'), true);
+  take(sixDigitsLabelled(languages), (a, b, c) => inOrder(a, b, c, order, '-'), true);
   if (TIME.test(text)) take(THREE_PAIRS, (a, b, c) => inOrder(a, b, c, order, ' '), true);
-  return dates;
+  return dates.sort((a, b) => a.start - b.start);
 }

@@ -20,6 +20,7 @@ describe('the date', () => {
     [SWEDEN, '26-03-04'],
     [SWEDEN, '260304 12:41'],
     [SWEDEN, 'Datum 20260304'],
+    [SWEDEN, 'DATUM:260304 TID:1241'],
     [SWEDEN, '04/03/26'],
     [SWEDEN, '04 0326 10:32'],
     [SWEDEN, '141  2 99  04 03 26 10:32'],
@@ -29,6 +30,10 @@ describe('the date', () => {
     [BRITAIN, '04/03/2026'],
     [BRITAIN, '04/03/202612:41'],
     [BRITAIN, '04/03/2612:41'],
+    [BRITAIN, '04.03.2612.41'],
+    [BRITAIN, '12:4104/03/26'],
+    [BRITAIN, '12:41:0904MAR2026'],
+    [BRITAIN, 'O4/O3/2O26'],
     [BRITAIN, '84/83/2826'],
     [BRITAIN, '4th March 2026'],
     [BRITAIN, '04-MAR-26'],
@@ -36,6 +41,7 @@ describe('the date', () => {
     [BRITAIN, 'Date 0403/2026'],
     [AMERICA, '03/04/2026'],
     [AMERICA, '3/4/26'],
+    [AMERICA, '03/04/267:45 PM'],
     [AMERICA, 'Mar 4, 2026'],
   ])('under "%s" written %s is 4 March', (country, printed) => {
     expect(read(country, printed).fields.date).toBe('2026-03-04');
@@ -52,6 +58,32 @@ describe('the date', () => {
     expect(read(BRITAIN, other, '04/03/26', 'Total  9.00').fields.date).toBe('2026-03-04');
   });
 
+  test.each([
+    ['beside a due date', ['Fakturadatum 2026-03-04  Förfallodatum 2026-04-03']],
+    ['beside a return date', ['04.03.2026  Öppet köp till 03.04.2026']],
+    ['beside a card’s expiry', ['2026-03-04  Giltigt 08/29']],
+    ['the end of a stay', ['Ankomst 2026-03-02  Avresa 2026-03-04', '2026-03-02  Logi  900,00']],
+    ['the end of a parking', ['Infart 2026-03-03 19:02', 'Utfart 2026-03-04 08:12']],
+    ['the only one, at the entry', ['Infart 2026-03-04 08:12']],
+    ['that of a ticket’s purchase', ['Datum 2026-03-04', 'Avresa 2026-03-20']],
+  ])('is sure when it is %s', (_, rows) => {
+    const { fields, unsure } = read(SWEDEN, ...rows);
+    expect(fields.date).toBe('2026-03-04');
+    expect(unsure).not.toContain('date');
+  });
+
+  test('follows a month that is spelled out, against the country’s order', () => {
+    expect(read(BRITAIN, 'March 4, 2026', '3/4/26 9:41 PM').fields.date).toBe('2026-03-04');
+  });
+
+  test('is unsure when countries with different orders fit about equally', () => {
+    expect(read('Date 04/03/2026', 'Latte  $9.00', 'Total  $9.00').unsure).toContain('date');
+  });
+
+  test('has the later year when its two printings differ', () => {
+    expect(read(BRITAIN, '4 March 2026', 'Date 04/03/2020 12:41').fields.date).toBe('2026-03-04');
+  });
+
   test('is left empty when only the card’s expiry is printed', () => {
     expect(read('Total  9.00', 'Exp 01/05/26').fields.date).toBeNull();
   });
@@ -65,6 +97,11 @@ describe('the date', () => {
   test('is unsure when day and month can be swapped and the country is unknown', () => {
     expect(read('Date 04/03/2026').unsure).toContain('date');
     expect(read('Date 24/03/2026').unsure).not.toContain('date');
+  });
+
+  test('has the day first when the country is unknown, unless the other reading is recent', () => {
+    expect(read('Date 04/03/2026').fields.date).toBe('2026-03-04');
+    expect(read('Date 06/01/2026').fields.date).toBe('2026-06-01');
   });
 
   test('is unsure when it is more than a year ago', () => {

@@ -36,7 +36,14 @@ const PERCENTAGE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
 /** As in `-180,00` and `-kr 180,00`, but not the end of a dashed line. */
 const MINUS_BEFORE = /(?<!-)-$|(?<![a-z-])-([a-z]{2,3} ?|[$£€])$/;
 const MINUS_AFTER = /^-(?![-\d])/;
+/** A last column such as `398:00`, which cannot be a time. */
+const COLON_FOR_COMMA = /(?<=\t(\d{3,5}|[3-9]\d|2[5-9])):(?=\d\d$)/;
+/** `8€40`, whose sign is often read as a letter. */
+const EURO_FOR_COMMA = /(?<=\s\d{1,4})[€e](?=\d\d$)/;
 const UNIT = /^ ?(kg|ml|cl|ltr|litre|liter|km|kwh|uhr|am|pm)\b/;
+
+/** Accountants put a column's negative amounts in brackets. */
+const isBracketed = (before: string, after: string) => /\t\(\$?$/.test(before) && after.startsWith(')');
 
 /** Groups of thousands have one separator throughout. Where prices have three decimals, it is never the stop. */
 const wholePart = (decimals: number) =>
@@ -45,7 +52,7 @@ const wholePart = (decimals: number) =>
 /** Puts digits in place of the letters that they were mistaken for, where only a digit can stand. */
 export const withDigitsRepaired = (folded: string) =>
   folded.replace(
-    /(?<=[\do][.,]\d)[ocdu](?![a-z])|(?<=\d[.,])[oilsb](?=[\do](?![a-z]))|(?<=\d[.,]o)o|(?<=\d)[oil](?=[\d.,/-]\d)|(?<![a-z]{3}|\bn)o(?=[.,]\d\d(?!\d))/g,
+    /(?<=[\do][.,]\d)[ocdu](?![a-z])|(?<=\d[.,])[oilsb](?=[\do](?![a-z]))|(?<=\d[.,]o)o|(?<=\d)[oil](?=[\d.,/-]\d|\d[.,]\d)|(?<![a-z]{3}|\bn)o(?=[.,]\d\d(?!\d))/g,
     (letter) => DIGIT_LOOKALIKES[letter] ?? letter,
   );
 
@@ -64,7 +71,11 @@ export function besideAmount(sign: string): RegExp {
 /** The amounts of a row, from left to right. */
 export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Amount[] {
   const blank = (found: string) => '#'.repeat(found.length);
-  const text = withDigitsRepaired(row.folded).replace(PERCENTAGE, blank).replace(DATES_AND_TIMES, blank);
+  const text = withDigitsRepaired(row.folded)
+    .replace(COLON_FOR_COMMA, ',')
+    .replace(EURO_FOR_COMMA, (mark) => (signs.includes('€') ? ',' : mark))
+    .replace(PERCENTAGE, blank)
+    .replace(DATES_AND_TIMES, blank);
   const fraction = String.raw` ?[.,] ?(?<fraction>\d{${decimals || 2}})`;
   const pattern = new RegExp(
     String.raw`(?<!\d[.,]?)(?<units>${wholePart(decimals)})(?:${fraction}|(?<dash>[:,.]-))?(?![.,]?\d)`,
@@ -81,7 +92,7 @@ export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Am
     const isMoney = fraction ?? dash ?? signs.find((sign) => neighbours.includes(sign));
     return {
       size: minorOf(units),
-      negative: MINUS_BEFORE.test(before) || MINUS_AFTER.test(after),
+      negative: MINUS_BEFORE.test(before) || MINUS_AFTER.test(after) || isBracketed(before, after),
       confidence: confidenceOf(row, match),
       lastGroup: minorOf(units.split(' ').at(-1) ?? ''),
       bare: !isMoney && !whole,

@@ -1,4 +1,4 @@
-import { countries, type Country } from './countries';
+import { countries, type Country, type DateOrder } from './countries';
 import { besideAmount } from './figures';
 import type { Finding } from './Finding';
 import { english, type Language } from './languages';
@@ -9,6 +9,7 @@ import type { Row } from './Row';
 export interface Origin {
   country: Country | null;
   currency: Finding<string>;
+  dateOrder: Finding<DateOrder>;
   /** Those that its labels may be in. */
   languages: Language[];
   /** Finds rows that give an amount converted to another currency. */
@@ -42,15 +43,23 @@ function currencyOf(
   return { value: isRepeated || !country.sure ? code : own, sure: false };
 }
 
+const dateOrderOf = (country?: Country) => country?.dateOrder ?? 'dmy';
+
 export function findOrigin(rows: readonly Row[], homeCurrency: string): Origin {
   const ranked = rankCountries(rows, homeCurrency);
   const best = ranked.find(({ score }) => score >= LEAST_SCORE);
-  const rival = ranked.find(({ country }) => country.currency !== best?.country.currency);
-  const country = best ? { value: best.country, sure: best.score - (rival?.score ?? 0) >= SURE_LEAD } : null;
+  /** No country that differs in this respect comes close. */
+  const isSettled = (customOf: (country: Country) => string) =>
+    best !== undefined &&
+    ranked.every(
+      ({ country, score }) => customOf(country) === customOf(best.country) || best.score - score >= SURE_LEAD,
+    );
+  const country = best ? { value: best.country, sure: isSettled(({ currency }) => currency) } : null;
   const currency = currencyOf(country, rows.flatMap(codesIn), homeCurrency);
   return {
     country: country?.value ?? null,
     currency,
+    dateOrder: { value: dateOrderOf(best?.country), sure: isSettled(dateOrderOf) },
     languages: country?.sure ? [...new Set([...country.value.languages, english])] : ALL_LANGUAGES,
     isConverted(row) {
       const codes = codesIn(row);

@@ -32,6 +32,7 @@ const LABEL_POINTS: Partial<Record<Role, number>> = {
   subtotal: 1.5,
   cash: 1.5,
   net: 0.7,
+  fee: 0.3,
   item: 0.3,
 };
 const CHECK_POINTS = { paid: 3.5, gross: 2.5, items: 2, step: 2, vatRate: 1, repeat: 0.7 };
@@ -69,6 +70,13 @@ const isTotal = ({ role }: Entry) => role === 'due' || role === 'total';
 
 const isRefundTitle = ({ amount, wording: { meanings, unknownLetters } }: Entry) =>
   !amount && unknownLetters === 0 && meanings.length > 0 && meanings.every((meaning) => meaning === 'refund');
+
+/** As in `Total refund 14.99`. */
+const isRefundOf = (size: number, { role, amount, wording }: Priced) =>
+  amount.size === size &&
+  role !== 'change' &&
+  wording.unknownLetters === 0 &&
+  wording.meanings.includes('refund');
 
 /** Several things agree on it, or it is clearly printed and nothing else comes close. */
 function isBorneOut({ score }: Candidate, rival: number, witnesses: readonly Priced[]): boolean {
@@ -117,17 +125,23 @@ export function findTotal(
         Number(vats.some((vat) => vatRates.some((rate) => isVatOf(vat, size - vat, rate)))),
     ]);
 
+  // Whatever speaks for a sum speaks for the one that follows from it.
+  const inherited = (sums: readonly number[], score: (sum: number) => number) =>
+    Math.max(0, ...sums.map((sum) => score(sum) + CHECK_POINTS.step));
+  const sumScore = (size: number) => ownScore(size) + inherited(sumsBehind(size, steps), ownScore);
+  // A tip or rounding comes last, so what was paid with it also takes over what the bill had inherited.
+  const lastAdjustments = sizesOf(priced, 'tip', 'rounding');
+  const scoreOf = (size: number) => {
+    const bills = sumsBehind(size, steps).filter((sum) => lastAdjustments.includes(Math.abs(size - sum)));
+    return Math.max(sumScore(size), ownScore(size) + inherited(bills, sumScore));
+  };
+
   const sizes = new Set([...printed.map(({ amount }) => amount.size), ...paid, ...gross]);
   const [best, ...others] = bestFirst(
     [...sizes]
       .filter((size) => size > 0)
       .sort((a, b) => b - a)
-      .map((size) => {
-        const earlierSums = sumsBehind(size, steps);
-        // Whatever speaks for a sum speaks for the one that follows from it.
-        const inherited = Math.max(0, ...earlierSums.map((sum) => ownScore(sum) + CHECK_POINTS.step));
-        return { size, earlierSums, score: ownScore(size) + inherited };
-      }),
+      .map((size) => ({ size, earlierSums: sumsBehind(size, steps), score: scoreOf(size) })),
   );
   if (!best) return null;
 
@@ -135,11 +149,13 @@ export function findTotal(
   const rival = others.find(({ size }) => !best.earlierSums.includes(size))?.score ?? 0;
   const hasMinus =
     witnesses.some(isTotal) && witnesses.filter(isTotal).every(({ amount }) => amount.negative);
-  const hasRefundTitle = entries.some(isRefundTitle);
+  const isDueIllegible = entries.some(({ role }) => role === 'due') && sizesOf(priced, 'due').length === 0;
+  const isInDoubt = isContradicted(best, priced) || (isDueIllegible && !paid.includes(best.size));
+  const isCalledRefund = entries.some(isRefundTitle) || priced.some((entry) => isRefundOf(best.size, entry));
   return {
     value: best.size,
-    sure: isBorneOut(best, rival, witnesses) && !isContradicted(best, priced) && hasMinus === hasRefundTitle,
-    refund: hasMinus || hasRefundTitle,
+    sure: isBorneOut(best, rival, witnesses) && !isInDoubt && hasMinus === isCalledRefund,
+    refund: hasMinus || isCalledRefund,
     earlierSums: best.earlierSums,
   };
 }

@@ -18,7 +18,9 @@ const POSTCODE_FIRST = /^([a-z]{1,2}-)?\d{3} ?\d{1,2}\b/;
 const withLettersRepaired = (name: string) =>
   name
     .replace(/(?<=\p{L})[01](?=\p{Ll})/gu, (digit) => (digit === '0' ? 'o' : 'l'))
-    .replace(/(?<=\p{Lu})1(?=\p{Lu})|(?<!\d)0(?=\p{Lu}{2})/gu, (digit) => (digit === '0' ? 'O' : 'I'));
+    .replace(/(?<=\p{Lu})1(?=\p{Lu})|(?<!\d)0(?=\p{L}{2})|(?<=\p{Lu})0(?=[\p{Lu}.])(?!\.\d)/gu, (digit) =>
+      digit === '0' ? 'O' : 'I',
+    );
 
 /** Cuts greetings, numbers and the street away. Null when no name is left. */
 export function nameIn(

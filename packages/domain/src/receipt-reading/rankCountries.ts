@@ -2,7 +2,7 @@ import { companyFormPattern } from './companyFormPattern';
 import { countries, type Country } from './countries';
 import { besideAmount, percentagesIn } from './figures';
 import { bestFirst, sumOf } from './Finding';
-import { entriesOf } from './fold';
+import { entriesOf, fold } from './fold';
 import { english, type Language } from './languages';
 import type { Row } from './Row';
 
@@ -21,10 +21,12 @@ const POINTS = {
 const MOST_SIGNS = 2;
 const MOST_WORDS = 10;
 const HEAD_ROWS = 8;
+/** As in `TotalGBP`. */
+const LOST_SPACE = /(?<=[a-z]{2})(?=[A-Z]{2})/g;
 
 /** Every country, with how much on the receipt points to it, likeliest first. */
 export function rankCountries(rows: readonly Row[], homeCurrency: string) {
-  const text = rows.map(({ folded }) => folded).join('\n');
+  const text = rows.map((row) => fold(row.text.replace(LOST_SPACE, ' '))).join('\n');
   const head = text.split('\n', HEAD_ROWS).join('\n');
   const words = ` ${text.replace(/[^a-z]+/g, ' ')} `;
   const rates = rows.flatMap(percentagesIn);

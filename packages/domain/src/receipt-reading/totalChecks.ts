@@ -82,6 +82,15 @@ function stepsByAdjustment(entries: readonly Priced[]): Step[] {
   });
 }
 
+/** One row that makes up the difference between two totals is a charge or a discount, whatever it is called. */
+function stepsByUnknownRow(entries: readonly Priced[]): Step[] {
+  return entries.flatMap(({ role, amount }, index) => {
+    const [from] = sizesOf(entries.slice(Math.max(0, index - 1), index), 'total', 'subtotal');
+    const [to] = sizesOf(entries.slice(index + 1, index + 2), 'due', 'total');
+    return role === 'item' && from && to && to !== from && to === from + signed(amount) ? [{ from, to }] : [];
+  });
+}
+
 /** Finds each total that is made of two or three earlier ones, such as food and drink, or one for each VAT rate. */
 function stepsFromParts(entries: readonly Priced[]): Step[] {
   const sums = entries.filter(({ role }) => ['due', 'total', 'subtotal'].includes(role));
@@ -128,6 +137,11 @@ function roundedTotals(entries: readonly Priced[]): Step[] {
 }
 
 export const stepsBetweenSums = (entries: readonly Priced[]) =>
-  [stepsByAdjustment, stepsFromParts, stepsInAnyOrder, roundedPayments, roundedTotals].flatMap((find) =>
-    find(entries),
-  );
+  [
+    stepsByAdjustment,
+    stepsByUnknownRow,
+    stepsFromParts,
+    stepsInAnyOrder,
+    roundedPayments,
+    roundedTotals,
+  ].flatMap((find) => find(entries));

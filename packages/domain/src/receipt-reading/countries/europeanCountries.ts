@@ -100,7 +100,7 @@ export const europeanCountries: Country[] = [
     domain: 'uk',
     companyForms: 'ltd, plc, limited, llp',
     places:
-      'united kingdom, london, manchester, birmingham, edinburgh, glasgow, leeds, bristol, liverpool, heathrow',
+      'united kingdom, london, manchester, birmingham, edinburgh, glasgow, leeds, bristol, liverpool, cardiff, belfast, sheffield, nottingham, heathrow, gatwick',
     marks: [
       /\bgb ?\d{3} ?\d{4} ?\d\d\b|\bvat\D{0,16}\d{3} \d{4} \d\d\b/,
       /\b[a-z]{1,2}\d[a-z\d]? \d[abd-hjlnp-uw-z]{2}$/m,
@@ -115,7 +115,7 @@ export const europeanCountries: Country[] = [
     phone: 353,
     domain: 'ie',
     companyForms: 'ltd, limited',
-    places: 'ireland, dublin, galway, limerick',
+    places: 'ireland, dublin, cork, galway, limerick',
     marks: [/\bie ?\d{7}[a-z]/],
   },
   {

@@ -13,7 +13,7 @@ export const overseasCountries: Country[] = [
     companyForms: 'inc, llc, corp',
     places: 'usa, new york, chicago, los angeles, san francisco, boston, seattle, houston, las vegas',
     marks: [
-      /[a-z],? (a[klrz]|c[aot]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]),? \d{5}(-\d{4})?$/m,
+      /[a-z](, ?| )(a[klrz]|c[aot]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]),? ?\d{5}(-\d{4})?$/m,
       /\([2-9]\d\d\) ?\d{3}-\d{4}\b|\b[2-9]\d\d-\d{3}-\d{4}\b/,
       /sales tax/,
     ],
@@ -71,7 +71,7 @@ export const overseasCountries: Country[] = [
     domain: 'sg',
     companyForms: 'pte ltd',
     places: 'singapore, changi',
-    marks: [/\buen\b/, /singapore \d{6}/],
+    marks: [/\buen\b|\bpaynow\b/, /singapore ?\d{6}|#[b\d]\d-\d\d/, /\bs\$/],
   },
   {
     code: 'MY',

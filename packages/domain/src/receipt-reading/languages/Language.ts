@@ -27,6 +27,9 @@ export interface Language {
     /** The title of a receipt for money paid back. */
     refund: string;
     date: string;
+    /** When a stay, a parking or a ride began, and when it ended. */
+    startDate: string;
+    endDate: string;
     /** Labels of dates that are not the day of the purchase. */
     otherDate: string;
     /** Titles and labels near the top, which are not the merchant's name. */

@@ -21,7 +21,9 @@ export const danish: Language = {
     otherFigure: 'point, bonus, saldo',
     refund: 'returbon, kreditnota',
     date: 'dato',
-    otherDate: 'gyldig, udløber, byttes, ombyttes, forfald, ankomst',
+    startDate: 'ankomst, indkørsel',
+    endDate: 'afrejse, udkørsel, slut',
+    otherDate: 'gyldig, udløber, byttes, ombyttes, forfald, afgang',
     heading:
       'kvittering, bon, kassebon, kopi, faktura, regning, kasse, bord, cvr, telefon, tlf, åbningstider, tak, velkommen',
     welcome: 'velkommen til, velkommen hos, velkommen i',

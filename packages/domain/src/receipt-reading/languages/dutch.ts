@@ -21,7 +21,9 @@ export const dutch: Language = {
     otherFigure: 'punten, zegels, saldo, aantal',
     refund: 'retourbon, creditnota',
     date: 'datum, factuurdatum',
-    otherDate: 'geldig, vervaldatum, ruilen, aankomst',
+    startDate: 'aankomst, inrit',
+    endDate: 'vertrek, uitrit',
+    otherDate: 'geldig, vervaldatum, ruilen',
     heading:
       'kassabon, bon, kopie, factuur, rekening, klantticket, kassa, tafel, telefoon, kvk, openingstijden, bedankt, welkom',
     welcome: 'welkom bij',

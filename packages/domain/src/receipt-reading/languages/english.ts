@@ -12,7 +12,7 @@ export const english: Language = {
     ofWhich: 'includes, included, of which, included in total',
     rounding: 'rounding, round, rounding adj, rnd, round off, adjustment, adj',
     tip: 'tip, gratuity',
-    fee: 'service charge, serv charge, svc, chg, surcharge, delivery, fee',
+    fee: 'service charge, serv charge, svc, chg, surcharge, delivery, fee, srv',
     discount: 'discount, disc, saving, savings, saved, coupon, voucher, rebate, promotion',
     cash: 'cash, tendered, tender, paid, payment, received, pay, gift card',
     card: 'card, visa, mastercard, master, maestro, amex, american express, debit, credit, contactless, eftpos, apple pay, google pay',
@@ -20,10 +20,12 @@ export const english: Language = {
     change: 'change, change due, cashback, cash back',
     otherFigure:
       'qty, quantity, count, items sold, points, balance before, balance after, card balance, remaining, exchange rate, suggested, unit price',
-    refund: 'refund, refund receipt, credit note, return receipt',
+    refund: 'refund, refund receipt, credit note, return receipt, refunded',
     date: 'date, issued, printed, closed',
+    startDate: 'arrival, check in, entry, arrive, start',
+    endDate: 'departure, depart, check out, exit, end',
     otherDate:
-      'exp, expires, expiry, valid, until, due date, return by, best before, arrival, check in, start date, entry, since, effective, warranty',
+      'exp, expires, expiry, valid, until, due date, return by, best before, since, effective, warranty, orig, original purchase',
     heading:
       'receipt, invoice, tax invoice, cash bill, cash sale, cash sales, bill, guest check, copy, duplicate, reprint, order, table, cashier, server, tel, telephone, phone, fax, email, reg no, co no, company no, thank you, thanks, opening hours, customer, terminal, take away, eat in, dine in, posted, welcome',
     welcome:

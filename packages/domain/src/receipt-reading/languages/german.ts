@@ -3,7 +3,7 @@ import type { Language } from './Language';
 export const german: Language = {
   words: {
     due: 'zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, gesamtbetrag, gesamtsumme',
-    total: 'summe, gesamt, total, brutto, bruttoumsatz, gesamtpreis, fahrpreis',
+    total: 'summe, gesamt, total, brutto, bruttoumsatz, gesamtpreis, fahrpreis, bruttobetrag',
     subtotal: 'zwischensumme, zw summe, zwischentotal',
     net: 'netto, nettobetrag, nettoumsatz, nettosumme',
     vat: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer',
@@ -15,13 +15,15 @@ export const german: Language = {
     fee: 'gebühr, zuschlag, versand',
     discount: 'rabatt, nachlass, coupon, gespart, ersparnis, preisvorteil',
     cash: 'bar, bargeld, barzahlung, gegeben, geg, bezahlt, erhalten, gutschein',
-    card: 'karte, kartenzahlung, ec, ec karte, ec cash, girocard, kreditkarte',
+    card: 'karte, kartenzahlung, ec, ec karte, ec cash, girocard, kreditkarte, bankomat, twint',
     amount: 'betrag, preis',
     change: 'rückgeld, zurück, wechselgeld, retourgeld, auszahlung',
     otherFigure: 'punkte, punktestand, guthaben, anzahl, kurs',
-    refund: 'gutschrift, rückgabe, retoure, stornobeleg',
+    refund: 'gutschrift, rückgabe, retoure, stornobeleg, erstattung',
     date: 'datum, rechnungsdatum, belegdatum',
-    otherDate: 'gültig, verfall, fällig, anreise, umtausch, einfahrt',
+    startDate: 'anreise, einfahrt, ankunft',
+    endDate: 'abreise, ausfahrt',
+    otherDate: 'gültig, verfall, fällig, umtausch, gültigkeit',
     heading:
       'rechnung, quittung, beleg, kassenbon, kassenbeleg, kundenbeleg, bon, kopie, kasse, tisch, telefon, steuernummer, st nr, uid, öffnungszeiten, danke, vielen dank, willkommen',
     welcome: 'herzlich willkommen bei, herzlich willkommen im, willkommen bei, willkommen im',

@@ -21,6 +21,8 @@ export const malay: Language = {
     otherFigure: 'kuantiti, mata',
     refund: 'bayaran balik',
     date: 'tarikh',
+    startDate: 'masuk',
+    endDate: 'keluar',
     otherDate: 'sah sehingga, tamat',
     heading: 'resit, invois, juruwang, terima kasih, selamat datang',
     welcome: 'selamat datang ke, dimiliki oleh, dimiliki',

@@ -21,7 +21,9 @@ export const norwegian: Language = {
     otherFigure: 'poeng, bonus, bonusgrunnlag, saldo',
     refund: 'returkvittering, retur, kreditnota',
     date: 'dato',
-    otherDate: 'gyldig, utløper, byttefrist, forfall, forfallsdato, ankomst',
+    startDate: 'ankomst, innsjekk, innkjøring',
+    endDate: 'avreise, utsjekk, utkjøring, slutt',
+    otherDate: 'gyldig, utløper, byttefrist, forfall, forfallsdato, avgang',
     heading:
       'kvittering, salgskvittering, kopi, faktura, kasse, kasserer, bord, org nr, foretaksregisteret, telefon, tlf, åpningstider, takk, velkommen',
     welcome: 'velkommen til, takk for at du handlet hos',

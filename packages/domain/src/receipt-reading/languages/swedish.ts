@@ -19,10 +19,12 @@ export const swedish: Language = {
     amount: 'belopp, köp, pris',
     change: 'växel, tillbaka, åter, kontantuttag',
     otherFigure: 'poäng, bonus, bonusgrundande, saldo, växelkurs',
-    refund: 'returkvitto, återköp, retur, kreditnota, återbetalning',
+    refund: 'returkvitto, återköp, retur, kreditnota, återbetalning, att återbetala, återbetalt',
     date: 'datum, köpdatum, fakturadatum',
+    startDate: 'ankomst, incheckning, infart',
+    endDate: 'avresa, utcheckning, utfart, slut, stopp',
     otherDate:
-      'giltig, giltigt, gäller, öppet köp, bytesrätt, förfallodatum, förfaller, bäst före, ankomst, senast',
+      'giltig, giltigt, gäller, öppet köp, bytesrätt, förfallodatum, förfaller, bäst före, senast, ursprungligt, avgång',
     heading:
       'kvitto, kassakvitto, kvittonr, kopia, faktura, kassa, kassör, bord, org nr, telefon, tfn, öppettider, öppet, tack, välkommen, butiksnr, nota',
     welcome: 'välkommen till, välkomna till, tack för att du handlar på, tack för att du handlat hos',
