@@ -4,6 +4,7 @@ const onEmulators = { testTimeout: 90_000, hookTimeout: 180_000, fileParallelism
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         test: {

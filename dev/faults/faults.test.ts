@@ -11,7 +11,9 @@ test(
   async () => {
     const { outcomes, faults, storedInAll } = await runWithFaults({ seed, count: 520 });
     const refused = outcomes.filter(({ shownAsRefused }) => shownAsRefused);
-    console.log({ seed, saved: outcomes.length, stored: storedInAll, refused: refused.length, ...faults });
+    process.stdout.write(
+      `${JSON.stringify({ seed, saved: outcomes.length, stored: storedInAll, refused: refused.length, ...faults })}\n`,
+    );
 
     expect(outcomes.filter(isWrong)).toEqual([]);
     expect(storedInAll).toBe(outcomes.length - refused.length);

@@ -10,11 +10,19 @@ beforeEach(async () => {
 });
 
 const payslipsOf = async (person) => (await org.as(person).call(listPayslips, {})).items;
-const noticesOf = async (person) => (await org.as(person).call(listNotices, {})).items.filter(({ kind }) => kind === 'payslip');
-const storedPdf = async (id) => Buffer.from(await (await org.context()).files.get(`payslips/anna/${id}.pdf`)).toString();
+const noticesOf = async (person) =>
+  (await org.as(person).call(listNotices, {})).items.filter(({ kind }) => kind === 'payslip');
+const storedPdf = async (id) =>
+  Buffer.from(await (await org.context()).files.get(`payslips/anna/${id}.pdf`)).toString();
 
 test('each person lists their own payslips, the latest first', async () => {
-  await org.import({ files: payslipFiles({ payDate: '2026-01-23', net: '-120' }, {}, { person: 'bo', net: '310000', currency: 'jpy' }) });
+  await org.import({
+    files: payslipFiles(
+      { payDate: '2026-01-23', net: '-120' },
+      {},
+      { person: 'bo', net: '310000', currency: 'jpy' },
+    ),
+  });
 
   expect(await payslipsOf('anna')).toMatchObject([
     { payDate: '2026-02-25', net: { minor: 2843150, currency: 'SEK' } },
@@ -28,7 +36,7 @@ test('only the owner gets an address for the PDF, not the manager', async () => 
   const [{ id }] = await payslipsOf('anna');
 
   const { pdfUrl } = await org.as('anna').call(getPayslip, { id });
-  expect(decodeURIComponent(pdfUrl)).toContain(`payslips/anna/${id}.pdf`);
+  expect(await (await fetch(pdfUrl)).text()).toContain('anna 2026-02-25 28 431,50');
   await expect(org.as('maria').call(getPayslip, { id })).rejects.toMatchObject({ code: 'common/not-found' });
 });
 
@@ -48,7 +56,9 @@ test('a new payslip notifies once and without its amount, and history does not',
 test('a corrected payslip replaces the first with a warning, and another run is kept beside it', async () => {
   await org.import({ files: payslipFiles({}) });
   const [first] = await payslipsOf('anna');
-  const { warnings } = await org.import({ files: payslipFiles({ net: '29000', run: '' }, { net: '500', run: 2 }) });
+  const { warnings } = await org.import({
+    files: payslipFiles({ net: '29000', run: '' }, { net: '500', run: 2 }),
+  });
 
   const corrected = (await payslipsOf('anna')).find(({ id }) => id === first.id);
   expect(warnings).toMatchObject([{ message: expect.stringContaining('Replaces') }]);
@@ -60,15 +70,27 @@ test('a corrected payslip replaces the first with a warning, and another run is 
 test.each([
   ['an unknown person', { person: 'nobody' }, {}, 'not a known employee number'],
   ['a file listed twice', { file: 'slip-1.pdf' }, {}, 'Listed twice'],
-  ['a copy under another name', {}, { 'slip-1.pdf': pdfSaying('same'), 'slip-2.pdf': pdfSaying('same') }, 'Listed twice'],
+  [
+    'a copy under another name',
+    {},
+    { 'slip-1.pdf': pdfSaying('same'), 'slip-2.pdf': pdfSaying('same') },
+    'Listed twice',
+  ],
   ['a pay date listed twice', { person: 'anna', net: '1' }, {}, 'Listed twice'],
   ['an amount that is none', { net: 'plenty' }, {}, 'not an amount'],
   ['a file that is no PDF', {}, { 'slip-2.pdf': '<html>' }, 'not a PDF'],
   ['half a PDF', {}, { 'slip-2.pdf': '%PDF-1.7\n1 0 obj' }, 'cut short'],
   ['an oversized PDF', {}, { 'slip-2.pdf': pdfSaying('x'.repeat(6e6)) }, 'larger than 5 MB'],
-  ['a missing file', {}, { 'payslips.csv': [{ person: 'bo', payDate: '2026-02-25', net: 1, file: 'gone.pdf' }] }, 'not found'],
+  [
+    'a missing file',
+    {},
+    { 'payslips.csv': [{ person: 'bo', payDate: '2026-02-25', net: 1, file: 'gone.pdf' }] },
+    'not found',
+  ],
 ])('%s stops the whole import', async (_case, row, otherFiles, message) => {
-  const { errors } = await org.tryImport({ files: { ...payslipFiles({}, { person: 'bo', ...row }), ...otherFiles } });
+  const { errors } = await org.tryImport({
+    files: { ...payslipFiles({}, { person: 'bo', ...row }), ...otherFiles },
+  });
 
   expect(errors).toMatchObject([{ file: 'payslips.csv', message: expect.stringContaining(message) }]);
   expect(await payslipsOf('anna')).toEqual([]);

@@ -13,7 +13,7 @@ export function memoryServices(): ServerServices & { documents: MemoryDocuments 
       put: async (path, bytes) => void files.set(path, bytes),
       get: async (path) => files.get(path) ?? null,
       delete: async (path) => void files.delete(path),
-      signedUrl: async (path) => `https://files.invalid/${path}`,
+      signedUrl: async (path) => `data:;base64,${Buffer.from(files.get(path) ?? []).toString('base64')}`,
     },
     accounts: {
       verify: async (uid) => ({ uid, signedInAt: instant(Date.now()) }),
