@@ -12,7 +12,8 @@ export interface PayslipSheet {
 const [LEFT, RIGHT] = [48, 547];
 const teal = rgb(0.03, 0.45, 0.44);
 
-const amountText = (amount: Money) => majorUnits(amount).toLocaleString('en-GB', { minimumFractionDigits: 2 });
+const amountText = (amount: Money) =>
+  majorUnits(amount).toLocaleString('en-GB', { minimumFractionDigits: 2 });
 
 /** A one-page payslip, as a payroll system would send it. The same sheet gives the same bytes. */
 export async function payslipPdf({ name, employeeNumber, payDate, lines, net }: PayslipSheet) {

@@ -32,7 +32,10 @@ async function payslipFiles(payDates: CalendarDate[]): Promise<ImportFiles> {
     for (const [key, salary] of Object.entries(SALARIES)) {
       const { name, employeeNumber } = demoPeople[key as keyof typeof SALARIES];
       const lines = payLines(salary, payDate);
-      const net = sumMoney(lines.map(([, amount]) => amount), 'SEK');
+      const net = sumMoney(
+        lines.map(([, amount]) => amount),
+        'SEK',
+      );
       const file = `${employeeNumber}-${payDate}.pdf`;
       files[file] = await payslipPdf({ name, employeeNumber, payDate, lines, net });
       rows.push({ employeeNumber, payDate, net: net.minor / 100, currency: net.currency, file });

@@ -46,6 +46,8 @@ export class Phone {
     this.page.getByRole('tab', { name, exact: true }).last().click();
   back = () => this.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
   restart = () => this.page.reload();
+  /** The app saves its last lists half a second after they arrive. */
+  letListsBeSaved = () => this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1500)));
 
   /** From any tab, opens a screen listed under More. */
   async open(title: string) {

@@ -14,13 +14,21 @@ async function seriousFindings(axe: AxeBuilder) {
 /** Switches and the header's back button are left out: on a phone they are the platform's own. */
 const smallTargets = (page: Page) =>
   page
-    .locator(':is([role=button], [role=tab], [role=radio], [role=checkbox], input):not([role=switch], [aria-hidden=true] *)')
+    .locator(
+      ':is([role=button], [role=tab], [role=radio], [role=checkbox], input):not([role=switch], [aria-hidden=true] *)',
+    )
     .filter({ visible: true })
     .evaluateAll(
       (targets: HTMLElement[], least) =>
         targets
-          .filter(({ offsetWidth, offsetHeight, ariaLabel }) => Math.min(offsetWidth, offsetHeight) < least && !ariaLabel?.endsWith('back'))
-          .map((target) => `${target.ariaLabel ?? target.innerText}: ${target.offsetWidth} × ${target.offsetHeight}`),
+          .filter(
+            ({ offsetWidth, offsetHeight, ariaLabel }) =>
+              Math.min(offsetWidth, offsetHeight) < least && !ariaLabel?.endsWith('back'),
+          )
+          .map(
+            (target) =>
+              `${target.ariaLabel ?? target.innerText}: ${target.offsetWidth} × ${target.offsetHeight}`,
+          ),
       size.touch,
     );
 
@@ -32,7 +40,9 @@ testEveryTour(
     expect.soft(await smallTargets(page), `${screen}: touch targets`).toEqual([]);
 
     await page.emulateMedia({ colorScheme: 'dark' });
-    expect.soft(await seriousFindings(new AxeBuilder({ page }).withRules('color-contrast')), `${screen}, dark`).toEqual([]);
+    expect
+      .soft(await seriousFindings(new AxeBuilder({ page }).withRules('color-contrast')), `${screen}, dark`)
+      .toEqual([]);
     await page.emulateMedia({ colorScheme: 'light' });
   },
 );

@@ -109,10 +109,9 @@ test('offline, the last figures show with their date', async ({ phoneOf }) => {
   const vacation = cia.button(/^Vacation As of \d+ \w+ 25 days/);
   await expect(vacation).toBeVisible();
   await cia.setOffline(true);
-  await expect(async () => {
-    await cia.restart();
-    await cia.open('Balances');
-    await expect(cia.text(/^Offline\. Last updated/)).toBeVisible();
-  }).toPass();
+  await cia.letListsBeSaved();
+  await cia.restart();
+  await cia.open('Balances');
+  await expect(cia.text(/^Offline\. Last updated/)).toBeVisible();
   await expect(vacation).toBeVisible();
 });

@@ -15,7 +15,11 @@ test('colleagues stand in four groups, with no reason shown, and can be searched
     },
   });
   for (const [person, typeId] of Object.entries({ anna: 'vacation', bo: 'sick', cia: 'parental' })) {
-    const { id } = await applyFor(org.as(person), org.today(), addDays(org.today(), 10), { typeId, comment: 'Private reason', acceptsUnpaid: true });
+    const { id } = await applyFor(org.as(person), org.today(), addDays(org.today(), 10), {
+      typeId,
+      comment: 'Private reason',
+      acceptsUnpaid: true,
+    });
     await decide(org.as('maria'), 'approve_absence', id);
   }
   await org.as('rolf').call(syncPunches, { punches: [{ id: 'in', type: 'in', at: org.now() }] });
@@ -23,7 +27,9 @@ test('colleagues stand in four groups, with no reason shown, and can be searched
   const olof = await phoneOf(org, 'olof');
   await olof.open('Colleagues');
   const app = olof.page.locator('#root');
-  await expect(app).toContainText(/Rolf Berg.*Off sick.*Bo Ek.*On vacation.*Anna ÖbergUntil .*Other absence.*Cia Alm/);
+  await expect(app).toContainText(
+    /Rolf Berg.*Off sick.*Bo Ek.*On vacation.*Anna ÖbergUntil .*Other absence.*Cia Alm/,
+  );
   await expect(app).not.toContainText(/Eva Lund|Private reason|Parental/);
   await expect(olof.text(/^Until/)).toHaveCount(1);
 

@@ -7,7 +7,13 @@ import { createOrganisation, expect, test } from './fixtures';
 const PDF_IN_BASE64 = /^JVBERi0/;
 
 async function withPayslips() {
-  const sheet = { name: 'Anna Lindqvist', employeeNumber: '1001', payDate: '2026-02-25', lines: [], net: money(2843150, 'SEK') };
+  const sheet = {
+    name: 'Anna Lindqvist',
+    employeeNumber: '1001',
+    payDate: '2026-02-25',
+    lines: [],
+    net: money(2843150, 'SEK'),
+  };
   const files = payslipFiles({}, { payDate: '2026-01-23', net: '27000' });
   return createOrganisation({ files: { ...files, 'slip-1.pdf': await payslipPdf(sheet) } });
 }
@@ -15,7 +21,8 @@ async function withPayslips() {
 /** The values in the database that stands in for the phone's files or keystore. */
 const stored = (phone, name: 'files' | 'keystore') =>
   phone.page.evaluate(async (name) => {
-    const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await resultOf(indexedDB.open(name));
     return resultOf(database.transaction('entries').objectStore('entries').getAll());
   }, name);
@@ -41,7 +48,9 @@ test('offline, only opened payslips show, and the list says which', async ({ pho
   await expect(anna.text(/has not been opened on this device/)).toBeVisible();
 });
 
-test('a plain file exists only while it is shown, and signing out removes files and key', async ({ phoneOf }) => {
+test('a plain file exists only while it is shown, and signing out removes files and key', async ({
+  phoneOf,
+}) => {
   const anna = await phoneOf(await withPayslips(), 'anna');
   await anna.open('Payslips');
   await openFebruary(anna);

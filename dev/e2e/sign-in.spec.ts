@@ -31,7 +31,7 @@ test('a Swedish phone is met in Swedish', async ({ newPhone }) => {
 test('the sign-in and the last Home survive a restart with no network at all', async ({ phoneOf }) => {
   const phone = await phoneOf(await createOrganisation(), 'anna');
   await expect(phone.text('Time report')).toBeVisible();
-  await phone.page.waitForTimeout(1000);
+  await phone.letListsBeSaved();
   await phone.page.route('**', (route) =>
     route.request().method() === 'POST' ? route.abort() : route.continue(),
   );

@@ -2,7 +2,7 @@ import { listReceiptInbox } from '@hourwell/api/receipts';
 import { exportTrips } from '@hourwell/api/trips';
 import { addDays, type Instant } from '@hourwell/domain/calendar';
 import type { Page } from '@hourwell/domain/input';
-import { nextPunchType, type PunchState, stateWithQueued } from '@hourwell/domain/punch';
+import { forgotToPunchOut, nextPunchType, type PunchState, stateWithQueued } from '@hourwell/domain/punch';
 import { draftTrip, measureRecording, tripEntrySchema } from '@hourwell/domain/trips';
 import { punchOutbox, SYNCED_PUNCH } from '@hourwell/mobile/src/features/punch/punchOutbox';
 import { newPunch, recordPunch } from '@hourwell/mobile/src/features/punch/recordPunch';
@@ -38,7 +38,7 @@ export const entries: Record<'punch' | 'trip' | 'receipt', Entry> = {
         .itemsOf(punchOutbox)
         .flatMap(({ payload, refusal }) => (refusal ? [] : [payload]));
       const state = stateWithQueued(session.drafts.get<PunchState>(SYNCED_PUNCH), queued);
-      return recordPunch(session, newPunch(nextPunchType(state), at), false);
+      return recordPunch(session, newPunch(nextPunchType(state), at, forgotToPunchOut(state, at)), false);
     },
     onPhone: ({ outbox }) => outbox.itemsOf(punchOutbox).map(({ payload }) => payload.at),
     async onServer(org, person) {

@@ -18,7 +18,11 @@ async function openBrokenScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const crashes = { setUser: jest.fn(), report: jest.fn() };
   const fragile = { texts: [], screens: [defineScreen('Fragile', Fragile, crashTexts, 'back')] };
-  const { services } = await renderApp({ features: [crashesFeature, fragile], open: ['Fragile'], services: { crashes } });
+  const { services } = await renderApp({
+    features: [crashesFeature, fragile],
+    open: ['Fragile'],
+    services: { crashes },
+  });
   await screen.findByText('This screen stopped working');
   return services;
 }

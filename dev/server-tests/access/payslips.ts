@@ -6,5 +6,8 @@ const files = payslipFiles({ payDate: '2026-02-25' });
 
 export const payslipsAccess: AccessCase[] = [
   accessCase(listPayslips, { others: 'own-data', prepare: (org) => org.import({ files }).then(() => ({})) }),
-  accessCase(getPayslip, { others: 'refused', prepare: (org) => org.import({ files }).then(() => ({ id: '2026-02-25_1' })) }),
+  accessCase(getPayslip, {
+    others: 'refused',
+    prepare: (org) => org.import({ files }).then(() => ({ id: '2026-02-25_1' })),
+  }),
 ];

@@ -17,13 +17,11 @@ const entry = { from: 'Office', to: PRIVATE, purpose: 'Service', vehicle: 'priva
 
 const recordTrip = async (org: TestOrganisation) =>
   (
-    await org
-      .as('anna')
-      .call(saveTrip, {
-        id,
-        entry,
-        recording: recordingOf(simulateDrive({ km: 20, start: org.now() - MS_PER_HOUR })),
-      })
+    await org.as('anna').call(saveTrip, {
+      id,
+      entry,
+      recording: recordingOf(simulateDrive({ km: 20, start: org.now() - MS_PER_HOUR })),
+    })
   ).trip;
 
 const prepare = async (org: TestOrganisation) => ({ id: (await recordTrip(org)).id });

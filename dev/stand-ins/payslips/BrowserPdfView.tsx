@@ -6,7 +6,8 @@ import { useEffect, useRef } from 'react';
 async function drawPages(uri: string) {
   const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist');
   GlobalWorkerOptions.workerSrc = workerUrl;
-  const pdf = await getDocument({ data: await (await fetch(uri)).arrayBuffer(), isEvalSupported: false }).promise;
+  const pdf = await getDocument({ data: await (await fetch(uri)).arrayBuffer(), isEvalSupported: false })
+    .promise;
   const pages = Array.from({ length: pdf.numPages }, async (_, index) => {
     const page = await pdf.getPage(index + 1);
     const viewport = page.getViewport({ scale: 2 });
@@ -18,7 +19,8 @@ async function drawPages(uri: string) {
       ariaLabel: items.map((item) => ('str' in item ? item.str : '')).join(' '),
     });
     canvas.style.cssText = 'display: block; width: 100%; margin-bottom: 10px';
-    await page.render({ canvasContext: canvas.getContext('2d') as CanvasRenderingContext2D, viewport }).promise;
+    await page.render({ canvasContext: canvas.getContext('2d') as CanvasRenderingContext2D, viewport })
+      .promise;
     return canvas;
   });
   return Promise.all(pages).finally(() => pdf.destroy());

@@ -8,7 +8,8 @@ export function payslipStandIns(): PayslipServices {
   const secrets = createAsyncStorage('keystore');
   return {
     keystore: { get: secrets.getItem, set: secrets.setItem, remove: secrets.removeItem },
-    download: (url) => (useNetwork.getState().offline ? Promise.reject(new Error('Offline')) : httpDownload(url)),
+    download: (url) =>
+      useNetwork.getState().offline ? Promise.reject(new Error('Offline')) : httpDownload(url),
     PdfView: BrowserPdfView,
   };
 }

@@ -19,7 +19,10 @@ async function readPage(db: Database, input: Input): Promise<Page<Colleague>> {
 
 /** A call catches up on a few people whose presence is out of date. The scheduled run does the rest. */
 export async function findColleagues(ctx: Context, input: Input) {
-  const [page, due] = await Promise.all([readPage(ctx.db, input), input.cursor === null ? listDueUserIds(ctx.db, ctx.now, PEOPLE_AT_ONCE) : []]);
+  const [page, due] = await Promise.all([
+    readPage(ctx.db, input),
+    input.cursor === null ? listDueUserIds(ctx.db, ctx.now, PEOPLE_AT_ONCE) : [],
+  ]);
   if (due.length === 0) return page;
   await refreshPresence(ctx, due);
   return readPage(ctx.db, input);

@@ -6,9 +6,12 @@ function finds(search, name) {
   return searchTerms(name).includes(term) && matches(name);
 }
 
-test.each(['', 'el', 'HAMMAR', 'rosenqvist-h', 'hammarlund, elin', ' e  r ', 'Élin'])('“%s” finds Elin Rosenqvist-Hammarlund', (search) => {
-  expect(finds(search, 'Elin Rosenqvist-Hammarlund')).toBe(true);
-});
+test.each(['', 'el', 'HAMMAR', 'rosenqvist-h', 'hammarlund, elin', ' e  r ', 'Élin'])(
+  '“%s” finds Elin Rosenqvist-Hammarlund',
+  (search) => {
+    expect(finds(search, 'Elin Rosenqvist-Hammarlund')).toBe(true);
+  },
+);
 
 test('accents and long words do not stand in the way', () => {
   expect(finds('ohman', 'Greta Öhman')).toBe(true);

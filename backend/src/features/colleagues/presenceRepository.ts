@@ -26,9 +26,14 @@ const byTerm = defineQuery(presences, { contains: 'terms', orderBy: 'place' });
 const checks = defineCollection<{ userId: string; dueAt: Instant }>('presenceChecks');
 const checksByTime = defineQuery(checks, { orderBy: 'dueAt' });
 
-export function pageListed(db: Database, term: string, status: ColleagueStatus | null, cursor: string | null) {
-const places = status ? placesOfStatus(status) : { after: '' };
-return db.page(term ? byTerm({ terms: term }, places) : inOrder({}, places), cursor);
+export function pageListed(
+  db: Database,
+  term: string,
+  status: ColleagueStatus | null,
+  cursor: string | null,
+) {
+  const places = status ? placesOfStatus(status) : { after: '' };
+  return db.page(term ? byTerm({ terms: term }, places) : inOrder({}, places), cursor);
 }
 
 export const getPresence = (db: Database, userId: string) => db.get(presences, userId);

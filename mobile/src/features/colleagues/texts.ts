@@ -6,7 +6,12 @@ export const colleagueTexts = defineTexts('colleagues', {
     search: 'Search by name',
     filter: 'Status',
     all: 'All',
-    statuses: { at_work: 'At work', sick: 'Off sick', vacation: 'On vacation', other_absence: 'Other absence' },
+    statuses: {
+      at_work: 'At work',
+      sick: 'Off sick',
+      vacation: 'On vacation',
+      other_absence: 'Other absence',
+    },
     until: 'Until {{date}}',
     empty: {
       title: 'Nobody is at work or away',
@@ -20,7 +25,12 @@ export const colleagueTexts = defineTexts('colleagues', {
     search: 'Sök på namn',
     filter: 'Status',
     all: 'Alla',
-    statuses: { at_work: 'På jobbet', sick: 'Sjuka', vacation: 'På semester', other_absence: 'Annan frånvaro' },
+    statuses: {
+      at_work: 'På jobbet',
+      sick: 'Sjuka',
+      vacation: 'På semester',
+      other_absence: 'Annan frånvaro',
+    },
     until: 'Till och med {{date}}',
     empty: {
       title: 'Ingen är på jobbet eller frånvarande',

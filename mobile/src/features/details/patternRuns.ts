@@ -1,6 +1,7 @@
 import type { PatternDay, WeeklyPattern } from '@hourwell/domain/people';
 
-const sameHours = (a: PatternDay, b: PatternDay) => a.start === b.start && a.end === b.end && a.breakMinutes === b.breakMinutes;
+const sameHours = (a: PatternDay, b: PatternDay) =>
+  a.start === b.start && a.end === b.end && a.breakMinutes === b.breakMinutes;
 
 /** Joins neighbouring weekdays that have the same hours. Monday is 0. */
 export function patternRuns(pattern: WeeklyPattern) {

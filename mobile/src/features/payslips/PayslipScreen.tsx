@@ -16,7 +16,11 @@ export function PayslipScreen({ route }: ScreenProps<'Payslip'>) {
   const { opened, onUnreadable, ...query } = useOpenedPayslip(route.params);
 
   if (!opened) {
-    return <Screen width="narrow">{query.error ? <LoadError query={query} /> : <SkeletonList count={1} shape="picture" />}</Screen>;
+    return (
+      <Screen width="narrow">
+        {query.error ? <LoadError query={query} /> : <SkeletonList count={1} shape="picture" />}
+      </Screen>
+    );
   }
   return (
     <Screen scroll={false} width="narrow" gap="sm">

@@ -19,12 +19,20 @@ export function PayslipsScreen({ navigation }: ScreenProps<'Payslips'>) {
 
   const renderPayslip = (payslip: Payslip) => (
     <ListRow
-      leading={<DateTile tone="accent" caption={format.shortMonth(payslip.payDate)} day={String(dayOfMonth(payslip.payDate))} />}
+      leading={
+        <DateTile
+          tone="accent"
+          caption={format.shortMonth(payslip.payDate)}
+          day={String(dayOfMonth(payslip.payDate))}
+        />
+      }
       title={format.month(payslip.payDate)}
       subtitle={t('netOf', { amount: format.money(payslip.net) })}
       onPress={() => navigation.navigate('Payslip', payslip)}
     >
-      {cached.includes(cacheNameOf(payslip)) && <StatusPill tone="success" icon="check" label={t('availableOffline')} />}
+      {cached.includes(cacheNameOf(payslip)) && (
+        <StatusPill tone="success" icon="check" label={t('availableOffline')} />
+      )}
     </ListRow>
   );
 
@@ -36,7 +44,12 @@ export function PayslipsScreen({ navigation }: ScreenProps<'Payslips'>) {
       keyOf={({ id }) => id}
       renderItem={renderPayslip}
       empty={
-        <EmptyState icon="banknote" title={t('empty.title')} message={t('empty.message')} action={{ label: t('empty.action'), onPress: query.refetch }} />
+        <EmptyState
+          icon="banknote"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: query.refetch }}
+        />
       }
     />
   );

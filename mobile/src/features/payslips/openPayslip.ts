@@ -15,18 +15,27 @@ export interface OpenedPayslip {
 async function fetchPayslip({ client, services }: Session, id: string) {
   try {
     const { pdfUrl, ...payslip } = await client.call(getPayslip, { id });
-    const { status, bytes } = await services.download(pdfUrl).catch(() => Promise.reject(new CallFailure('offline')));
+    const { status, bytes } = await services
+      .download(pdfUrl)
+      .catch(() => Promise.reject(new CallFailure('offline')));
     if (status !== 200) throw new CallFailure('server');
     return { payslip, pdf: bytes };
   } catch (error) {
-    throw error instanceof CallFailure && error.reason === 'offline' ? payslipRefusal('not-on-device') : error;
+    throw error instanceof CallFailure && error.reason === 'offline'
+      ? payslipRefusal('not-on-device')
+      : error;
   }
 }
 
 /** From the cache if it is there. Once `closed` has fired nothing more is written, and the result is null. */
-export async function openPayslip(session: Session, request: PayslipRequest, closed: AbortSignal): Promise<OpenedPayslip | null> {
+export async function openPayslip(
+  session: Session,
+  request: PayslipRequest,
+  closed: AbortSignal,
+): Promise<OpenedPayslip | null> {
   const cache = payslipCacheOf(session);
-  const show = async (payslip: Payslip, pdf: Uint8Array) => (closed.aborted ? null : { payslip, uri: await cache.reveal(pdf) });
+  const show = async (payslip: Payslip, pdf: Uint8Array) =>
+    closed.aborted ? null : { payslip, uri: await cache.reveal(pdf) };
 
   if ('revision' in request) {
     const cached = await cache.read(request);

@@ -14,7 +14,8 @@ export const payslipTexts = defineTexts('payslips', {
       action: 'Check again',
     },
     refusals: {
-      'not-on-device': 'You are offline, and this payslip has not been opened on this device. Connect and try again.',
+      'not-on-device':
+        'You are offline, and this payslip has not been opened on this device. Connect and try again.',
       unreadable: 'This file cannot be shown. Ask payroll to send the payslip again.',
     },
   },
@@ -31,7 +32,8 @@ export const payslipTexts = defineTexts('payslips', {
       action: 'Uppdatera',
     },
     refusals: {
-      'not-on-device': 'Du saknar anslutning och lönebeskedet har inte öppnats på den här enheten. Anslut och försök igen.',
+      'not-on-device':
+        'Du saknar anslutning och lönebeskedet har inte öppnats på den här enheten. Anslut och försök igen.',
       unreadable: 'Filen kan inte visas. Be löneavdelningen att skicka lönebeskedet igen.',
     },
   },

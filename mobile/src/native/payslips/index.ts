@@ -4,4 +4,8 @@ import { httpDownload } from '../../services/httpDownload';
 import { keystore } from './keystore';
 import { NativePdfView } from './NativePdfView';
 
-export const nativePayslipServices = (_config: AppConfig): PayslipServices => ({ keystore, download: httpDownload, PdfView: NativePdfView });
+export const nativePayslipServices = (_config: AppConfig): PayslipServices => ({
+  keystore,
+  download: httpDownload,
+  PdfView: NativePdfView,
+});

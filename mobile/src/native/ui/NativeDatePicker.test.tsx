@@ -13,7 +13,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 function openOn(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   const onPick = jest.fn();
-  renderWithUi(<NativeDatePicker title="From" value="2026-03-29" max="2026-03-31" onPick={onPick} onDismiss={() => {}} />);
+  renderWithUi(
+    <NativeDatePicker
+      title="From"
+      value="2026-03-29"
+      max="2026-03-31"
+      onPick={onPick}
+      onDismiss={() => {}}
+    />,
+  );
   return onPick;
 }
 

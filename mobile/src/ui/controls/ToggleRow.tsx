@@ -45,7 +45,14 @@ export function ToggleRow(props: ToggleProps & { role: 'checkbox' | 'radio' }) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  mark: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderColor: colors.outline },
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
   checkbox: { borderRadius: radius.xs },
   radio: { borderRadius: radius.pill },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },

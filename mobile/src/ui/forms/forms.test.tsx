@@ -3,8 +3,15 @@ import { z } from 'zod';
 import { Button, Form, FormDateField, FormSelectField, FormTextField, useZodForm } from '..';
 import { renderWithUi } from '../renderWithUi.fixture';
 
-const schema = z.object({ place: z.string().trim().min(2, 'short'), project: z.string().nullable(), date: z.string().nullable() });
-const projects = Array.from({ length: 2000 }, (_, index) => ({ value: `p${index}`, label: `Växjö ${index}` }));
+const schema = z.object({
+  place: z.string().trim().min(2, 'short'),
+  project: z.string().nullable(),
+  date: z.string().nullable(),
+});
+const projects = Array.from({ length: 2000 }, (_, index) => ({
+  value: `p${index}`,
+  label: `Växjö ${index}`,
+}));
 
 function Example({ onSave }) {
   const { control, submit } = useZodForm(schema, { place: '', project: null, date: null });

@@ -1,7 +1,10 @@
 import type { ListSection } from './listLines';
 
 /** Gathers items under their titles, in the order that the titles first appear. */
-export function sectionsBy<Item>(items: readonly Item[], titleOf: (item: Item) => string): ListSection<Item>[] {
+export function sectionsBy<Item>(
+  items: readonly Item[],
+  titleOf: (item: Item) => string,
+): ListSection<Item>[] {
   const sections = new Map<string, Item[]>();
   for (const item of items) {
     const title = titleOf(item);

@@ -1,5 +1,5 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, Pressable,  StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -68,11 +68,7 @@ function OpenSheet({ title, onClose, footer, scroll = true, children }: SheetPro
             >
               <SheetHeader title={title} offset={entrance.offset} onClose={onClose} />
               <FieldOrder>
-                {scroll ? (
-                  <SheetScroll>{children}</SheetScroll>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
+                {scroll ? <SheetScroll>{children}</SheetScroll> : <View style={styles.fill}>{children}</View>}
               </FieldOrder>
               {!!footer && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
@@ -101,7 +97,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   },
   tabletPanel: { maxWidth: 560, borderBottomLeftRadius: radius.xxl, borderBottomRightRadius: radius.xxl },
   tall: { height: 680 },
-  
+
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,

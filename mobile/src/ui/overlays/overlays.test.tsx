@@ -28,7 +28,10 @@ test('the three latest toasts show, each once, and then go away', () => {
 test('a question that another replaces counts as declined', async () => {
   const answers = [];
   act(() => {
-    answers.push(confirm({ title: 'Delete?', confirmLabel: 'Delete' }), confirm({ title: 'Leave?', confirmLabel: 'Leave' }));
+    answers.push(
+      confirm({ title: 'Delete?', confirmLabel: 'Delete' }),
+      confirm({ title: 'Leave?', confirmLabel: 'Leave' }),
+    );
   });
   fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
   expect(await Promise.all(answers)).toEqual([false, true]);

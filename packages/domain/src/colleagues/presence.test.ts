@@ -20,7 +20,16 @@ const away = (kind, rest) => ({
   ...rest,
 });
 
-function lookAt(time, { mode = 'day', hours = { start: '08:00', end: '17:00' }, absence, punch = null, sickAsOtherAbsence = false } = {}) {
+function lookAt(
+  time,
+  {
+    mode = 'day',
+    hours = { start: '08:00', end: '17:00' },
+    absence,
+    punch = null,
+    sickAsOtherAbsence = false,
+  } = {},
+) {
   const days = [addDays(tuesday, -1), tuesday].map((date) => ({ date, mode, shifts: [{ date, ...hours }] }));
   const facts = { days, absences: absence ? [absence] : [], zone, settings: { sickAsOtherAbsence } };
   const { expected, holdsUntil } = expectedAt(at(time), facts);
@@ -37,7 +46,12 @@ describe('who is at work', () => {
     ['punched out early', '15:00', { punch: punchOut('14:00') }, null],
     ['usually punches, and has not come in', '10:00', { punch: punchOut('17:00', monday) }, null],
     ['last punched long ago', '10:00', { punch: punchOut('17:00', '2026-02-02') }, 'at_work'],
-    ['reports deviations, and punched yesterday', '10:00', { mode: 'discrepancy', punch: punchOut('17:00', monday) }, 'at_work'],
+    [
+      'reports deviations, and punched yesterday',
+      '10:00',
+      { mode: 'discrepancy', punch: punchOut('17:00', monday) },
+      'at_work',
+    ],
     ['reports deviations, and punched out', '15:00', { mode: 'discrepancy', punch: punchOut('14:00') }, null],
     ['forgot to punch out yesterday', '06:00', { punch: punchIn('08:00', monday) }, null],
   ])('%s', (_case, time, facts, status) => expect(lookAt(time, facts).status).toBe(status));
@@ -48,15 +62,35 @@ describe('who is away', () => {
 
   test.each([
     ['sick', '10:00', { absence: away('sick') }, 'sick'],
-    ['sick, where the organisation hides it', '10:00', { absence: away('sick'), sickAsOtherAbsence: true }, 'other_absence'],
+    [
+      'sick, where the organisation hides it',
+      '10:00',
+      { absence: away('sick'), sickAsOtherAbsence: true },
+      'other_absence',
+    ],
     ['on parental leave', '10:00', { absence: away('parental') }, 'other_absence'],
     ['only applied', '10:00', { absence: away('vacation', { status: 'pending' }) }, 'at_work'],
     ['on a cancelled date', '10:00', { absence: away('vacation', { cancelledDates: [tuesday] }) }, 'at_work'],
     ['before a part of the day', '12:59', { absence: away('other', afternoon) }, 'at_work'],
-    ['left without punching out', '14:00', { absence: away('other', afternoon), punch: punchIn('08:00') }, 'other_absence'],
+    [
+      'left without punching out',
+      '14:00',
+      { absence: away('other', afternoon), punch: punchIn('08:00') },
+      'other_absence',
+    ],
     ['came in during a vacation', '10:00', { absence: away('vacation'), punch: punchIn('09:00') }, 'at_work'],
-    ['ending the night shift before a vacation', '03:00', { hours: nights, absence: away('vacation') }, 'at_work'],
-    ["sick for last night's shift", '03:00', { hours: nights, absence: away('sick', { from: monday, to: monday }) }, 'sick'],
+    [
+      'ending the night shift before a vacation',
+      '03:00',
+      { hours: nights, absence: away('vacation') },
+      'at_work',
+    ],
+    [
+      "sick for last night's shift",
+      '03:00',
+      { hours: nights, absence: away('sick', { from: monday, to: monday }) },
+      'sick',
+    ],
   ])('%s', (_case, time, facts, status) => expect(lookAt(time, facts).status).toBe(status));
 
   test('only a vacation shows its end, which is the last day before they are back', () => {
@@ -68,6 +102,12 @@ describe('who is away', () => {
 
   test('an answer holds until the next shift or absence begins or ends, or until midnight', () => {
     const holdsUntil = (time) => lookAt(time, { absence: away('other', afternoon) }).holdsUntil;
-    expect(['07:00', '08:00', '13:00', '15:00', '17:00'].map(holdsUntil)).toEqual([at('08:00'), at('13:00'), at('15:00'), at('17:00'), at('00:00', wednesday)]);
+    expect(['07:00', '08:00', '13:00', '15:00', '17:00'].map(holdsUntil)).toEqual([
+      at('08:00'),
+      at('13:00'),
+      at('15:00'),
+      at('17:00'),
+      at('00:00', wednesday),
+    ]);
   });
 });
