@@ -1,11 +1,11 @@
 import type { i18n as I18n } from 'i18next';
 import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { features as allFeatures } from './src/features';
 import { CrashBoundary } from './src/features/crashes/CrashBoundary';
 import type { Feature } from './src/features/Feature';
 import { allTexts } from './src/i18n/allTexts';
 import { createI18n } from './src/i18n/createI18n';
+import { TranslationProvider } from './src/i18n/TranslationProvider';
 import { FeaturesContext, ServicesContext } from './src/providers/AppContext';
 import { AppProviders } from './src/providers/AppProviders';
 import { Root } from './src/Root';
@@ -27,13 +27,13 @@ export function App({ services, features = allFeatures }: AppProps) {
   return (
     <ServicesContext value={services}>
       <FeaturesContext value={features}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider i18n={i18n}>
           <AppProviders>
             <CrashBoundary>
               <Root />
             </CrashBoundary>
           </AppProviders>
-        </I18nextProvider>
+        </TranslationProvider>
       </FeaturesContext>
     </ServicesContext>
   );

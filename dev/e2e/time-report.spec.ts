@@ -37,7 +37,7 @@ test('25 hours are blocked with the limit, and 7,5 on a project are saved', asyn
   await phone.page.getByRole('searchbox').fill('air');
   await phone.page.getByRole('radio', { name: /Airport/ }).click();
   await phone.press('Save');
-  await expect(phone.button(/P-200 Airport.*7:30/)).toBeVisible();
+  await expect(phone.button(/7:30 P-200 Airport/)).toBeVisible();
   expect(await minutesOf(org, 'anna')).toEqual([450]);
 });
 

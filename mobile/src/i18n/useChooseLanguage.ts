@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useI18n } from './TranslationProvider';
 import { useShowError } from '../data/useShowError';
 import { useServices } from '../providers/AppContext';
 import { unlessDiskFails } from '../store/deviceRefusal';
@@ -8,7 +8,7 @@ import type { Language } from './defineTexts';
 
 /** Switches the language at once, and remembers it on this phone. */
 export function useChooseLanguage() {
-  const { i18n } = useTranslation();
+  const { i18n } = useI18n();
   const { storage } = useServices();
   const showError = useShowError();
   return (language: Language) => {

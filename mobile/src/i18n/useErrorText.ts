@@ -1,14 +1,14 @@
 import { CallFailure } from '@hourwell/api';
 import type { RefusalData } from '@hourwell/domain/refusal';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from './TranslationProvider';
 
 const isRefusal = (error: unknown): error is RefusalData =>
   typeof error === 'object' && error !== null && 'code' in error && 'details' in error;
 
 /** Turns a refusal, a failed call or anything thrown into a sentence that says what to do. */
 export function useErrorText() {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   return useCallback(
     (error: unknown): string => {
       if (error instanceof CallFailure) return t(`common:failures.${error.reason}`);

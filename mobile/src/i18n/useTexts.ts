@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from './TranslationProvider';
 import type { Language, Texts, TextTree, Translate } from './defineTexts';
 
 const translator =
@@ -15,11 +15,11 @@ const translator =
     });
 
 export function useLanguage() {
-  return useTranslation().i18n.language as Language;
+  return useI18n().i18n.language as Language;
 }
 
 export function useTexts<Tree extends TextTree>(texts: Texts<Tree>) {
-  const { i18n } = useTranslation();
+  const { i18n } = useI18n();
   const language = i18n.language as Language;
   return useMemo(() => translator(i18n, language, texts), [i18n, language, texts]);
 }

@@ -6,9 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { CrashBoundary } from '../features/crashes/CrashBoundary';
+import { useI18n } from '../i18n/TranslationProvider';
 import { useFeatures } from '../providers/AppContext';
 import { useTheme } from '../ui';
 import { isTab } from './defineScreen';
@@ -36,7 +36,7 @@ function useNavigationTheme() {
 }
 
 export function RootNavigator(props: Pick<NavigationContainerProps, 'initialState' | 'onStateChange'>) {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const features = useFeatures();
   const screens = features.flatMap((feature) => feature.screens ?? []).filter(({ name }) => !isTab(name));
   return (

@@ -1,8 +1,8 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { AppHeader } from '../features/home/AppHeader';
 import { usePunchDisc } from '../features/punch/usePunchDisc';
 import { CrashBoundary } from '../features/crashes/CrashBoundary';
+import { useI18n } from '../i18n/TranslationProvider';
 import { useFeatures } from '../providers/AppContext';
 import { type IconName, TabBar } from '../ui';
 import { isTab, type TabName } from './defineScreen';
@@ -31,7 +31,7 @@ function FloatingTabs({ state, descriptors, navigation }: BottomTabBarProps) {
 }
 
 export function Tabs() {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const screens = useFeatures()
     .flatMap((feature) => feature.screens ?? [])
     .filter(({ name }) => isTab(name));

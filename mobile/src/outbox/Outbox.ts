@@ -60,8 +60,8 @@ export class Outbox {
       const position = this.find(id)?.position ?? (items.at(-1)?.position ?? 0) + 1;
       await this.put({ id, kind: kind.name, position, payload, refusal: null });
     });
-    if (sendInMs) setTimeout(() => void this.flush(kind), sendInMs);
-    else void this.flush(kind);
+    // Even with no wait, the screen is drawn before the request is put together.
+    setTimeout(() => void this.flush(kind), sendInMs);
   }
 
   /** The person gives up on an item. */

@@ -1,14 +1,15 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../providers/SessionContext';
 import type { OutboxItem, OutboxKind } from './OutboxKind';
 
 /** What the server does not have yet, oldest first: of one kind, or of all. */
 export function useOutboxItems<Payload>(kind?: OutboxKind<Payload>) {
-  const items = useStore(useSession().outbox.store, (state) => state.items);
-  return useMemo(
-    () => items.filter((item) => !kind || item.kind === kind.name) as OutboxItem<Payload>[],
-    [items, kind],
+  return useStore(
+    useSession().outbox.store,
+    useShallow(
+      ({ items }) => items.filter((item) => !kind || item.kind === kind.name) as OutboxItem<Payload>[],
+    ),
   );
 }
 

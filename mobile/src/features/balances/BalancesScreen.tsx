@@ -1,5 +1,6 @@
 import type { BalanceKind, BalanceSummary } from '@hourwell/domain/balances';
 import { getBalances } from '@hourwell/api/balances';
+import { useDeferredValue } from 'react';
 import { ReadScreen } from '../../components/ReadScreen';
 import { useRead } from '../../data/useRead';
 import { useTexts } from '../../i18n/useTexts';
@@ -12,6 +13,8 @@ import { useAsOfText } from './useAsOfText';
 function Overview({ summary }: { summary: BalanceSummary }) {
   const t = useTexts(balanceTexts);
   const navigation = useAppNavigation();
+  // The first two cards fill a phone's screen, so it does not wait for the others.
+  const drawn = useDeferredValue(true, false);
   const card = (balance: BalanceKind) => (
     <BalanceCard
       balance={balance}
@@ -27,8 +30,8 @@ function Overview({ summary }: { summary: BalanceSummary }) {
           {card('vacation')}
         </Stack>
         <Stack gap="sm">
-          {card('comp')}
-          {card('overtime')}
+          {drawn && card('comp')}
+          {drawn && card('overtime')}
         </Stack>
       </Columns>
       <RowGroup>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -8,7 +9,7 @@ import { useUnreadCount } from '../notifications/useUnreadCount';
 import { homeTexts } from './homeTexts';
 
 /** The top of every tab. Without a title it greets the person. */
-export function AppHeader({ title }: { title?: string }) {
+export const AppHeader = memo(function AppHeader({ title }: { title?: string }) {
   const t = useTexts(homeTexts);
   const navigation = useAppNavigation();
   const today = useFormat().longDay(useToday());
@@ -33,4 +34,4 @@ export function AppHeader({ title }: { title?: string }) {
       {useFeatures().map(({ Indicator }, index) => Indicator && <Indicator key={index} />)}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { space } from '@hourwell/theme';
 import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n/useTexts';
@@ -8,7 +9,7 @@ import { type Place, placeIcons } from './places';
 
 const SHORTCUTS: Place[] = ['ReceiptCapture', 'Trips', 'Absences', 'Payslips', 'Colleagues', 'Settings'];
 
-export function Shortcuts() {
+export const Shortcuts = memo(function Shortcuts() {
   const t = useTexts(homeTexts);
   const navigation = useAppNavigation();
   return (
@@ -25,7 +26,7 @@ export function Shortcuts() {
       </Grid>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.ms },

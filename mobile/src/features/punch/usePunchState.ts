@@ -1,6 +1,8 @@
 import { type PunchState, stateWithQueued } from '@hourwell/domain/punch';
 import { useEffect } from 'react';
+import { useShowError } from '../../data/useShowError';
 import { useOutboxItems } from '../../outbox/useOutboxItems';
+import { useSession } from '../../providers/SessionContext';
 import { useDraft } from '../../store/useDraft';
 import { punchOutbox, SYNCED_PUNCH } from './punchOutbox';
 
@@ -18,8 +20,10 @@ export function usePunchState() {
 
 /** Takes in a punch made on another phone. An answer from before the last sync changes nothing. */
 export function useServerPunch(latest: PunchState | undefined) {
-  const [synced, setSynced] = useDraft<PunchState>(SYNCED_PUNCH);
+  const { drafts } = useSession();
+  const showError = useShowError();
   useEffect(() => {
-    if (latest && (!synced || latest.at > synced.at)) setSynced(latest);
-  }, [latest, synced, setSynced]);
+    const synced = drafts.get<PunchState>(SYNCED_PUNCH);
+    if (latest && (!synced || latest.at > synced.at)) drafts.set(SYNCED_PUNCH, latest).catch(showError);
+  }, [latest, drafts, showError]);
 }

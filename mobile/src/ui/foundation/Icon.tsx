@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { icons, type IconName } from './icons';
 import { inkColor, type Ink } from './ink';
@@ -12,7 +13,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 20, color = 'text', bold, label }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text', bold, label }: IconProps) {
   const theme = useTheme();
   const Glyph = icons[name];
   return (
@@ -20,4 +21,4 @@ export function Icon({ name, size = 20, color = 'text', bold, label }: IconProps
       <Glyph size={size} color={inkColor(theme, color)} strokeWidth={bold ? 2.25 : 1.75} />
     </View>
   );
-}
+});
