@@ -171,6 +171,8 @@ test('with the camera denied the gallery works, where one bad file does not stop
 
   await press('Gallery');
   await screen.findByText(/could not be used/);
-  expect(await screen.findByText(/less than 32 pixels/)).toBeOnTheScreen();
-  expect(await screen.findByText('Café Linné')).toBeOnTheScreen();
+  await waitFor(() => {
+    expect(screen.getByText(/less than 32 pixels/)).toBeOnTheScreen();
+    expect(screen.getByText('Café Linné')).toBeOnTheScreen();
+  });
 });
