@@ -16,6 +16,11 @@ export const tour: Tour = async ({ demo, phoneOf, look }) => {
   await org
     .as('anna')
     .call(syncPunches, { punches: [{ id: 'in', type: 'in', at: org.now() - 20 * MS_PER_HOUR }] });
+  const bo = await phoneOf(org, 'bo');
+  await bo.press('Punch in');
+  await expect(bo.text('Time report')).toBeVisible();
+  await look(bo, 'punched-in');
+
   const forgetful = await phoneOf(org, 'anna');
   await expect(forgetful.button('Say when you left')).toBeVisible();
   await look(forgetful, 'forgotten-punch');

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AppHeader } from '../features/home/AppHeader';
-import { usePunchDisc } from '../features/punch/usePunchDisc';
+import { PunchDisc } from '../features/punch/PunchDisc';
 import { CrashBoundary } from '../features/crashes/CrashBoundary';
 import { useI18n } from '../i18n/TranslationProvider';
 import { useFeatures } from '../providers/AppContext';
@@ -27,7 +27,7 @@ function FloatingTabs({ state, descriptors, navigation }: BottomTabBarProps) {
       onPress: () => navigation.navigate(name),
     };
   });
-  return <TabBar tabs={tabs} disc={usePunchDisc()} />;
+  return <TabBar tabs={tabs} disc={<PunchDisc />} />;
 }
 
 export function Tabs() {

@@ -76,4 +76,5 @@ export * from './forms/Form';
 export * from './forms/useZodForm';
 
 export * from './navigation/TabBar';
+export * from './navigation/TabDisc';
 export * from './navigation/TabHeader';

@@ -5,27 +5,20 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useProfile, useToday } from '../../providers/SessionContext';
 import { useNow } from '../../providers/useNow';
-import { Banner, Button, Card, Icon, Row, StatusPill, Text } from '../../ui';
+import { Banner, Button, Card, Icon, Row, Stack, StatusPill, Text } from '../../ui';
 import { punchTexts } from './punchTexts';
 import { usePunch } from './usePunch';
 import { usePunchState } from './usePunchState';
 
 function Elapsed({ since }: { since: Instant }) {
   return (
-    <Text
-      role="timer"
-      variant="timer"
-      tabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
-    >
+    <Text role="timer" variant="display" color="accent" numberOfLines={1}>
       {formatStopwatch(useNow(1000) - since)}
     </Text>
   );
 }
 
-/** The state, the running time and the punch button. */
+/** The state, the running time and the punch button, which stays where it is under the thumb. */
 export function PunchCard() {
   const t = useTexts(punchTexts);
   const format = useFormat();
@@ -40,18 +33,16 @@ export function PunchCard() {
 
   return (
     <Card gap="ms">
-      <Row justify="space-between" wrap>
-        <StatusPill label={t(isIn ? 'state.in' : 'state.out')} tone={isIn ? 'success' : 'neutral'} />
-        <Text variant="small" color="muted">
-          {state ? t(`punchedAt.${state.type}`, { time: when(state.at) }) : t('neverPunched')}
-        </Text>
+      <Row>
+        <Stack gap="xs" align="flex-start" grow>
+          <StatusPill label={t(isIn ? 'state.in' : 'state.out')} tone={isIn ? 'success' : 'neutral'} />
+          <Text variant="small" color="muted">
+            {state ? t(`punchedAt.${state.type}`, { time: when(state.at) }) : t('neverPunched')}
+          </Text>
+        </Stack>
+        {isIn && !forgot && <Elapsed since={state.at} />}
       </Row>
-      {isIn &&
-        (forgot ? (
-          <Banner tone="warning" message={t('forgot', { hours: FORGOTTEN_AFTER_HOURS })} />
-        ) : (
-          <Elapsed since={state.at} />
-        ))}
+      {forgot && <Banner tone="warning" message={t('forgot', { hours: FORGOTTEN_AFTER_HOURS })} />}
       <Button
         label={forgot ? t('sayWhenYouLeft') : t(`action.${next}`)}
         icon={`log-${next}`}

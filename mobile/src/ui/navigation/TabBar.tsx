@@ -1,14 +1,15 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../foundation/makeStyles';
 import { barBottom, barHeight, discRise, discSize } from './tabBarMetrics';
 import { TabButton, type Tab } from './TabButton';
-import { TabDisc, type TabDiscProps } from './TabDisc';
 
 interface TabBarProps {
   /** Half stand on each side of the disc. */
   tabs: readonly Tab[];
-  disc: TabDiscProps;
+  /** A `TabDisc`. */
+  disc: ReactNode;
 }
 
 /** Floats over the screen. `Screen` and `List` keep their content clear of it. */
@@ -25,9 +26,7 @@ export function TabBar({ tabs, disc }: TabBarProps) {
         <View style={styles.notch} />
         {buttons.slice(half)}
       </View>
-      <View style={styles.disc}>
-        <TabDisc {...disc} />
-      </View>
+      <View style={styles.disc}>{disc}</View>
     </View>
   );
 }

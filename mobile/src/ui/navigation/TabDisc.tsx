@@ -6,7 +6,7 @@ import { Text } from '../foundation/Text';
 import { useHaptic } from '../foundation/useUi';
 import { discSize } from './tabBarMetrics';
 
-export interface TabDiscProps {
+interface TabDiscProps {
   /** What a screen reader says. */
   label: string;
   icon: IconName;
