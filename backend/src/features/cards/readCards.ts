@@ -1,10 +1,10 @@
+import { monthKeysIn } from '@hourwell/domain/calendar';
 import type { CardTransactionView, FlaggedTransaction } from '@hourwell/api/cards';
 import { bookingWindow, type CardTransaction, resembles } from '@hourwell/domain/cards';
 import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell/domain/claims';
 import { unionBy } from 'es-toolkit';
 import type { CallContext, Context } from '../../server';
 import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
-import { monthsIn } from '../claims/monthsIn';
 import { ratesFor } from '../claims/rateRepository';
 import { ownTransaction } from './cardMatching';
 import { pageUnmatched } from './cardRepository';
@@ -15,7 +15,7 @@ const claimsAround = ({ db }: Context, userId: string, transactions: CardTransac
   listClaimsInMonths(
     db,
     userId,
-    monthsIn(transactions.map(({ date }) => bookingWindow({ from: date, to: date }))),
+    monthKeysIn(transactions.map(({ date }) => bookingWindow({ from: date, to: date }))),
   );
 
 /** One person's transactions. The flag is worked out on each reading, so it holds whichever came first. */

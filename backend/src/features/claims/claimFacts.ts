@@ -1,4 +1,4 @@
-import { earlierDate, laterDate, sharedDates } from '@hourwell/domain/calendar';
+import { earlierDate, laterDate, monthKeysIn, sharedDates } from '@hourwell/domain/calendar';
 import { bookingWindow } from '@hourwell/domain/cards';
 import {
   claimedExpenses,
@@ -13,7 +13,6 @@ import type { Context } from '../../server';
 import { listUnmatchedIn } from '../cards/cardRepository';
 import { findClaimedTrips } from '../trips/tripRepository';
 import { listClaimsInMonths } from './claimRepository';
-import { monthsIn } from './monthsIn';
 import { ratesFor } from './rateRepository';
 
 export const pricedInOrder = ({ organisation }: Context, trips: Trip[]) =>
@@ -28,7 +27,7 @@ export async function gatherFacts(ctx: Context, claim: ExpenseClaim): Promise<Cl
   const dates = uniq(claim.expenses.map(({ date }) => date));
   const span = { from: dates.reduce(earlierDate, claim.from), to: dates.reduce(laterDate, claim.to) };
   const near = dates.map((date) => bookingWindow({ from: date, to: date }));
-  const months = monthsIn(claim.tripIds.length > 0 ? [...near, claim] : near);
+  const months = monthKeysIn(claim.tripIds.length > 0 ? [...near, claim] : near);
   const [linkedTrips, rates, unmatched, neighbours] = await Promise.all([
     findClaimedTrips(ctx.db, [claim]),
     ratesFor(ctx, [claim]),

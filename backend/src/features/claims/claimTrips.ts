@@ -1,3 +1,4 @@
+import { monthKeysIn } from '@hourwell/domain/calendar';
 import type { InputOf } from '@hourwell/api';
 import type { addClaimTrips, removeClaimTrip } from '@hourwell/api/claims';
 import { claimRefusal, MAX_CLAIM_TRIPS } from '@hourwell/domain/claims';
@@ -9,7 +10,6 @@ import { findClaimedTrips, findTrip, findTrips, listUnclaimedTrips, putTrip } fr
 import { changeClaim, ownClaim } from './claimAccess';
 import { pricedInOrder } from './claimFacts';
 import { fileClaimUnder } from './claimRepository';
-import { monthsIn } from './monthsIn';
 
 export async function readClaimableTrips(ctx: CallContext, { id }: { id: string }) {
   const claim = await ownClaim(ctx, id);
@@ -21,7 +21,7 @@ export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof
     const [held, added] = await Promise.all([
       findClaimedTrips(db, [claim]),
       findTrips(db, tripIds),
-      ...monthsIn([claim]).map((month) => fileClaimUnder(db, claim, month)),
+      ...monthKeysIn([claim]).map((month) => fileClaimUnder(db, claim, month)),
     ]);
     const all = union(
       held.map((trip) => trip.id),

@@ -1,3 +1,4 @@
+import { monthKey } from '@hourwell/domain/calendar';
 import type { InputOf } from '@hourwell/api';
 import type { deleteExpense, getExpenseHints, saveExpense } from '@hourwell/api/claims';
 import {
@@ -18,7 +19,6 @@ import { linkReceipt } from '../receipts/linkReceipt';
 import { findUsualCategory, rememberCategory } from './categoryRepository';
 import { changeClaim, type ChangeContext } from './claimAccess';
 import { fileClaimUnder, listClaimsInMonths } from './claimRepository';
-import { monthKey } from './monthsIn';
 
 export async function storeExpense(
   call: CallContext,

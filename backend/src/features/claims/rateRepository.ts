@@ -1,7 +1,6 @@
-import { addDays } from '@hourwell/domain/calendar';
+import { addDays, monthKeysIn } from '@hourwell/domain/calendar';
 import type { ExpenseClaim, RateTable } from '@hourwell/domain/claims';
 import { type Context, defineCollection, type Transaction } from '../../server';
-import { monthsIn } from './monthsIn';
 
 /** A month of one currency's rates into the home currency, by date. */
 export interface RateMonth {
@@ -33,7 +32,7 @@ export async function ratesFor(ctx: Context, claims: readonly ExpenseClaim[]): P
     const ranges = foreign
       .filter(({ amount }) => amount.currency === currency)
       .map(({ date }) => ({ from: addDays(date, -settings.rateValidDays), to: date }));
-    const months = await Promise.all(monthsIn(ranges).map((month) => getRateMonth(ctx, currency, month)));
+    const months = await Promise.all(monthKeysIn(ranges).map((month) => getRateMonth(ctx, currency, month)));
     return [currency, Object.fromEntries(months.flatMap(({ rates }) => Object.entries(rates)))] as const;
   }
   const currencies = new Set(foreign.map(({ amount }) => amount.currency));

@@ -1,8 +1,8 @@
+import { monthKey } from '@hourwell/domain/calendar';
 import { parseRate, rateOn } from '@hourwell/domain/claims';
 import { parseDecimal } from '@hourwell/domain/input';
 import { groupBy } from 'es-toolkit';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
-import { monthKey } from './monthsIn';
 import { getRateMonth, putRateMonth } from './rateRepository';
 
 const UNITS = [1, 10, 100, 1000] as const;

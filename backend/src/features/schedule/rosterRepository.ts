@@ -1,18 +1,14 @@
-import { type CalendarDate, type DateRange, isWithin } from '@hourwell/domain/calendar';
-import { periodsIn } from '@hourwell/domain/organisation';
+import { type DateRange, isWithin, monthKey, monthKeysIn } from '@hourwell/domain/calendar';
 import type { Shift } from '@hourwell/domain/schedule';
 import { type Database, defineCollection, type Transaction } from '../../server';
 
 /** One person's shifts of one month, so that a period costs a read or two. */
 const rosters = defineCollection<{ userId: string; month: string; shifts: Shift[] }>('rosters');
 
-const monthKey = (date: CalendarDate) => date.slice(0, 7);
 const keyOf = (userId: string, month: string) => `${userId}:${month}`;
 
-const monthsOf = (range: DateRange) => periodsIn(range, { every: 'month' }).map(({ from }) => monthKey(from));
-
 async function readMonths(db: Database, userId: string, range: DateRange) {
-  const keys = monthsOf(range).map((month) => keyOf(userId, month));
+  const keys = monthKeysIn([range]).map((month) => keyOf(userId, month));
   return (await db.getMany(rosters, keys)).flatMap(({ shifts }) => shifts);
 }
 
@@ -29,7 +25,7 @@ export async function replaceRoster(
 ) {
   const outside = (await readMonths(tx, userId, range)).filter(({ date }) => !isWithin(date, range));
   const all = [...outside, ...shifts].sort((a, b) => (a.date + a.start < b.date + b.start ? -1 : 1));
-  for (const month of monthsOf(range)) {
+  for (const month of monthKeysIn([range])) {
     const ofMonth = all.filter(({ date }) => monthKey(date) === month);
     if (ofMonth.length > 0) tx.put(rosters, keyOf(userId, month), { userId, month, shifts: ofMonth });
     else tx.delete(rosters, keyOf(userId, month));

@@ -46,6 +46,8 @@ export const isoWeekday = (date: CalendarDate) => new Date(date).getUTCDay() || 
 export const isoWeek = (date: CalendarDate) => moment.utc(Date.parse(date)).isoWeek();
 export const yearOf = (date: CalendarDate) => Number(date.slice(0, 4));
 export const monthOf = (date: CalendarDate) => Number(date.slice(5, 7));
+/** `YYYY-MM` */
+export const monthKey = (date: CalendarDate) => date.slice(0, 7);
 export const dayOfMonth = (date: CalendarDate) => Number(date.slice(8));
 
 export const earlierDate = (a: CalendarDate, b: CalendarDate) => (a < b ? a : b);

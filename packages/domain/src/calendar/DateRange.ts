@@ -6,6 +6,7 @@ import {
   earlierDate,
   isoWeekday,
   laterDate,
+  monthKey,
   monthOf,
   yearOf,
 } from './CalendarDate';
@@ -42,3 +43,14 @@ export const monthAround = (date: CalendarDate): DateRange => ({
   from: dateOf(yearOf(date), monthOf(date), 1),
   to: dateOf(yearOf(date), monthOf(date) + 1, 0),
 });
+
+/** The whole months that the range touches. */
+export function monthsIn({ from, to }: DateRange): DateRange[] {
+  const month = monthAround(from);
+  return from > to ? [] : [month, ...monthsIn({ from: addDays(month.to, 1), to })];
+}
+
+/** Each month that any of the ranges touches, once. */
+export const monthKeysIn = (ranges: readonly DateRange[]) => [
+  ...new Set(ranges.flatMap(monthsIn).map(({ from }) => monthKey(from))),
+];

@@ -1,4 +1,4 @@
-import { type CalendarDate, isWithin } from '@hourwell/domain/calendar';
+import { type CalendarDate, isWithin, monthsIn } from '@hourwell/domain/calendar';
 import { useMemo, useState } from 'react';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
@@ -8,7 +8,7 @@ import { statementTexts } from '../statement/statementTexts';
 import { useAmountFormat } from '../useAmountFormat';
 import { BalanceChart } from './BalanceChart';
 import { ChartLegend } from './ChartLegend';
-import { monthsIn, seriesOf, valueOn } from './seriesOf';
+import { seriesOf, valueOn } from './seriesOf';
 
 /** History and forecast, as a chart that answers a touch or as a table. */
 export function ChartCard({

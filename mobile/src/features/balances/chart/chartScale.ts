@@ -1,6 +1,6 @@
 import { type Amount, numberOf } from '@hourwell/domain/balances';
-import { addDays, type CalendarDate, type DateRange, daysBetween } from '@hourwell/domain/calendar';
-import { monthsIn, type Series, valueOn } from './seriesOf';
+import { addDays, type CalendarDate, type DateRange, daysBetween, monthsIn } from '@hourwell/domain/calendar';
+import { type Series, valueOn } from './seriesOf';
 
 export const CHART_HEIGHT = 190;
 const MARGIN = { left: 34, right: 8, top: 16, bottom: 22 };

@@ -84,8 +84,3 @@ export function seriesOf({ balance, summary, lines, forecast }: BalanceLines, fr
 
 export const valueOn = ({ opening, steps }: Series, date: CalendarDate) =>
   steps.reduce((value, step) => (step.date <= date ? step.value : value), opening);
-
-export function monthsIn({ from, to }: DateRange): DateRange[] {
-  const month = monthAround(from);
-  return from > to ? [] : [month, ...monthsIn({ from: addDays(month.to, 1), to })];
-}
