@@ -15,7 +15,7 @@ const { config, problems } = readAppConfig(settings);
 
 // Built here and not in a component, since the system also starts the app without a screen to deliver an event.
 const root = config
-  ? createElement(App, { services: { ...nativeCrashServices(config), ...phoneServices(config) } })
+  ? createElement(App, { services: { ...nativeCrashServices(), ...phoneServices(config) } })
   : createElement(NotConfigured, { problems, onShown: hideSplash });
 
 AppRegistry.registerComponent(name, () => () => root);

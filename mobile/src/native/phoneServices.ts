@@ -11,9 +11,9 @@ import { nativeUiServices } from './ui';
 /** The phone's own services. Crash reporting is left to the entry, since only a release starts it. */
 export const phoneServices = (config: AppConfig): Omit<DeviceServices, keyof CrashServices> => ({
   ...nativeCoreServices(config),
-  ...nativeUiServices(config),
-  ...nativeNotificationServices(config),
-  ...nativePayslipServices(config),
-  ...nativeReceiptServices(config),
+  ...nativeUiServices(),
+  ...nativeNotificationServices(),
+  ...nativePayslipServices(),
+  ...nativeReceiptServices(),
   ...nativeTripServices(config),
 });

@@ -47,7 +47,7 @@ export const withdraw = (ctx: CallContext, { id, changeId }: InputOf<typeof with
     if (waiting.status === 'withdrawn') return absence;
     if (waiting.status !== 'pending') throw absenceRefusal('already-decided');
 
-    closeTask(ctx, tx, { kind: 'approve_absence', refId: id });
+    closeTask(tx, { kind: 'approve_absence', refId: id });
     return saveAbsence(
       tx,
       changeId ? closeChange(absence, 'withdrawn') : { ...absence, status: 'withdrawn' },

@@ -29,7 +29,7 @@ export const removeClaim = (ctx: CallContext, { id }: { id: string }) =>
       ...claim.expenses.map((expense) => releaseExpense({ ...ctx, db }, expense)),
     ]);
     for (const trip of trips) putTrip(db, unlinkTrip(trip));
-    closeTask(ctx, db, { kind: 'approve_claim', refId: id });
+    closeTask(db, { kind: 'approve_claim', refId: id });
     dropClaim(db, id);
     return { id };
   });

@@ -81,7 +81,7 @@ export const cancelRequest = (ctx: CallContext, { shiftId }: { shiftId: string }
     if (request.status !== 'pending') throw shiftRefusal('already-decided');
     const cancelled: ShiftRequest = { ...request, status: 'cancelled' };
     putRequest(tx, cancelled);
-    closeTask(ctx, tx, { kind, refId: request.id });
+    closeTask(tx, { kind, refId: request.id });
     return cancelled;
   });
 

@@ -57,7 +57,7 @@ export function openTask(
 }
 
 /** Ends a task that needs no decision any more. There need not be one. */
-export const closeTask = (_ctx: Context, tx: Transaction, ref: TaskRef) => deleteTask(tx, taskId(ref));
+export const closeTask = (tx: Transaction, ref: TaskRef) => deleteTask(tx, taskId(ref));
 
 /** Ends a task that a decision on another has settled, and tells the employee that the answer is no. */
 export function declineTask(
@@ -65,7 +65,7 @@ export function declineTask(
   tx: Transaction,
   { kind, refId, employeeId, dates }: Omit<DecidedTask, 'isChange'> & Pick<Task, 'employeeId'>,
 ) {
-  closeTask(ctx, tx, { kind, refId });
+  closeTask(tx, { kind, refId });
   const declined = {
     kind,
     refId,

@@ -28,7 +28,7 @@ export function submitReport(ctx: CallContext, { periodStart }: { periodStart: C
       decidedBy: null,
     };
     await putReportWithStatus(tx, submitted);
-    closeTask(ctx, tx, { kind: 'submit_time', refId: report.id });
+    closeTask(tx, { kind: 'submit_time', refId: report.id });
     openTask(ctx, tx, { kind: 'approve_time', refId: report.id, employee: caller, dates: period });
     return submitted;
   });

@@ -1,10 +1,9 @@
 import Bugsnag from '@bugsnag/react-native';
-import type { AppConfig } from '../../config/AppConfig';
 import type { CrashServices } from '../../services/crashes';
 import { scrubEvent } from './scrubEvent';
 
-/** Bugsnag's key is set in the native projects, which read it from the same configuration. */
-export function nativeCrashServices(_config: AppConfig): CrashServices {
+/** Bugsnag's key is set in the native projects, which read it from config.json. */
+export function nativeCrashServices(): CrashServices {
   // Its own breadcrumbs are console lines and request addresses, and those can hold anything.
   Bugsnag.start({ onBreadcrumb: () => false, onError: scrubEvent });
   return {

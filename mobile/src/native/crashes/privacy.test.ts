@@ -36,7 +36,7 @@ beforeAll(() => {
   jest.spyOn(TurboModuleRegistry, 'get').mockImplementation((name) => NativeModules[name]);
   jest.spyOn(console, 'log').mockImplementation(() => {});
   global.fetch = async () => ({ status: 200 });
-  ({ crashes } = require('.').nativeCrashServices({}));
+  ({ crashes } = require('.').nativeCrashServices());
   Bugsnag = require('@bugsnag/react-native').default;
   crashes.setUser('nordvik_1001');
 });

@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
 import { type PermissionStatus, VisionCamera } from 'react-native-vision-camera';
-import type { AppConfig } from '../../config/AppConfig';
 import type { CameraPermission, ReceiptServices } from '../../services/receipts';
 import { pickPhotos } from './pickPhotos';
 import { Viewfinder } from './Viewfinder';
@@ -12,7 +11,7 @@ const PERMISSIONS: Record<PermissionStatus, CameraPermission> = {
   restricted: 'denied',
 };
 
-export const nativeReceiptServices = (_config: AppConfig): ReceiptServices => ({
+export const nativeReceiptServices = (): ReceiptServices => ({
   camera: {
     permission: () => PERMISSIONS[VisionCamera.cameraPermissionStatus],
     requestPermission: () => VisionCamera.requestCameraPermission(),

@@ -24,7 +24,7 @@ jest.mock('react-native-vision-camera', () => ({
   VisionCamera: {},
 }));
 
-const { camera, pickPhotos } = nativeReceiptServices({});
+const { camera, pickPhotos } = nativeReceiptServices();
 const labels = { title: 'Crop', done: 'Done', cancel: 'Cancel' };
 
 const image = (width, height) => ({
