@@ -225,6 +225,8 @@ test('a wrong setting is named with its line', async () => {
   ]);
   expect(await errorsIn(example.replace("'310'", '0310'))).toEqual([]);
   expect((await org.context()).organisation.timeReport.timeCodes[1].payrollCode).toBe('0310');
+  expect(await errorsIn(`${example}claims: { mileagePayrollCode: 0810 }`)).toEqual([]);
+  expect((await org.context()).organisation.claims.mileagePayrollCode).toBe('0810');
 });
 
 test('a policy that someone’s terms name cannot be removed', async () => {

@@ -1,5 +1,5 @@
 import { parseClockTime } from '@hourwell/domain/calendar';
-import { parseDecimal } from '@hourwell/domain/input';
+import { parseDecimal, plainWord } from '@hourwell/domain/input';
 import { minutes, parseDuration } from '@hourwell/domain/minutes';
 import { currencySchema } from '@hourwell/domain/money';
 import type { Person } from '@hourwell/domain/people';
@@ -58,9 +58,6 @@ const custom = <Value>(
       return value;
     },
   });
-
-/** A heading or a choice without its letter case, spaces and punctuation. */
-export const plainWord = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
 export const EMPLOYEE_NUMBER = [
   'Employee number',

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { plainWord } from '@hourwell/domain/input';
 import type { Organisation, Provider } from '@hourwell/domain/organisation';
 import { transactionOver } from '../database/openDatabase';
 import { PendingWrites } from '../database/PendingWrites';
@@ -13,7 +14,6 @@ import type { FileImport, ImportContext } from './FileImport';
 import type { ImportReport } from './ImportReport';
 import { type ImportSource, WORKBOOK } from './ImportSource';
 import { readCsv } from './readCsv';
-import { plainWord } from './column';
 
 interface Given {
   settings: { name: string; organisation: Organisation; provider: Provider } | null;

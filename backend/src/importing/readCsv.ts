@@ -1,5 +1,6 @@
+import { plainWord } from '@hourwell/domain/input';
 import Papa from 'papaparse';
-import { CellError, type CellSurroundings, plainWord } from './column';
+import { CellError, type CellSurroundings } from './column';
 import type { Columns, Row } from './FileImport';
 import type { ImportNote, ImportReport } from './ImportReport';
 import { type ImportSource, textOf } from './ImportSource';

@@ -10,11 +10,10 @@ import {
   unitOf,
 } from '@hourwell/domain/balances';
 import type { CalendarDate } from '@hourwell/domain/calendar';
-import { parseDecimal } from '@hourwell/domain/input';
+import { parseDecimal, plainWord } from '@hourwell/domain/input';
 import { parseDuration } from '@hourwell/domain/minutes';
 import type { Organisation } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
-import { plainWord } from '../../importing/column';
 import type { RowNotes } from '../../importing/FileImport';
 import { column } from '../../server';
 

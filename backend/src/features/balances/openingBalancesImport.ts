@@ -1,7 +1,7 @@
 import { type Adjustment, leaveYearOf, numberOf, unitOf } from '@hourwell/domain/balances';
+import { plainWord } from '@hourwell/domain/input';
 import type { Person } from '@hourwell/domain/people';
 import { isDeepStrictEqual } from 'node:util';
-import { plainWord } from '../../importing/column';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
 import {
   BALANCE_NAMES,

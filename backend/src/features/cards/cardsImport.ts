@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { type CardTransaction, isRefund, parseStatementAmount } from '@hourwell/domain/cards';
+import { plainWord } from '@hourwell/domain/input';
 import { groupBy, partition, uniqBy } from 'es-toolkit';
-import { plainWord } from '../../importing/column';
 import { column, defineImport, type ImportContext, type Row, type Transaction } from '../../server';
 import { withoutDecimal } from '../people/personIdOf';
 import { findCardTransaction, putCardTransaction } from './cardRepository';

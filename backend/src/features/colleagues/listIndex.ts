@@ -1,8 +1,8 @@
 import { type Colleague, COLLEAGUE_STATUSES, type ColleagueStatus } from '@hourwell/domain/colleagues';
-import { narrowestPrefix, prefixesOf, searchWords } from '../dimensions/searchWords';
+import { withoutAccents, wordsIn } from '@hourwell/domain/input';
+import { narrowestPrefix, prefixesOf } from '../dimensions/searchWords';
 
-const withoutAccents = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '');
-const plainWords = (text: string) => searchWords(withoutAccents(text));
+const plainWords = (text: string) => wordsIn(withoutAccents(text));
 
 /** The signs that follow z, for the Nordic letters that do. */
 const AFTER_Z: Record<string, string> = { å: '{', ä: '|', æ: '|', ö: '}', ø: '}' };

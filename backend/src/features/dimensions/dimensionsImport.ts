@@ -1,4 +1,4 @@
-import { plainWord } from '../../importing/column';
+import { plainWord } from '@hourwell/domain/input';
 import { column, defineImport, refuseRepeats } from '../../server';
 import { putDimensionValue } from './dimensionRepository';
 import { prefixesOf, wordsOf } from './searchWords';

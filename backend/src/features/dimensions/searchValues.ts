@@ -1,10 +1,10 @@
 import type { InputOf } from '@hourwell/api';
 import type { searchDimensionValues } from '@hourwell/api/dimensions';
-import type { Page } from '@hourwell/domain/input';
+import { type Page, wordsIn } from '@hourwell/domain/input';
 import type { DimensionValue } from '@hourwell/domain/organisation';
 import type { Context } from '../../server';
 import { pageActiveValues } from './dimensionRepository';
-import { narrowestPrefix, searchWords, wordsOf } from './searchWords';
+import { narrowestPrefix, wordsOf } from './searchWords';
 
 const WORDS_LOOKED_UP = 3;
 
@@ -21,7 +21,7 @@ export async function searchValues(
   ctx: Context,
   { kind, search, cursor }: InputOf<typeof searchDimensionValues>,
 ): Promise<Found> {
-  const sought = searchWords(search);
+  const sought = wordsIn(search);
   const lookedUp = sought.length > 0 ? sought.slice(-WORDS_LOOKED_UP) : [''];
   const pages = await Promise.all(
     lookedUp.map((word) => pageActiveValues(ctx.db, kind, narrowestPrefix([word]), cursor)),

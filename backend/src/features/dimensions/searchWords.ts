@@ -1,13 +1,13 @@
-const MAX_PREFIX = 12;
+import { withoutAccents, wordsIn } from '@hourwell/domain/input';
 
-export const searchWords = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+const MAX_PREFIX = 12;
 
 const prefixOf = (word: string, length: number) => [...word].slice(0, length).join('');
 
-/** The words of a value. `P-100` is also found as `p100`. */
+/** The words of a value. `P-100` is also found as `p100`, and `Malmö` as `malmo`. */
 export const wordsOf = ({ code, name }: { code: string; name: string }) => [
-  ...searchWords(`${code} ${name}`),
-  searchWords(code).join(''),
+  ...wordsIn(`${code} ${name} ${withoutAccents(name)}`),
+  wordsIn(code).join(''),
 ];
 
 /** Every beginning of the words, the empty one included, which an empty search asks for. */

@@ -1,21 +1,18 @@
 import { z } from 'zod';
-import { idSchema, textSchema } from '../input';
+import { bilingualNameSchema, idSchema, payrollCodeSchema } from '../input';
 
 const ABSENCE_KINDS = ['vacation', 'sick', 'parental', 'unpaid', 'other'] as const;
-
-const nameSchema = textSchema(60).min(1);
 
 const absenceTypeSchema = z
   .strictObject({
     id: idSchema,
-    /** One name for both languages, or one for each. */
-    name: z.union([nameSchema, z.strictObject({ en: nameSchema, sv: nameSchema })]),
+    name: bilingualNameSchema,
     kind: z.enum(ABSENCE_KINDS),
     /** The balance that pays for it. */
     draws: z.enum(['vacation', 'flex', 'comp', 'none']).optional(),
     /** How many of its calendar days in an earning year still earn vacation. */
     earnsVacationDays: z.union([z.enum(['all', 'none']), z.int().min(0).max(366)]).optional(),
-    payrollCode: textSchema(40).min(1).optional(),
+    payrollCode: payrollCodeSchema.optional(),
     /** False takes it off the form. */
     active: z.boolean().default(true),
   })
@@ -23,9 +20,8 @@ const absenceTypeSchema = z
     path: ['draws'],
     error: 'Sickness cannot draw on a balance',
   })
-  .transform(({ name, draws, earnsVacationDays, payrollCode, ...type }) => ({
+  .transform(({ draws, earnsVacationDays, payrollCode, ...type }) => ({
     ...type,
-    name: typeof name === 'string' ? { en: name, sv: name } : name,
     draws: draws ?? (type.kind === 'vacation' ? 'vacation' : 'none'),
     earnsVacationDays: earnsVacationDays ?? (type.kind === 'unpaid' ? 'none' : 'all'),
     payrollCode: payrollCode ?? type.id.toUpperCase(),

@@ -1,3 +1,5 @@
+import { withoutAccents } from '../input';
+
 // Company forms, articles and payment services, which tell nothing about who the merchant is.
 const FILLERS = new Set(
   'ab ag aps as asa bv co com gmbh hb inc kb llc ltd oy oyj sa sarl sas and och the izettle klarna paypal sq sumup www zettle'.split(
@@ -7,9 +9,7 @@ const FILLERS = new Set(
 
 /** The telling words of a merchant's name, without case, accents or shop numbers. */
 export const merchantWords = (name: string) =>
-  name
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+  withoutAccents(name.normalize('NFKC'))
     .toLowerCase()
     .split(/[^\p{L}]+/u)
     .filter((word) => word.length > 1 && !FILLERS.has(word));

@@ -21,7 +21,7 @@ const terms = {
   currency: 'SEK',
   claims: claimSettingsSchema.parse({
     categories: [
-      { id: 'meals', name: 'Meals', payrollCode: 810 },
+      { id: 'meals', name: 'Meals', payrollCode: '810' },
       { id: 'parking', name: 'Parking', receiptFree: true, payrollCode: '820' },
     ],
   }),

@@ -1,17 +1,9 @@
 import { z } from 'zod';
-import { idSchema, textSchema } from '../input';
-
-const nameSchema = textSchema(60).min(1);
-// YAML reads an unquoted 810 as a number.
-const payrollCodeSchema = z.union([textSchema(40).min(1), z.int().transform(String)]);
+import { bilingualNameSchema, idSchema, payrollCodeSchema } from '../input';
 
 const categorySchema = z.strictObject({
   id: idSchema,
-  /** One name, or one for each language. */
-  name: z.union([
-    nameSchema.transform((name) => ({ en: name, sv: name })),
-    z.strictObject({ en: nameSchema, sv: nameSchema }),
-  ]),
+  name: bilingualNameSchema,
   receiptFree: z.boolean().default(false),
   payrollCode: payrollCodeSchema.default('EXPENSE'),
 });

@@ -11,6 +11,16 @@ export const textSchema = (maxLength: number) =>
     .trim()
     .regex(/^[^\uD800-\uDFFF]*$/u);
 
+const nameSchema = textSchema(60).min(1);
+
+/** One name for both languages, or one for each. */
+export const bilingualNameSchema = z.union([
+  nameSchema.transform((name) => ({ en: name, sv: name })),
+  z.strictObject({ en: nameSchema, sv: nameSchema }),
+]);
+
+export const payrollCodeSchema = textSchema(40).min(1);
+
 /** Where the next page of a list starts; null for the first page. */
 export const cursorSchema = z.string().max(400).nullable().default(null);
 

@@ -1,12 +1,9 @@
+import { plainWord } from '../input';
 import type { ReceiptFields } from './Receipt';
 
 export type Purchase = Pick<ReceiptFields, 'merchant' | 'date' | 'total'>;
 
-const lettersOf = (name: string | null) =>
-  (name ?? '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+const lettersOf = (name: string | null) => plainWord((name ?? '').normalize('NFKD'));
 
 /** What two records of one purchase share exactly, to look them up by. */
 export const purchaseKey = ({ date, total }: Purchase) =>

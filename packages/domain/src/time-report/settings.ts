@@ -1,22 +1,19 @@
 import { z } from 'zod';
-import { idSchema, textSchema } from '../input';
+import { bilingualNameSchema, idSchema, payrollCodeSchema } from '../input';
 
 /** The code that a row has unless the employee picks another. */
 export const ORDINARY = 'ordinary';
 
-const nameSchema = textSchema(60).min(1);
-
 const timeCodeSchema = z
   .strictObject({
     id: idSchema,
-    /** One name for both languages, or one for each. */
-    name: z.union([nameSchema, z.strictObject({ en: nameSchema, sv: nameSchema })]),
+    name: bilingualNameSchema,
     /** Ordinary time counts towards the day's target, and so towards flex. */
     ordinary: z.boolean().optional(),
     countsAsOvertime: z.boolean().default(false),
     /** Comp time earned per hour; 0 when the hours are paid instead. */
     compFactor: z.number().min(0).max(10).default(0),
-    payrollCode: textSchema(40).min(1).optional(),
+    payrollCode: payrollCodeSchema.optional(),
     /** A retired code stays listed, so that earlier rows keep their meaning. */
     active: z.boolean().default(true),
   })
@@ -26,7 +23,6 @@ const timeCodeSchema = z
   })
   .transform((code) => ({
     ...code,
-    name: typeof code.name === 'string' ? { en: code.name, sv: code.name } : code.name,
     ordinary: code.ordinary ?? code.id === ORDINARY,
     payrollCode: code.payrollCode ?? code.id,
   }));
