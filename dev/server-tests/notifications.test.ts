@@ -6,10 +6,12 @@ import {
   markAllNoticesRead,
   markNoticeRead,
 } from '@hourwell/api/notifications';
+import { cancelShiftRequest, listOpenShifts, requestShift } from '@hourwell/api/shifts';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
 import { decide } from '../testing/decide';
+import { reportTime } from '../testing/reportTime';
 
 let org, anna, maria;
 beforeEach(async () => {
@@ -65,6 +67,73 @@ describe('the reminder of a deadline on 6 June at 17:00', () => {
   it('goes to the new manager after a change', async () => {
     await org.import({ people: { anna: { manager: 'olof' } } });
     expect(await remindersSentAt('2026-06-05 17:00')).toEqual(['olof']);
+  });
+});
+
+describe('the notices of a task', () => {
+  it('go, reminder and all, when the application is withdrawn', async () => {
+    const { id } = await applyFor(anna, '2026-07-06');
+    await remindersSentAt('2026-06-05 17:00');
+    expect(await unread(maria)).toBe(2);
+    await anna.call(withdrawAbsence, { id });
+    expect(await inbox(maria)).toEqual([]);
+  });
+
+  it('go when a shift request is cancelled, or its shift is given to another or withdrawn', async () => {
+    const offer = (...starts) =>
+      org.import({
+        files: {
+          'shifts.csv': starts.map((start) => ({ person: '', date: '2026-06-13', start, end: '22:00' })),
+        },
+      });
+    await offer('16:00', '18:00');
+    const [early, late] = (await anna.call(listOpenShifts, {})).items.map(({ shift }) => ({
+      shiftId: shift.id,
+    }));
+    const { id } = await org.as('bo').call(requestShift, early);
+    await anna.call(requestShift, early);
+    await org.as('cia').call(requestShift, early);
+    await org.as('rolf').call(requestShift, late);
+
+    await anna.call(cancelShiftRequest, early);
+    expect(await unread(maria)).toBe(3);
+    await decide(maria, 'approve_shift', id);
+    expect(await unread(maria)).toBe(1);
+    await offer('16:00');
+    expect(await unread(maria)).toBe(0);
+  });
+
+  it('go when the time report that they ask for is submitted', async () => {
+    await remindersSentAt('2026-06-30 08:00');
+    expect(await unread(anna)).toBe(1);
+    await reportTime(org, 'anna').submit();
+    expect(await unread(anna)).toBe(0);
+  });
+
+  it('leave the old manager for the new one', async () => {
+    await applyFor(anna, '2026-07-06');
+    await org.import({ people: { anna: { manager: 'olof' } } });
+    expect([await unread(maria), await unread(org.as('olof'))]).toEqual([0, 1]);
+  });
+
+  it('reach a manager only while that is an admin', async () => {
+    await applyFor(anna, '2026-07-06');
+    await org.import({ people: { maria: { role: 'employee' } } });
+    await applyFor(anna, '2026-07-07');
+    expect(await remindersSentAt('2026-06-05 17:00')).toEqual([]);
+    expect(await inbox(maria)).toEqual([]);
+    await org.import({ people: { maria: { role: 'admin' } } });
+    expect(await inbox(maria)).toMatchObject([{ kind: 'task' }, { kind: 'task' }]);
+  });
+
+  it('reach the manager of a person who is stored in format 1', async () => {
+    const path = `organisations/${org.id}/people/anna`;
+    await org.server.services.documents.transaction(async (reader) => {
+      const [{ approverId, ...fields }] = await reader.getAll([path]);
+      return [{ path, fields: { ...fields, formatVersion: 1 } }];
+    });
+    await applyFor(anna, '2026-07-06');
+    expect(await unread(maria)).toBe(1);
   });
 });
 

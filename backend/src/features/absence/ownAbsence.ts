@@ -4,7 +4,7 @@ import { absenceRefusal, closeChange, ownerActions, requestChange } from '@hourw
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { CallContext, Database } from '../../server';
 import { readAhead } from '../balances/readAhead';
-import { closeTask } from '../tasks/taskWrites';
+import { openTaskOf, withdrawTask } from '../tasks/taskWrites';
 import { findAbsence } from './absenceRepository';
 import { askForApproval, saveAbsence } from './absenceWrites';
 import { figuresOf } from './figuresOf';
@@ -41,13 +41,14 @@ export const askForChange = (
 
 export const withdraw = (ctx: CallContext, { id, changeId }: InputOf<typeof withdrawAbsence>) =>
   ctx.db.transaction(async (tx) => {
-    const absence = await ownAbsence(ctx, tx, id);
+    const task = { kind: 'approve_absence', refId: id } as const;
+    const [absence] = await Promise.all([ownAbsence(ctx, tx, id), openTaskOf(tx, task)]);
     const waiting = changeId ? absence.changes.find((change) => change.id === changeId) : absence;
     if (!waiting) throw commonRefusal('not-found');
     if (waiting.status === 'withdrawn') return absence;
     if (waiting.status !== 'pending') throw absenceRefusal('already-decided');
 
-    closeTask(tx, { kind: 'approve_absence', refId: id });
+    await withdrawTask(tx, task);
     return saveAbsence(
       tx,
       changeId ? closeChange(absence, 'withdrawn') : { ...absence, status: 'withdrawn' },

@@ -36,5 +36,5 @@ export const listNoticesBefore = (db: Database, before: Instant, limit: number) 
 export const putNotice = (tx: Transaction, userId: string, notice: Notice) =>
   tx.put(notices, keyOf(userId, notice.id), { ...notice, userId });
 
-export const deleteNotice = (tx: Transaction, { userId, id }: StoredNotice) =>
+export const deleteNotice = (tx: Transaction, { userId, id }: Pick<StoredNotice, 'userId' | 'id'>) =>
   tx.delete(notices, keyOf(userId, id));

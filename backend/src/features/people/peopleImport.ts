@@ -44,6 +44,10 @@ function readPeople(ctx: ImportContext, rows: PersonRow[]) {
 function assignStaff(people: Map<string, Person>) {
   for (const person of people.values()) people.set(person.id, { ...person, managerOf: [] });
   for (const id of [...people.keys()].sort()) people.get(people.get(id)?.managerId ?? '')?.managerOf.push(id);
+  for (const person of people.values()) {
+    const manager = people.get(person.managerId ?? '');
+    person.approverId = manager && mayApprove(manager, person.id) ? manager.id : null;
+  }
 }
 
 function checkManager(people: Map<string, Person>, rows: Map<string, PersonRow>, person: Person) {
@@ -53,7 +57,7 @@ function checkManager(people: Map<string, Person>, rows: Map<string, PersonRow>,
   else if (person.managerId && !manager)
     row?.error('manager', `“${row.manager}” is not a known employee number`);
   else if (person.active && !manager) row?.warn('manager', `${person.name} has no approver`);
-  else if (person.active && manager && !mayApprove(manager, person.id)) {
+  else if (person.active && manager && !person.approverId) {
     const message = `${person.name} has no approver, since ${manager.name} is not an active admin`;
     if (row) row.warn('manager', message);
     else rows.get(manager.id)?.warn(manager.active ? 'role' : 'active', message);

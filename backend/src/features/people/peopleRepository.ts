@@ -3,7 +3,9 @@ import { defineCollection } from '../../database/Collection';
 import type { Database, Transaction } from '../../database/Database';
 import { defineQuery } from '../../database/Query';
 
-const people = defineCollection<Person>('people');
+const people = defineCollection<Person>('people', [
+  (stored) => ({ ...stored, approverId: stored.managerId }),
+]);
 const everyone = defineQuery(people);
 const byActive = defineQuery(people, { where: ['active'] });
 const byEmail = defineQuery(people, { where: ['email', 'active'] });

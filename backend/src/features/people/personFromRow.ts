@@ -42,6 +42,7 @@ export function personFromRow(
     email: row.has('email') ? row.email : (known?.email ?? null),
     role: (row.has('role') ? row.role : known?.role) ?? 'employee',
     managerId: row.has('manager') ? row.manager && personIdOf(row.manager) : (known?.managerId ?? null),
+    approverId: known?.approverId ?? null,
     managerOf: known?.managerOf ?? [],
     active: row.active ?? known?.active ?? true,
     signInResetAt: known?.signInResetAt ?? null,

@@ -10,7 +10,7 @@ import {
 } from '@hourwell/domain/shifts';
 import type { CallContext, Context, Transaction } from '../../server';
 import { listAbsencesFrom } from '../absence/absenceRepository';
-import { closeTask, declineTask, openTask } from '../tasks/taskWrites';
+import { declineTask, openTask, openTaskOf, withdrawTask } from '../tasks/taskWrites';
 import { loadObstacles } from './loadObstacles';
 import {
   findOpenShift,
@@ -75,13 +75,14 @@ export const askForShift = (ctx: CallContext, { shiftId }: { shiftId: string }) 
 
 export const cancelRequest = (ctx: CallContext, { shiftId }: { shiftId: string }) =>
   ctx.db.transaction(async (tx): Promise<ShiftRequest> => {
-    const request = await findRequest(tx, shiftRequestId(shiftId, ctx.caller.id));
+    const refId = shiftRequestId(shiftId, ctx.caller.id);
+    const [request] = await Promise.all([findRequest(tx, refId), openTaskOf(tx, { kind, refId })]);
     if (request?.userId !== ctx.caller.id) throw commonRefusal('not-found');
     if (request.status === 'cancelled') return request;
     if (request.status !== 'pending') throw shiftRefusal('already-decided');
     const cancelled: ShiftRequest = { ...request, status: 'cancelled' };
     putRequest(tx, cancelled);
-    closeTask(tx, { kind, refId: request.id });
+    await withdrawTask(tx, { kind, refId });
     return cancelled;
   });
 
@@ -91,14 +92,18 @@ export async function denyPendingRequests(ctx: Context, tx: Transaction, shifts:
     tx,
     shifts.map(({ id }) => id),
   );
-  for (const { id, date } of shifts)
-    for (const request of pending.filter(({ shiftId }) => shiftId === id)) {
-      putRequest(tx, { ...request, status: 'denied' });
-      declineTask(ctx, tx, {
-        kind,
-        refId: request.id,
-        employeeId: request.userId,
-        dates: { from: date, to: date },
-      });
-    }
+  const deny = (request: ShiftRequest, { date }: OpenShift) => {
+    putRequest(tx, { ...request, status: 'denied' });
+    return declineTask(ctx, tx, {
+      kind,
+      refId: request.id,
+      employeeId: request.userId,
+      dates: { from: date, to: date },
+    });
+  };
+  await Promise.all(
+    shifts.flatMap((shift) =>
+      pending.filter(({ shiftId }) => shiftId === shift.id).map((request) => deny(request, shift)),
+    ),
+  );
 }

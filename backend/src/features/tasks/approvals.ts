@@ -1,6 +1,6 @@
 import type { InputOf } from '@hourwell/api';
 import type { decideTask, TaskDetail } from '@hourwell/api/tasks';
-import { decisionMessage, messageId } from '@hourwell/domain/notifications';
+import { decisionMessage, messageIdsOf } from '@hourwell/domain/notifications';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { type Decision, isApproval, lacksComment, type Task, taskRefusal } from '@hourwell/domain/tasks';
@@ -45,7 +45,7 @@ export const decideApproval = (
     const { caller, now } = ctx;
     const [{ task, employee }, noticesOfIt] = await Promise.all([
       loadApproval(ctx, tx, id),
-      getNotices(tx, caller.id, [messageId('task', revision), messageId('reminder', revision)]),
+      getNotices(tx, caller.id, messageIdsOf({ revision })),
     ]);
     if (lacksComment(outcome, comment)) throw taskRefusal('comment-required');
     if (task.revision !== revision) throw taskRefusal('changed');

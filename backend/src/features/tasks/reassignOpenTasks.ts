@@ -4,12 +4,12 @@ import type { Context } from '../../server';
 import { getPerson } from '../people/peopleRepository';
 import { inTransactions } from './inTransactions';
 import { findOpenTask, listOpenTasksAbout, putTask } from './taskRepository';
-import { assignTask } from './taskWrites';
+import { assignTask, retractNotices } from './taskWrites';
 
 const isOutOfDate = (task: Task, employee: Person | undefined) =>
   !!employee && (task.employeeName !== employee.name || task.assigneeId !== assigneeOf(task.kind, employee));
 
-/** Brings these people's open tasks in line with their present manager and name. Deadlines stay. */
+/** Brings these people's open tasks in line with their present approver and name. Deadlines stay. */
 export async function reassignOpenTasks(ctx: Context, people: readonly Person[]) {
   const byId = new Map(people.map((person) => [person.id, person]));
   const tasks = await listOpenTasksAbout(ctx.db, [...byId.keys()]);
@@ -18,7 +18,8 @@ export async function reassignOpenTasks(ctx: Context, people: readonly Person[])
     const [task, employee] = await Promise.all([findOpenTask(tx, id), getPerson(tx, employeeId)]);
     if (!task || !employee) return;
     const current = { ...task, employeeName: employee.name, assigneeId: assigneeOf(task.kind, employee) };
-    if (current.assigneeId === task.assigneeId) putTask(tx, current);
-    else assignTask(ctx, tx, current);
+    if (current.assigneeId === task.assigneeId) return putTask(tx, current);
+    retractNotices(tx, task);
+    assignTask(ctx, tx, current);
   });
 }

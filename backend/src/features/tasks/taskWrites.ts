@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DateRange, Instant } from '@hourwell/domain/calendar';
-import { type DecidedTask, decisionMessage, taskMessage } from '@hourwell/domain/notifications';
+import { type DecidedTask, decisionMessage, messageIdsOf, taskMessage } from '@hourwell/domain/notifications';
 import type { Person } from '@hourwell/domain/people';
 import {
   assigneeOf,
@@ -11,7 +11,8 @@ import {
   type TaskRef,
 } from '@hourwell/domain/tasks';
 import type { Context, Transaction } from '../../server';
-import { deleteTask, putTask } from './taskRepository';
+import { deleteNotice } from '../notifications/noticeRepository';
+import { deleteTask, findOpenTask, putTask } from './taskRepository';
 
 interface NewTask extends TaskRef {
   employee: Person;
@@ -28,6 +29,11 @@ interface NewTask extends TaskRef {
 export function assignTask(ctx: Context, tx: Transaction, task: Task, quiet = false) {
   putTask(tx, { ...task, remindAt: reminderTime({ deadline: task.deadline, openedAt: ctx.now }) });
   if (task.assigneeId && !quiet) ctx.services.push.send(ctx, tx, task.assigneeId, taskMessage(task));
+}
+
+/** For when its assignee can no longer open it. */
+export function retractNotices(tx: Transaction, task: Task) {
+  if (task.assigneeId) for (const id of messageIdsOf(task)) deleteNotice(tx, { userId: task.assigneeId, id });
 }
 
 /** Opening it again starts a new revision, so that no decision on the earlier one counts. */
@@ -56,16 +62,26 @@ export function openTask(
   assignTask(ctx, tx, task, quiet);
 }
 
-/** Ends a task that needs no decision any more. There need not be one. */
+/** Forgets the decision on an item that is deleted. One that still waits needs `withdrawTask`. */
 export const closeTask = (tx: Transaction, ref: TaskRef) => deleteTask(tx, taskId(ref));
 
+/** Asked for beside a transaction's first reads, it spares `withdrawTask` a round trip. */
+export const openTaskOf = (tx: Transaction, ref: TaskRef) => findOpenTask(tx, taskId(ref));
+
+/** Ends a task that needs no decision any more, and takes back its notices. There need not be one. */
+export async function withdrawTask(tx: Transaction, ref: TaskRef) {
+  const task = await openTaskOf(tx, ref);
+  if (task) retractNotices(tx, task);
+  closeTask(tx, ref);
+}
+
 /** Ends a task that a decision on another has settled, and tells the employee that the answer is no. */
-export function declineTask(
+export async function declineTask(
   ctx: Context,
   tx: Transaction,
   { kind, refId, employeeId, dates }: Omit<DecidedTask, 'isChange'> & Pick<Task, 'employeeId'>,
 ) {
-  closeTask(tx, { kind, refId });
+  await withdrawTask(tx, { kind, refId });
   const declined = {
     kind,
     refId,

@@ -1,7 +1,13 @@
 import type { CalendarDate } from '@hourwell/domain/calendar';
-import { isEditable, nextToSubmit, type TimeReport, timeRefusal } from '@hourwell/domain/time-report';
+import {
+  isEditable,
+  nextToSubmit,
+  reportIdOf,
+  type TimeReport,
+  timeRefusal,
+} from '@hourwell/domain/time-report';
 import type { CallContext } from '../../server';
-import { closeTask, openTask } from '../tasks/taskWrites';
+import { openTask, openTaskOf, withdrawTask } from '../tasks/taskWrites';
 import { getProgress, getReport, putReportWithStatus } from './reportRepository';
 import { periodStarting } from './viewReport';
 
@@ -11,9 +17,11 @@ export function submitReport(ctx: CallContext, { periodStart }: { periodStart: C
   if (period.from > ctx.today) throw timeRefusal('not-started');
 
   return ctx.db.transaction(async (tx) => {
+    const task = { kind: 'submit_time', refId: reportIdOf(caller.id, period.from) } as const;
     const [report, progress] = await Promise.all([
       getReport(tx, caller.id, period),
       getProgress(tx, caller.id),
+      openTaskOf(tx, task),
     ]);
     if (!isEditable(report)) return report;
     const due = nextToSubmit(caller, progress, organisation.periods);
@@ -28,7 +36,7 @@ export function submitReport(ctx: CallContext, { periodStart }: { periodStart: C
       decidedBy: null,
     };
     await putReportWithStatus(tx, submitted);
-    closeTask(tx, { kind: 'submit_time', refId: report.id });
+    await withdrawTask(tx, task);
     openTask(ctx, tx, { kind: 'approve_time', refId: report.id, employee: caller, dates: period });
     return submitted;
   });

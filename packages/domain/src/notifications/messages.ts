@@ -3,7 +3,13 @@ import type { Outcome, Task } from '../tasks';
 import type { DecidedTask, NoticedTask, NoticeKind, PushMessage } from './Notice';
 
 /** One event always gets the same id. For a task, the event is its revision. */
-export const messageId = (kind: NoticeKind, eventId: string) => `${kind}-${eventId}`;
+const messageId = (kind: NoticeKind, eventId: string) => `${kind}-${eventId}`;
+
+/** Every message that a task's assignee can have had about it. */
+export const messageIdsOf = ({ revision }: Pick<Task, 'revision'>) => [
+  messageId('task', revision),
+  messageId('reminder', revision),
+];
 
 const noticed = ({ kind, refId, isChange, employeeName, dates, deadline }: Task): NoticedTask => ({
   kind,

@@ -13,6 +13,8 @@ export interface Person {
   email: string | null;
   role: Role;
   managerId: string | null;
+  /** The manager, while that is an active admin. */
+  approverId: string | null;
   managerOf: string[];
   /** An inactive person is locked out. */
   active: boolean;

@@ -38,8 +38,8 @@ export const taskId = ({ kind, refId }: TaskRef) => `${kind}-${refId}`;
 
 export const isApproval = (kind: TaskKind): kind is ApprovalKind => kind !== 'submit_time';
 
-export const assigneeOf = (kind: TaskKind, employee: Pick<Person, 'id' | 'managerId'>) =>
-  isApproval(kind) ? employee.managerId : employee.id;
+export const assigneeOf = (kind: TaskKind, employee: Pick<Person, 'id' | 'approverId'>) =>
+  isApproval(kind) ? employee.approverId : employee.id;
 
 /** What to call a task. Told as plain absence, an approved cancellation would read as leave granted. */
 export const topicOf = <Kind extends TaskKind>({ kind, isChange }: { kind: Kind; isChange: boolean }) =>
