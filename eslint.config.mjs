@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -13,18 +14,14 @@ const server = {
   message: 'This code does not know the server.',
 };
 const io = { regex: '^node:|^firebase|^axios|^@hourwell/api', message: 'The domain does no I/O.' };
-const firestore = {
-  regex: '^firebase-admin/firestore',
-  allowTypeImports: true,
-  message: 'Only repositories know Firestore.',
-};
+const firestore = { regex: '^firebase-admin', message: 'A feature is handed its database and services.' };
 const domain = {
   regex: '^@hourwell/(domain|api)|/features/',
   message: 'The design system knows nothing of the domain.',
 };
 const nativeOnly = {
   regex:
-    '^(\\.\\.?/)+native/|^@(bam\\.tech|bugsnag|notifee)/|^@react-native-community/datetimepicker|' +
+    '^(\\.\\.?/)+native/|^@(bugsnag|notifee)/|^@react-native-community/datetimepicker|' +
     '^react-native-(app-auth|background-geolocation|blob-util|bootsplash|haptic-feedback|image-|keychain|localize|maps|nitro|pdf|permissions|share|skeleton|vision-camera)',
   message: 'Only native/ imports native-only libraries; the entry hands them in.',
 };
@@ -34,6 +31,21 @@ const forbid = (files, patterns, ignores = []) => ({
   ignores,
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
+
+/** npm lets a workspace import what another has installed, until that one drops it. */
+function onlyDeclared(workspace) {
+  const { dependencies, devDependencies } = JSON.parse(
+    readFileSync(`${import.meta.dirname}/${workspace}/package.json`),
+  );
+  const undeclared = {
+    regex: `^(?!\\.|node:|(${Object.keys({ ...dependencies, ...devDependencies }).join('|')})(/|$))`,
+    message: `Declare it in ${workspace}/package.json.`,
+  };
+  return {
+    files: [`${workspace}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [undeclared] }] },
+  };
+}
 
 export default tseslint.config(
   { ignores: ['**/dist/', '.dev/', 'mobile/android/', 'mobile/ios/', '**/test-results/'] },
@@ -61,10 +73,11 @@ export default tseslint.config(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  ['packages/api', 'packages/domain', 'packages/theme', 'backend', 'mobile', 'dev'].map(onlyDeclared),
   forbid(['packages/**/*.ts'], [dev, app, server]),
   forbid(['packages/domain/**/*.ts'], [dev, app, server, io]),
   forbid(['backend/**/*.ts'], [dev, app]),
-  forbid(['backend/src/features/**/*.ts'], [dev, app, firestore], ['**/*[rR]epository.ts']),
+  forbid(['backend/src/features/**/*.ts'], [dev, app, firestore]),
   forbid(['mobile/**/*.{ts,tsx,js}'], [dev, server]),
   forbid(['mobile/src/**/*.{ts,tsx}', 'mobile/App.tsx'], [dev, server, nativeOnly], ['mobile/src/native/**']),
   forbid(['mobile/src/ui/**/*.{ts,tsx}'], [dev, server, nativeOnly, domain]),
