@@ -14,7 +14,7 @@ function askForCamera() {
 export const receiptStandIns = (): ReceiptServices => ({
   camera: {
     permission: () => useCameraSettings.getState().permission,
-    requestPermission: async () => askForCamera(),
+    requestPermission: async () => useCameraSettings.getState().permission !== 'denied' && askForCamera(),
     openSettings() {
       askForCamera();
       // As when the person comes back from the system's settings.

@@ -1,8 +1,18 @@
+import { defineRefusals } from '@hourwell/domain/refusal';
 import type { ComponentType, Ref } from 'react';
+
+export const photoRefusal = defineRefusals('receipts', ['photo-lost', 'photo-failed', 'crop-not-allowed']);
 
 export interface PhotoSize {
   width: number;
   height: number;
+}
+
+/** The same shape, scaled down if an edge is too long. */
+export function sizeWithin({ width, height }: PhotoSize, longestEdge: number): PhotoSize {
+  const scale = Math.min(1, longestEdge / Math.max(width, height));
+  const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
+  return { width: scaled(width), height: scaled(height) };
 }
 
 export interface CropLabels {
@@ -25,11 +35,16 @@ export interface Shutter {
   takePhoto(): Promise<Photo>;
 }
 
+/** Why a working camera cannot take a photo. It is interrupted while the system gives it to another app. */
+export type CameraWait = 'starting' | 'interrupted';
+
 export interface ViewfinderProps {
   ref: Ref<Shutter>;
   active: boolean;
   torch: boolean;
   onReady(camera: { hasTorch: boolean }): void;
+  /** The shutter must not be used until the next `onReady`. */
+  onWaiting(reason: CameraWait): void;
   onError(): void;
 }
 

@@ -4,8 +4,8 @@ import { useIsInView } from '../../data/useIsInView';
 import { commonTexts } from '../../i18n/commonTexts';
 import { useTexts } from '../../i18n/useTexts';
 import { useServices } from '../../providers/AppContext';
-import type { Shutter } from '../../services/receipts';
-import { Button, EmptyState, IconButton, makeStyles, Row, Tappable, useHaptic } from '../../ui';
+import type { CameraWait, Shutter } from '../../services/receipts';
+import { Button, EmptyState, IconButton, makeStyles, Row, Spinner, Tappable, useHaptic } from '../../ui';
 import { CaptureFrame, CaptureTool } from './CaptureFrame';
 import { FramingGuide } from './FramingGuide';
 import { receiptTexts } from './receiptTexts';
@@ -27,18 +27,21 @@ export function CameraStep({ capture, torch, onTorch }: CameraStepProps) {
   const { Viewfinder } = useServices().camera;
   const { permission, inForeground, allow } = useCameraPermission();
   const shutter = useRef<Shutter>(null);
-  const [camera, setCamera] = useState<'starting' | 'failed' | { hasTorch: boolean }>('starting');
-  const ready = permission === 'granted' && typeof camera === 'object';
-  const { busy, sentCount } = capture;
+  const [camera, setCamera] = useState<CameraWait | { hasTorch: boolean }>('starting');
+  const [failed, setFailed] = useState(false);
+  const { busy, picking, sentCount } = capture;
+  // On iOS the gallery is a sheet over this screen, behind which the camera and its torch would stay on.
+  const showsCamera = permission === 'granted' && !failed && !picking;
+  const ready = showsCamera && typeof camera === 'object';
 
   const obstacle =
     (permission === 'denied' && {
       title: t('camera.denied'),
       action: { label: t('camera.allow'), onPress: allow },
     }) ||
-    (camera === 'failed' && {
+    (failed && {
       title: t('camera.failed'),
-      action: { label: common('retry'), onPress: () => setCamera('starting') },
+      action: { label: common('retry'), onPress: () => setFailed(false) },
     });
 
   function shoot() {
@@ -92,21 +95,27 @@ export function CameraStep({ capture, torch, onTorch }: CameraStepProps) {
 
   return (
     <CaptureFrame title={t('camera.title')} onClose={capture.close} corner={torchButton} controls={controls}>
-      {obstacle && (
-        <ScrollView contentContainerStyle={styles.obstacle}>
+      {picking && (
+        <View style={styles.centred}>
+          <Spinner size="large" />
+        </View>
+      )}
+      {obstacle && !picking && (
+        <ScrollView contentContainerStyle={styles.centred}>
           <EmptyState icon="camera-off" tone="neutral" message={t('camera.alternatives')} {...obstacle} />
         </ScrollView>
       )}
-      {!obstacle && permission === 'granted' && (
+      {showsCamera && (
         <>
           <Viewfinder
             ref={shutter}
             active={inView && inForeground}
             torch={torch}
             onReady={setCamera}
-            onError={() => setCamera('failed')}
+            onWaiting={setCamera}
+            onError={() => setFailed(true)}
           />
-          <FramingGuide hint={t('camera.guide')} />
+          <FramingGuide hint={t(camera === 'interrupted' ? 'camera.interrupted' : 'camera.guide')} />
         </>
       )}
     </CaptureFrame>
@@ -114,7 +123,7 @@ export function CameraStep({ capture, torch, onTorch }: CameraStepProps) {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  obstacle: { flexGrow: 1, justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   shutter: {
     width: 76,
     height: 76,

@@ -1,7 +1,7 @@
 import { type Instant, instant } from '@hourwell/domain/calendar';
 import { receiptLimits } from '@hourwell/domain/receipts';
 import { v4 as uuid } from 'uuid';
-import type { Photo, PhotoSize } from '../../services/receipts';
+import { type Photo, sizeWithin } from '../../services/receipts';
 import { unlessDiskFails } from '../../store/deviceRefusal';
 import type { Session } from '../../store/Session';
 
@@ -19,12 +19,6 @@ const folderOf = ({ accountId }: Session) => `receipts-1/${encodeURIComponent(ac
 export const photoPath = (session: Session, { id, takenAt }: KeptPhoto) =>
   `${folderOf(session)}/${takenAt}.${id}.jpg`;
 
-function uploadSize({ width, height }: PhotoSize): PhotoSize {
-  const scale = Math.min(1, receiptLimits.longestEdge / Math.max(width, height));
-  const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
-  return { width: scaled(width), height: scaled(height) };
-}
-
 export const removePhoto = (session: Session, kept: KeptPhoto) =>
   session.services.files.remove(photoPath(session, kept));
 
@@ -33,7 +27,7 @@ export async function keepPhoto(
   photo: Pick<Photo, 'width' | 'height' | 'toJpeg'>,
 ): Promise<KeptPhoto> {
   const kept = { id: uuid(), takenAt: session.services.now() };
-  const jpeg = await photo.toJpeg(uploadSize(photo), JPEG_QUALITY);
+  const jpeg = await photo.toJpeg(sizeWithin(photo, receiptLimits.longestEdge), JPEG_QUALITY);
   try {
     await unlessDiskFails(session.services.files.write(photoPath(session, kept), jpeg));
   } catch (error) {

@@ -1,11 +1,10 @@
 import { getReceipt, uploadReceipt } from '@hourwell/api/receipts';
-import { commonRefusal, defineRefusals } from '@hourwell/domain/refusal';
+import { commonRefusal } from '@hourwell/domain/refusal';
 import { queryKeyOf } from '../../data/queryKeyOf';
 import type { OutboxKind } from '../../outbox/OutboxKind';
+import { photoRefusal } from '../../services/receipts';
 import type { Session } from '../../store/Session';
 import { type KeptPhoto, listKeptPhotos, photoPath, removePhoto } from './keptPhotos';
-
-export const photoRefusal = defineRefusals('receipts', ['photo-lost', 'photo-failed']);
 
 async function readPhoto(session: Session, photo: KeptPhoto) {
   try {

@@ -17,6 +17,7 @@ export const receiptTexts = defineTexts('receipts', {
       denied: 'Hourwell may not use the camera',
       allow: 'Allow the camera',
       failed: 'The camera is not available',
+      interrupted: 'The camera is busy. End any video call, or show Hourwell in full screen.',
       alternatives: 'You can still choose a photo from the gallery, or enter the expense by hand.',
       check: 'Can you read it all?',
       retake: 'Retake',
@@ -67,6 +68,7 @@ export const receiptTexts = defineTexts('receipts', {
       'on-an-expense': 'This receipt already belongs to an expense. Take it off there first.',
       'photo-lost': 'The photo is no longer on this phone. Delete it and take a new one.',
       'photo-failed': 'The photo could not be used. Try again, or choose another.',
+      'crop-not-allowed': 'To crop, allow Hourwell to use storage. You can also use the photo as it is.',
     },
   },
   sv: {
@@ -85,6 +87,7 @@ export const receiptTexts = defineTexts('receipts', {
       denied: 'Hourwell får inte använda kameran',
       allow: 'Tillåt kameran',
       failed: 'Kameran är inte tillgänglig',
+      interrupted: 'Kameran är upptagen. Avsluta videosamtal eller visa Hourwell i helskärm.',
       alternatives: 'Du kan fortfarande välja en av dina bilder eller fylla i utlägget själv.',
       check: 'Går allt att läsa?',
       retake: 'Ta om',
@@ -136,6 +139,8 @@ export const receiptTexts = defineTexts('receipts', {
       'on-an-expense': 'Kvittot hör redan till ett utlägg. Ta bort det därifrån först.',
       'photo-lost': 'Bilden finns inte längre i telefonen. Ta bort den och ta en ny.',
       'photo-failed': 'Bilden gick inte att använda. Försök igen eller välj en annan.',
+      'crop-not-allowed':
+        'Ge Hourwell åtkomst till lagringen för att beskära. Du kan också använda bilden som den är.',
     },
   },
 });

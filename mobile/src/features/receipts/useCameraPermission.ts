@@ -22,7 +22,12 @@ export function useCameraPermission() {
     return () => subscription.remove();
   }, [camera, ask]);
 
-  // Android lets an app ask a second time.
-  const allow = () => (camera.permission() === 'denied' ? camera.openSettings() : void ask());
-  return { permission, inForeground, allow };
+  // On Android, a dismissed question and "Ask every time" also read as denied, and only asking gets past them.
+  async function allow() {
+    const wasDenied = camera.permission() === 'denied';
+    await ask();
+    if (wasDenied && camera.permission() === 'denied') camera.openSettings();
+  }
+
+  return { permission, inForeground, allow: () => void allow() };
 }

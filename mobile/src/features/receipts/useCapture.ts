@@ -5,9 +5,9 @@ import { commonTexts } from '../../i18n/commonTexts';
 import { useTexts } from '../../i18n/useTexts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSession } from '../../providers/SessionContext';
-import type { Photo, Shutter } from '../../services/receipts';
+import { type Photo, photoRefusal, type Shutter } from '../../services/receipts';
 import { keepPhoto, type KeptPhoto, removePhoto } from './keptPhotos';
-import { photoRefusal, sendLeftPhotos, sendPhoto } from './receiptOutbox';
+import { sendPhoto } from './receiptOutbox';
 import { openExpenseWith, type ReceiptTarget } from './receiptTarget';
 import { receiptTexts } from './receiptTexts';
 import { receiptImageQuery } from './useReceiptImage';
@@ -29,16 +29,25 @@ export function useCapture(target: ReceiptTarget) {
   const [shot, setShot] = useState<Shot | null>(null);
   const [sentCount, setSentCount] = useState(0);
   const [busy, setBusy] = useState(false);
+  const [picking, setPicking] = useState(false);
   const running = useRef<Promise<void> | null>(null);
+  /** On disk, and neither sent nor thrown away. */
+  const undecided = useRef<KeptPhoto | null>(null);
+  const mounted = useRef(true);
 
   // Only Retake throws a photo away. Leaving the screen in any other way puts it in the inbox.
-  useEffect(
-    () => () =>
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
       void Promise.resolve(running.current)
-        .then(() => sendLeftPhotos(session))
-        .catch(() => undefined),
-    [session],
-  );
+        .then(() => undecided.current && sendPhoto(session, undecided.current))
+        .catch(() => undefined);
+    };
+  }, [session]);
+
+  /** Work outlasts the screen when the person closes it, or when Android takes it down behind the cropper. */
+  const isShowing = () => mounted.current && navigation.isFocused();
 
   const report = (error: unknown) =>
     showError(error instanceof Refusal ? error : photoRefusal('photo-failed'));
@@ -58,9 +67,27 @@ export function useCapture(target: ReceiptTarget) {
   async function review(photo: Photo | null) {
     if (!photo) return;
     const kept = await keepPhoto(session, photo);
+    undecided.current = kept;
     await session.queryClient.prefetchQuery(receiptImageQuery(session, kept.id));
     setShot({ photo, kept });
     if (shot) await removePhoto(session, shot.kept);
+  }
+
+  /** Once the screen is gone, the photo is on its way to the inbox as it was. */
+  const edit = (change: () => Promise<Photo | null>) =>
+    oneAtATime(async () => {
+      const edited = await change();
+      if (mounted.current) await review(edited);
+    });
+
+  async function decide(outcome: Promise<void>) {
+    await outcome;
+    undecided.current = null;
+  }
+
+  async function sendAndCount(kept: KeptPhoto) {
+    await sendPhoto(session, kept);
+    setSentCount((count) => count + 1);
   }
 
   // Going back to an earlier inbox would close the form that is waiting for a receipt.
@@ -72,29 +99,23 @@ export function useCapture(target: ReceiptTarget) {
     if (picked.length < 2) return review((await picked[0]?.()) ?? null);
     for (const load of picked) {
       await load()
-        .then(async (photo) => sendPhoto(session, await keepPhoto(session, photo)))
+        .then(async (photo) => sendAndCount(await keepPhoto(session, photo)))
         .catch(report);
     }
-    showInbox();
+    if (isShowing()) showInbox();
   }
 
   const reviewOf = ({ photo, kept }: Shot) => ({
     id: kept.id,
-    rotate: () => oneAtATime(() => photo.rotate().then(review)),
+    rotate: () => edit(() => photo.rotate()),
     crop: () =>
-      oneAtATime(() =>
-        photo.crop({ title: t('camera.crop'), done: common('done'), cancel: common('cancel') }).then(review),
-      ),
-    retake: () => oneAtATime(() => removePhoto(session, kept).then(() => setShot(null))),
-    takeAnother: () =>
-      oneAtATime(async () => {
-        await sendPhoto(session, kept);
-        setSentCount(sentCount + 1);
-        setShot(null);
-      }),
+      edit(() => photo.crop({ title: t('camera.crop'), done: common('done'), cancel: common('cancel') })),
+    retake: () => oneAtATime(() => decide(removePhoto(session, kept)).then(() => setShot(null))),
+    takeAnother: () => oneAtATime(() => decide(sendAndCount(kept)).then(() => setShot(null))),
     accept: () =>
       oneAtATime(async () => {
-        await sendPhoto(session, kept);
+        await decide(sendPhoto(session, kept));
+        if (!isShowing()) return;
         if (sentCount > 0) showInbox();
         else openExpenseWith(navigation, 'replace', kept.id, target);
       }),
@@ -102,12 +123,17 @@ export function useCapture(target: ReceiptTarget) {
 
   return {
     busy,
+    picking,
     sentCount,
     /** One photo for a form that is already open. */
     single: target.attach ?? false,
     review: shot && reviewOf(shot),
     take: (shutter: Shutter) => oneAtATime(() => shutter.takePhoto().then(review)),
-    pick: () => oneAtATime(pick),
+    pick: () =>
+      oneAtATime(() => {
+        setPicking(true);
+        return pick().finally(() => setPicking(false));
+      }),
     showInbox,
     enterByHand: () => navigation.replace('Expense', { claimId: target.claimId }),
     close: () => navigation.goBack(),

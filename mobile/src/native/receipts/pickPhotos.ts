@@ -1,38 +1,38 @@
-import piexif from 'piexifjs';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { type Asset, launchImageLibrary } from 'react-native-image-picker';
-import { Images } from 'react-native-nitro-image';
+import { launchImageLibrary } from 'react-native-image-picker';
 import type { ReceiptServices } from '../../services/receipts';
-import { nativePhoto, pathOf, removeTemporary } from './nativePhoto';
+import { loadPicked } from './loadPicked';
+import { nativePhoto } from './nativePhoto';
+import { LONGEST_EDGE, pathOf, removeTemporary } from './temporaryFiles';
 
-/** Leaves room to crop before the photo is scaled for upload. */
-const LONGEST_EDGE = 3200;
+/** Paths that were handed over and are not loaded yet. A batch goes on after its screen has closed. */
+const waiting = new Set<string>();
 
-const DEGREES_BY_ORIENTATION: Record<number, number> = { 6: 90, 3: 180, 8: 270 };
-
-/** iOS heeds a file's EXIF orientation when it loads it. Android's decoder does not. */
-async function degreesToUpright(path: string, type: Asset['type']) {
-  if (Platform.OS !== 'android' || type !== 'image/jpeg') return 0;
-  const exif = piexif.load(`data:image/jpeg;base64,${await BlobUtil.fs.readFile(path, 'base64')}`);
-  return DEGREES_BY_ORIENTATION[exif['0th']?.[piexif.ImageIFD.Orientation]] ?? 0;
+/** On Android the picker makes a second, whole copy of each original, EXIF and all, and does not say where. */
+async function removeStrayCopies() {
+  const folder = BlobUtil.fs.dirs.CacheDir;
+  const copies = (await BlobUtil.fs.ls(folder))
+    .filter((name) => name.startsWith('rn_image_picker_lib_temp_'))
+    .map((name) => `${folder}/${name}`);
+  await Promise.all(copies.filter((path) => !waiting.has(path)).map(removeTemporary));
 }
 
-async function load({ uri = '', type }: Asset) {
-  const path = pathOf(uri);
-  try {
-    const [image, degrees] = await Promise.all([
-      Images.loadFromFileAsync(path),
-      degreesToUpright(path, type),
-    ]);
-    return nativePhoto(degrees ? await image.rotateAsync(degrees) : image);
-  } finally {
-    await removeTemporary(path);
-  }
+function loaderOf(path: string, type: string | undefined) {
+  waiting.add(path);
+  return async () => {
+    try {
+      return nativePhoto(await loadPicked(path, type));
+    } finally {
+      waiting.delete(path);
+      await removeTemporary(path);
+    }
+  };
 }
 
 /** The system's own picker needs no permission, and hands over copies. */
 export const pickPhotos: ReceiptServices['pickPhotos'] = async (limit) => {
+  const onAndroid = Platform.OS === 'android';
   const {
     assets = [],
     errorCode,
@@ -40,11 +40,12 @@ export const pickPhotos: ReceiptServices['pickPhotos'] = async (limit) => {
   } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: limit,
-    maxWidth: LONGEST_EDGE,
-    maxHeight: LONGEST_EDGE,
-    quality: 0.9,
     assetRepresentationMode: 'compatible',
+    // Android scales one photo at a time, and keeps only its orientation. iOS would start on them all at once.
+    ...(onAndroid && { maxWidth: LONGEST_EDGE, maxHeight: LONGEST_EDGE, quality: 0.9 }),
   });
+  const loaders = assets.map(({ uri = '', type }) => loaderOf(pathOf(uri), type));
+  if (onAndroid) await removeStrayCopies();
   if (errorCode) throw new Error(errorMessage ?? errorCode);
-  return assets.map((asset) => () => load(asset));
+  return loaders;
 };
