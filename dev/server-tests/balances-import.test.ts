@@ -1,7 +1,9 @@
 import { getBalances, getBalancesOn, getStatement } from '@hourwell/api/balances';
-import { describe, expect, it } from 'vitest';
+import { addDays } from '@hourwell/domain/calendar';
+import { describe, expect, it, vi } from 'vitest';
 import { createOrganisation } from '../testing/createOrganisation';
 import { reportTime } from '../testing/reportTime';
+import { watchStore } from '../testing/watchStore';
 
 const inSeptember = (settings) => createOrganisation({ now: '2026-09-01', settings });
 const balances = (org) => org.as('cia').call(getBalances, {});
@@ -132,6 +134,67 @@ describe('adjustments', () => {
       vacation: '45/2',
     });
     expect((await balances(org)).flex).toMatchObject({ value: 29 * 60 + 20, unapproved: 20 });
+  });
+
+  const onDays = (count, first = 1) =>
+    Array.from({ length: count }, (_, index) => ({ date: addDays('2026-08-31', first + index), amount: 1 }));
+
+  it('all count, however many there are and in whatever order they come', async () => {
+    const org = await inSeptember();
+    org.setTime('2026-10-20');
+    await org.import(file(...onDays(25, 10)));
+    await org.import(file(...onDays(2)));
+    expect((await balances(org)).flex.value).toBe(27 * 60);
+    await reportTime(org, 'cia', '2026-09-01').submit();
+    await reportTime(org, 'cia', '2026-09-01').decide();
+    const { result, paths } = await watchStore(org.server.services, () => balances(org));
+    expect(result.flex.value).toBe(27 * 60);
+    expect(paths.join()).not.toContain('adjustments');
+  });
+
+  it('count when payroll’s figures are stored in format 1', async () => {
+    const org = await inSeptember();
+    org.setTime('2026-09-20');
+    await org.import(file(...onDays(2)));
+    const path = `organisations/${org.id}/payrollFigures/cia`;
+    await org.server.services.documents.transaction(async (reader) => {
+      const [{ latest, ...fields }] = await reader.getAll([path]);
+      return [{ path, fields: { ...fields, formatVersion: 1 } }];
+    });
+    expect((await balances(org)).flex.value).toBe(120);
+    await org.import(file(...onDays(3)));
+    expect((await balances(org)).flex.value).toBe(180);
+  });
+
+  it('all count once when an interrupted import is run again', async () => {
+    const org = await inSeptember();
+    org.setTime('2026-09-20');
+    const many = Array.from({ length: 400 }, (_, index) => ({
+      person: 'bo',
+      amount: '0:01',
+      reference: index,
+    }));
+    const changes = file({ kind: 'reconciliation', amount: 3 }, ...many, {
+      person: 'anna',
+      kind: 'reconciliation',
+      amount: 2,
+    });
+    const { documents } = org.server.services;
+    let commits = 0;
+    const commit = documents.transaction.bind(documents);
+    const interrupted = vi.spyOn(documents, 'transaction').mockImplementation((work) =>
+      commit(async (reader) => {
+        const writes = await work(reader);
+        if (commits > 0) throw new Error('Connection lost');
+        if (writes.length === 400) commits += 1;
+        return writes;
+      }),
+    );
+    await expect(org.import(changes)).rejects.toThrow('Connection lost');
+    interrupted.mockRestore();
+    await org.import(changes);
+    const flexOf = async (person) => (await org.as(person).call(getBalances, {})).flex.value;
+    expect(await Promise.all(['cia', 'bo', 'anna'].map(flexOf))).toEqual([180, 400, 120]);
   });
 
   it('are refused for dates on which there is no balance to adjust', async () => {

@@ -14,13 +14,7 @@ import {
 import type { Person } from '@hourwell/domain/people';
 import { column, defineImport, type ImportContext, refuseRepeats, type Row } from '../../server';
 import { BALANCE_NAMES, balanceNamed, checkLot, lotColumns, readAmount } from './balanceColumns';
-import {
-  findAdjustment,
-  getPayrollFigures,
-  putAdjustment,
-  putPayrollFigures,
-  type StoredAdjustment,
-} from './balanceRepository';
+import { addAdjustments, findAdjustment, type StoredAdjustment } from './balanceRepository';
 import { forEachPerson } from './forEachPerson';
 import { loadFacts } from './loadFacts';
 
@@ -130,7 +124,7 @@ async function newAmong(ctx: ImportContext, rows: readonly AdjustmentRow[]) {
 }
 
 async function book(ctx: ImportContext, person: Person, rows: readonly AdjustmentRow[]) {
-  const [added, figures] = await Promise.all([newAmong(ctx, rows), getPayrollFigures(ctx.db, person.id)]);
+  const added = await newAmong(ctx, rows);
   if (added.length === 0) return;
   const changedDates = [...new Set(added.map(({ row }) => row.date))];
   const facts = added.some(({ row }) => isFigure(row))
@@ -140,11 +134,9 @@ async function book(ctx: ImportContext, person: Person, rows: readonly Adjustmen
   const booked: StoredAdjustment[] = [];
   for (const { row, adjustment } of added) {
     if (facts && isFigure(row)) {
-      adjustment.amount = differenceTo(
-        adjustment,
-        { ...facts, adjustments: [...facts.adjustments, ...booked] },
-        ctx,
-      );
+      // After an interrupted import the facts can already hold these rows.
+      const earlier = facts.adjustments.filter(({ id }) => !added.some((each) => each.adjustment.id === id));
+      adjustment.amount = differenceTo(adjustment, { ...facts, adjustments: [...earlier, ...booked] }, ctx);
       if (!facts.settled.some(({ through }) => row.date <= through))
         row.warn(
           'date',
@@ -152,12 +144,8 @@ async function book(ctx: ImportContext, person: Person, rows: readonly Adjustmen
         );
     }
     booked.push(adjustment);
-    putAdjustment(ctx.db, adjustment);
   }
-  putPayrollFigures(ctx.db, person.id, {
-    ...figures,
-    importedDates: [...figures.importedDates, ...changedDates],
-  });
+  await addAdjustments(ctx.db, person.id, booked);
 }
 
 /** Payroll's corrections, payouts and own figures. Each becomes a line that the employee sees, and is never altered. */

@@ -1,5 +1,6 @@
 import type { Adjustment, Checkpoint, Settlement } from '@hourwell/domain/balances';
 import type { CalendarDate } from '@hourwell/domain/calendar';
+import { sortBy, unionBy } from 'es-toolkit';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
 /** Where a person's ledger starts from. Calls write it; the balance imports never do. */
@@ -18,6 +19,8 @@ export interface PayrollFigures {
   absentBefore: Record<string, number>;
   /** The date of every figure imported so far, in the order that they came. */
   importedDates: CalendarDate[];
+  /** A copy of all adjustments after a date, or of every one while that is null. It spares most calls a query. */
+  latest: { after: CalendarDate | null; adjustments: StoredAdjustment[] };
 }
 
 export interface StoredAdjustment extends Adjustment {
@@ -27,10 +30,17 @@ export interface StoredAdjustment extends Adjustment {
 }
 
 const accounts = defineCollection<BalanceAccount>('balances');
-const payrollFigures = defineCollection<PayrollFigures>('payrollFigures');
+const payrollFigures = defineCollection<PayrollFigures>('payrollFigures', [
+  (stored) => ({
+    ...stored,
+    latest: { after: (stored.importedDates as string[]).toSorted().at(-1) ?? null, adjustments: [] },
+  }),
+]);
 const settlements = defineCollection<Settlement>('settlements');
 const adjustments = defineCollection<StoredAdjustment>('adjustments');
 const adjustmentsByDate = defineQuery(adjustments, { where: ['userId'], orderBy: 'date' });
+
+const MOST_COPIED = 20;
 
 const settlementId = (userId: string, through: CalendarDate) => `${userId}_${through}`;
 
@@ -41,7 +51,12 @@ export const putAccount = (tx: Transaction, userId: string, account: BalanceAcco
   tx.put(accounts, userId, account);
 
 export const getPayrollFigures = async (db: Database, userId: string): Promise<PayrollFigures> =>
-  (await db.get(payrollFigures, userId)) ?? { openings: [], absentBefore: {}, importedDates: [] };
+  (await db.get(payrollFigures, userId)) ?? {
+    openings: [],
+    absentBefore: {},
+    importedDates: [],
+    latest: { after: null, adjustments: [] },
+  };
 
 export const putPayrollFigures = (tx: Transaction, userId: string, figures: PayrollFigures) =>
   tx.put(payrollFigures, userId, figures);
@@ -60,8 +75,27 @@ export const putSettlement = (tx: Transaction, userId: string, settlement: Settl
 
 export const findAdjustment = (db: Database, id: string) => db.get(adjustments, id);
 
-export const listAdjustmentsFrom = (db: Database, userId: string, from: CalendarDate) =>
-  db.list(adjustmentsByDate({ userId }, { from }));
+export async function listAdjustmentsFrom(db: Database, userId: string, from: CalendarDate) {
+  const { latest } = await getPayrollFigures(db, userId);
+  return latest.after && from <= latest.after
+    ? db.list(adjustmentsByDate({ userId }, { from }))
+    : latest.adjustments.filter(({ date }) => date >= from);
+}
 
-export const putAdjustment = (tx: Transaction, adjustment: StoredAdjustment) =>
-  tx.put(adjustments, adjustment.id, adjustment);
+export async function addAdjustments(tx: Transaction, userId: string, added: readonly StoredAdjustment[]) {
+  const { importedDates, latest, ...figures } = await getPayrollFigures(tx, userId);
+  const known = sortBy(
+    unionBy(added, latest.adjustments, ({ id }) => id),
+    ['date'],
+  );
+  const datedAfter = (after: CalendarDate | null) =>
+    known.filter(({ date }) => after === null || date > after);
+  const after = datedAfter(latest.after).at(-MOST_COPIED - 1)?.date ?? latest.after;
+  // These are stored first, since an import that is run again passes over the adjustments that it finds.
+  putPayrollFigures(tx, userId, {
+    ...figures,
+    importedDates: [...importedDates, ...new Set(added.map(({ date }) => date))],
+    latest: { after, adjustments: datedAfter(after) },
+  });
+  for (const adjustment of added) tx.put(adjustments, adjustment.id, adjustment);
+}

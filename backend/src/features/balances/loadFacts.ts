@@ -123,7 +123,7 @@ export async function loadFacts(given: Context, person: Person, reach: Reach = {
     ),
     readRoster(db, person.id, { from, to: monthEnd }),
     readRosterAhead(ctx, person, addDays(monthEnd, 1), candidate ? [...absences, candidate] : absences),
-    figures.importedDates.some((date) => date >= from) ? listAdjustmentsFrom(db, person.id, from) : [],
+    listAdjustmentsFrom(db, person.id, from),
     spentOpenings(ctx, person, figures.openings),
     loadHolidays(ctx, person, { from, to: lastForecastDate(today) }),
   ]);
