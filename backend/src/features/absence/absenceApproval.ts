@@ -7,6 +7,7 @@ import type { Task } from '@hourwell/domain/tasks';
 import type { Database } from '../../server';
 import { readAhead } from '../balances/readAhead';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
+import { employeeOf } from '../tasks/employeeOf';
 import { findAbsence } from './absenceRepository';
 import { saveAbsence } from './absenceWrites';
 import { figuresOf } from './figuresOf';
@@ -22,9 +23,12 @@ async function absenceOf(db: Database, { refId }: Task) {
 export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
   kind: 'approve_absence',
 
-  async describe(ctx, { task, employee }) {
-    const [absence, ready] = await Promise.all([absenceOf(ctx.db, task), readAhead(ctx, employee.id)]);
-    return figuresOf(ready, employee, absence);
+  readAhead: (ctx, refId, ownerId) =>
+    Promise.all([findAbsence(ctx.db, refId), ownerId && readAhead(ctx, ownerId)]),
+
+  async describe(ctx, { task }) {
+    const [absence, employee] = await Promise.all([absenceOf(ctx.db, task), employeeOf(ctx.db, task)]);
+    return figuresOf(ctx, employee, absence);
   },
 
   async decide(ctx, tx, { task, employee, decision }) {

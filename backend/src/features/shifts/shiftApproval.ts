@@ -7,6 +7,7 @@ import { loadSchedule } from '../schedule/loadPlan';
 import { noteRosterChange } from '../schedule/noteRosterChange';
 import { readRoster, replaceRoster } from '../schedule/rosterRepository';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
+import { employeeOf } from '../tasks/employeeOf';
 import { loadObstacles } from './loadObstacles';
 import { findOpenShift, findRequest, listPendingRequests, putOpenShift, putRequest } from './shiftRepository';
 import { denyPendingRequests } from './shiftRequests';
@@ -21,8 +22,13 @@ async function requestWithShift(db: Database, id: string) {
 export const shiftApproval: ApprovalHandler<ShiftRequestDetail> = {
   kind: 'approve_shift',
 
-  async describe(ctx, { task, employee }) {
-    const { request, shift } = await requestWithShift(ctx.db, task.refId);
+  readAhead: ({ db }, refId) => findRequest(db, refId),
+
+  async describe(ctx, { task }) {
+    const [{ request, shift }, employee] = await Promise.all([
+      requestWithShift(ctx.db, task.refId),
+      employeeOf(ctx.db, task),
+    ]);
     const [[obstacle], week, pending] = await Promise.all([
       loadObstacles(ctx, employee, [shift]),
       loadSchedule(ctx, employee, weekAround(shift.date)),

@@ -4,37 +4,46 @@ import { decisionMessage, messageIdsOf } from '@hourwell/domain/notifications';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { type Decision, isApproval, lacksComment, type Task, taskRefusal } from '@hourwell/domain/tasks';
+import { rememberingGets } from '../../database/rememberingGets';
 import type { CallContext, Database } from '../../server';
 import { markAsRead } from '../notifications/inbox';
 import { getNotices } from '../notifications/noticeRepository';
-import { getPeople, getPerson } from '../people/peopleRepository';
+import { getPerson } from '../people/peopleRepository';
+import { employeeOf } from './employeeOf';
 import { findTask, putDecidedTask } from './taskRepository';
 
-/** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
-async function loadApproval({ caller }: CallContext, db: Database, id: string) {
-  // Most items' ids start with their owner's, who can then be fetched in the same round trip.
-  const named = caller.managerOf.filter((personId) => id.includes(`-${personId}_`));
-  const [task, likelyOwners] = await Promise.all([findTask(db, id), getPeople(db, named)]);
-  if (!task || !isApproval(task.kind) || !mayApprove(caller, task.employeeId))
-    throw commonRefusal(task?.employeeId === caller.id ? 'forbidden' : 'not-found');
+/** Most items' ids start with their owner's, who can then be fetched in the task's round trip. */
+const likelyOwnerId = ({ caller }: CallContext, id: string) =>
+  caller.managerOf.find((personId) => id.includes(`-${personId}_`));
 
-  const employee =
-    likelyOwners.find((one) => one.id === task.employeeId) ?? (await getPerson(db, task.employeeId));
-  if (!employee) throw commonRefusal('not-found');
-  return { task: { ...task, kind: task.kind }, employee };
+/** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
+async function loadApproval(ctx: CallContext, db: Database, id: string) {
+  const ownerId = likelyOwnerId(ctx, id);
+  const [task] = await Promise.all([findTask(db, id), ownerId && getPerson(db, ownerId)]);
+  if (!task || !isApproval(task.kind) || !mayApprove(ctx.caller, task.employeeId))
+    throw commonRefusal(task?.employeeId === ctx.caller.id ? 'forbidden' : 'not-found');
+  return { ...task, kind: task.kind };
 }
 
-function handlerOf({ features }: CallContext, { kind }: Task) {
-  const handler = features.flatMap(({ approvals = [] }) => approvals).find((one) => one.kind === kind);
+const handlersOf = ({ features }: CallContext) => features.flatMap(({ approvals = [] }) => approvals);
+
+function handlerOf(ctx: CallContext, { kind }: Task) {
+  const handler = handlersOf(ctx).find((one) => one.kind === kind);
   if (!handler) throw new Error(`No feature handles ${kind}`);
   return handler;
 }
 
-/** The task is read before its item, so the revision is never newer than what the approver sees. */
-export async function describeApproval(ctx: CallContext, { id }: { id: string }): Promise<TaskDetail> {
-  const { task, employee } = await loadApproval(ctx, ctx.db, id);
+function readItemAhead(ctx: CallContext, id: string) {
+  const handler = handlersOf(ctx).find(({ kind }) => id.startsWith(`${kind}-`));
+  return handler?.readAhead?.(ctx, id.slice(handler.kind.length + 1), likelyOwnerId(ctx, id));
+}
+
+/** The task is read no later than its item, so the revision is never newer than what the approver sees. */
+export async function describeApproval(given: CallContext, { id }: { id: string }): Promise<TaskDetail> {
+  const ctx = { ...given, db: rememberingGets(given.db) };
+  const [task] = await Promise.all([loadApproval(ctx, ctx.db, id), readItemAhead(ctx, id)]);
   if (task.done) return { task, detail: null };
-  return { task, detail: await handlerOf(ctx, task).describe(ctx, { task, employee }) };
+  return { task, detail: await handlerOf(ctx, task).describe(ctx, { task }) };
 }
 
 export const decideApproval = (
@@ -43,7 +52,7 @@ export const decideApproval = (
 ) =>
   ctx.db.transaction(async (tx): Promise<TaskDetail> => {
     const { caller, now } = ctx;
-    const [{ task, employee }, noticesOfIt] = await Promise.all([
+    const [task, noticesOfIt] = await Promise.all([
       loadApproval(ctx, tx, id),
       getNotices(tx, caller.id, messageIdsOf({ revision })),
     ]);
@@ -59,6 +68,7 @@ export const decideApproval = (
       by: { id: caller.id, name: caller.name },
       at: now,
     };
+    const employee = await employeeOf(tx, task);
     await handlerOf(ctx, task).decide(ctx, tx, { task, employee, decision });
 
     const decided = { ...task, done: true, decision };

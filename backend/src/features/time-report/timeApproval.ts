@@ -1,5 +1,5 @@
 import type { ReportView } from '@hourwell/api/time-report';
-import type { DateRange } from '@hourwell/domain/calendar';
+import { calendarDateSchema, type DateRange } from '@hourwell/domain/calendar';
 import type { Person } from '@hourwell/domain/people';
 import { rangeOver } from '@hourwell/domain/schedule';
 import type { Decision } from '@hourwell/domain/tasks';
@@ -15,11 +15,12 @@ import { loadFacts } from '../balances/loadFacts';
 import { prepareSettlement } from '../balances/prepareSettlement';
 import { readRoster } from '../schedule/rosterRepository';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
+import { employeeOf } from '../tasks/employeeOf';
 import { openTask } from '../tasks/taskWrites';
 import { withCorrectionsTakenBack } from './corrections';
 import { loadTimesheet, reportsAround } from './loadTimesheet';
 import { getReport, putReportWithStatus } from './reportRepository';
-import { viewReport } from './viewReport';
+import { readViewAhead, viewReport } from './viewReport';
 
 const decided = (report: TimeReport, { outcome, comment, by, at }: Decision): TimeReport => ({
   ...report,
@@ -69,8 +70,12 @@ async function reject(
 
 export const timeApproval: ApprovalHandler<ReportView> = {
   kind: 'approve_time',
-  async describe(ctx, { task, employee }) {
-    const view = await viewReport(ctx, employee, task.dates);
+  async readAhead(ctx, refId, ownerId) {
+    const date = calendarDateSchema.safeParse(refId.split('_').at(-1)).data;
+    if (ownerId && date) await readViewAhead(ctx, ownerId, date);
+  },
+  async describe(ctx, { task }) {
+    const view = await viewReport(ctx, await employeeOf(ctx.db, task), task.dates);
     // Corrections on later reports are decided with those.
     const elsewhere = view.sheet.elsewhere.filter(({ date }) => date < task.dates.from);
     return { ...view, sheet: { ...view.sheet, elsewhere } };

@@ -5,13 +5,28 @@ import { periodAround } from '@hourwell/domain/organisation';
 import { type Person, termsOn } from '@hourwell/domain/people';
 import { isCorrection, timeRefusal } from '@hourwell/domain/time-report';
 import type { Context } from '../../server';
+import { getLatestAbsences } from '../absence/absenceRepository';
 import { getPunchState } from '../punch/punchRepository';
+import { readRoster } from '../schedule/rosterRepository';
 import { loadTimesheet } from './loadTimesheet';
+import { getProgress, getReport } from './reportRepository';
 
 export function periodStarting({ organisation }: Context, start: CalendarDate) {
   const period = periodAround(start, organisation.periods);
   if (period.from !== start) throw timeRefusal('no-such-period');
   return period;
+}
+
+/** The gets that `viewReport` begins with, for a database that remembers them. */
+export function readViewAhead({ db, organisation }: Context, userId: string, date: CalendarDate) {
+  const period = periodAround(date, organisation.periods);
+  return Promise.all([
+    getReport(db, userId, period),
+    getProgress(db, userId),
+    readRoster(db, userId, period),
+    getLatestAbsences(db, userId),
+    getPunchState(db, userId),
+  ]);
 }
 
 export async function viewReport(ctx: Context, person: Person, period: DateRange): Promise<ReportView> {
