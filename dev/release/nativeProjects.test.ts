@@ -75,6 +75,10 @@ describe('the Android project', () => {
     expect(kotlin('MainApplication')).toMatch(/Bugsnag\.start\(this\)\s+loadReactNative/);
   });
 
+  test('bundles the app anew for each release', () => {
+    expect(gradle).toMatch(/"createBundleReleaseJsAndAssets".*\s+outputs\.upToDateWhen \{ false \}/);
+  });
+
   test('releases with no debug key, no cleartext and no backup', () => {
     expect(gradle).toMatch(/release \{\s+signingConfig signingConfigs\.release/);
     // React Native's Gradle plugin sets this placeholder to false in a release.
