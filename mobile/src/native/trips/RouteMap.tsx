@@ -1,4 +1,5 @@
 import type { Position } from '@hourwell/domain/trips';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { RouteViewProps } from '../../services/trips';
@@ -8,11 +9,16 @@ const coordinateOf = ({ lat, lng }: Position) => ({ latitude: lat, longitude: ln
 
 export function RouteMap({ stretches, start, end, area, fixed }: RouteViewProps) {
   const { tones } = useTheme();
+  const [ready, setReady] = useState(false);
   const region = { ...coordinateOf(area), latitudeDelta: area.latSpan, longitudeDelta: area.lngSpan };
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      {...(fixed ? { region } : { initialRegion: region })}
+      initialRegion={region}
+      // Until it has a size, the map only guesses the zoom. After that it moves whenever the region changes.
+      region={ready ? region : undefined}
+      onMapReady={() => setReady(true)}
+      moveOnMarkerPress={false}
       scrollEnabled={!fixed}
       zoomEnabled={!fixed}
       rotateEnabled={false}

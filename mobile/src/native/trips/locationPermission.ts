@@ -41,9 +41,9 @@ export async function askFor(question: LocationQuestion): Promise<LocationAnswer
   if (!isIos()) {
     // Android 12 ignores a request for fine location that does not name coarse location too.
     const answers = await requestMultiple([ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]);
-    return answerOf(
-      answers[question === 'precise' ? ANDROID.ACCESS_FINE_LOCATION : ANDROID.ACCESS_COARSE_LOCATION],
-    );
+    if (question === 'while-in-use') return answerOf(answers[ANDROID.ACCESS_COARSE_LOCATION]);
+    // The library leaves coarse location out once it is granted, so `denied` may mean that no prompt came.
+    return answers[ANDROID.ACCESS_FINE_LOCATION] === 'granted' ? 'granted' : 'blocked';
   }
   if (question === 'while-in-use') return answerOf(await request(IOS.LOCATION_WHEN_IN_USE));
   return BackgroundGeolocation.requestTemporaryFullAccuracy(PRECISE_PURPOSE).then(

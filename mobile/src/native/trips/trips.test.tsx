@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { fireEvent, render } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import BlobUtil from 'react-native-blob-util';
@@ -22,13 +22,18 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   Polyline: 'Polyline',
 }));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({
+  // The person backs out.
+  open: jest.fn(async ({ failOnCancel = true }) => {
+    if (failOnCancel) throw new Error('Not shared');
+    return { success: false, dismissedAction: true };
+  }),
+}));
 jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { CacheDir: '/cache' },
     exists: jest.fn(),
     unlink: jest.fn(),
-    mkdir: jest.fn(),
     writeFile: jest.fn(),
   },
 }));
@@ -121,6 +126,19 @@ test('a long drive is read from the store a page at a time', async () => {
 
 test.each([
   ['ios', {}, {}, { permission: 'not-granted' }],
+  // Screen Time or device management forbids location.
+  [
+    'ios',
+    { LOCATION_WHEN_IN_USE: 'unavailable', LOCATION_ALWAYS: 'unavailable' },
+    {},
+    { permission: 'blocked' },
+  ],
+  [
+    'ios',
+    { LOCATION_WHEN_IN_USE: 'granted', LOCATION_ALWAYS: 'blocked' },
+    {},
+    { permission: 'while-in-use' },
+  ],
   [
     'ios',
     { LOCATION_WHEN_IN_USE: 'blocked' },
@@ -150,10 +168,10 @@ test.each([
   expect(await phone(os, statuses, provider).location.access()).toMatchObject(access);
 });
 
-test('Android is asked for fine and coarse location together', async () => {
+test('Android is asked for fine and coarse location together, and a refusal of fine leads on to Settings', async () => {
   const { location } = phone('android');
   requestMultiple.mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'granted' });
-  expect([await location.ask('while-in-use'), await location.ask('precise')]).toEqual(['granted', 'denied']);
+  expect([await location.ask('while-in-use'), await location.ask('precise')]).toEqual(['granted', 'blocked']);
   expect(requestMultiple).toHaveBeenCalledWith([FINE, COARSE]);
   await location.openSettings('location');
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
@@ -205,12 +223,33 @@ test('Android has no map without a key, and a map draws a gap as a dashed line',
   });
 });
 
-test('a file is shared from the cache, where Android can serve it', async () => {
-  await phone('android').shareFile({ name: 'log.csv', type: 'text/csv', text: 'å' });
-  expect(BlobUtil.fs.writeFile).toHaveBeenCalledWith('/cache/shared/log.csv', 'å', 'utf8');
-  expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/shared/log.csv',
-    type: 'text/csv',
-    failOnCancel: false,
-  });
+test('a map is fitted to the route again once it is ready, and follows it from then on', () => {
+  const { RouteMap } = phone('ios');
+  const start = { lat: 59, lng: 17 };
+  const across = (span) => (
+    <RouteMap
+      fixed
+      stretches={[]}
+      start={start}
+      end={start}
+      area={{ ...start, latSpan: span, lngSpan: span }}
+    />
+  );
+  const region = (span) => ({ latitude: 59, longitude: 17, latitudeDelta: span, longitudeDelta: span });
+  const map = render(across(1));
+  expect(map.root.props).toMatchObject({ initialRegion: region(1), region: undefined });
+  fireEvent(map.root, 'mapReady');
+  expect(map.root.props.region).toEqual(region(1));
+  map.rerender(across(2));
+  expect(map.root.props.region).toEqual(region(2));
+});
+
+test('a file is shared from the cache with its byte order mark, and backing out is no failure', async () => {
+  await phone('android').shareFile({ name: 'log.csv', type: 'text/csv', text: '\ufeffå' });
+  const [path, data, encoding] = BlobUtil.fs.writeFile.mock.lastCall;
+  expect([path, encoding]).toEqual(['/cache/shared/log.csv', 'base64']);
+  expect(Buffer.from(data, encoding).toString('hex')).toBe('efbbbfc3a5');
+  expect(Share.open).toHaveBeenCalledWith(
+    expect.objectContaining({ url: 'file:///cache/shared/log.csv', type: 'text/csv', title: 'log.csv' }),
+  );
 });
