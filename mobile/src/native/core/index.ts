@@ -3,13 +3,12 @@ import { instant } from '@hourwell/domain/calendar';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
 import type { AppConfig } from '../../config/AppConfig';
 import type { CoreServices } from '../../services/core';
-import { firebaseAccounts } from '../../services/firebaseAccounts';
 import { openSignInPage } from './openSignInPage';
+import { phoneAccounts } from './phoneAccounts';
 import { privateFiles } from './privateFiles';
 
 export const hideSplash = () => void BootSplash.hide({ fade: true });
@@ -25,7 +24,7 @@ export function nativeCoreServices(config: AppConfig): CoreServices {
     transport: httpTransport,
     storage,
     files: privateFiles,
-    accounts: firebaseAccounts(initializeAuth(app, { persistence: getReactNativePersistence(storage) })),
+    accounts: phoneAccounts(app, storage),
     openSignInPage,
     onReconnect(listener) {
       let last: string | null = null;
