@@ -34,3 +34,15 @@ test('a press from before anyone listened is told once', async () => {
   notifier.onPress(listener);
   expect(listener.mock.calls).toEqual([['p']]);
 });
+
+test('Android tells of the press that started the app once, though it keeps answering with it', async () => {
+  Platform.OS = 'android';
+  notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'n', data: { payload: 'p' } } });
+  const notifier = createNotifier();
+  const listeners = [jest.fn(), jest.fn()];
+  for (const listener of listeners) {
+    notifier.onPress(listener);
+    await notifee.getInitialNotification();
+  }
+  expect(listeners.map(({ mock }) => mock.calls)).toEqual([[['p']], []]);
+});

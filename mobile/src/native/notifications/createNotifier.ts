@@ -37,10 +37,12 @@ const forNotifee = async ({
 export function createNotifier(): Notifier {
   let listener: ((payload: string) => void) | null = null;
   let unheard: string | null = null;
+  const pressedIds = new Set<string | undefined>();
 
   function pressed(notification?: Notification) {
     const payload = notification?.data?.payload;
     if (typeof payload !== 'string') return;
+    pressedIds.add(notification?.id);
     if (listener) listener(payload);
     else unheard = payload;
   }
@@ -75,9 +77,12 @@ export function createNotifier(): Notifier {
       listener = next;
       if (unheard) next(unheard);
       unheard = null;
-      // iOS tells of the press that started the app with an event. Android has to be asked.
+      // iOS tells of the press that started the app with an event. Android has to be asked, and
+      // may answer with a press that was told before.
       if (Platform.OS === 'android')
-        void notifee.getInitialNotification().then((initial) => pressed(initial?.notification));
+        void notifee.getInitialNotification().then((initial) => {
+          if (initial && !pressedIds.has(initial.notification.id)) pressed(initial.notification);
+        });
       return () => (listener = null);
     },
   };
