@@ -75,6 +75,13 @@ describe('the Android project', () => {
     expect(kotlin('MainApplication')).toMatch(/Bugsnag\.start\(this\)\s+loadReactNative/);
   });
 
+  test("keeps all of OkHttp at the version that the cropper's uCrop brings", () => {
+    expect(read('../node_modules/react-native-image-crop-picker/android/build.gradle')).toContain(
+      'ucrop:2.2.11',
+    );
+    expect(gradle).toContain('platform("com.squareup.okhttp3:okhttp-bom:5.1.0")');
+  });
+
   test('bundles the app anew for each release', () => {
     expect(gradle).toMatch(/"createBundleReleaseJsAndAssets".*\s+outputs\.upToDateWhen \{ false \}/);
   });

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Hourwell</string>
+    <string name="app_name" translatable="false">Hourwell</string>
 </resources>
