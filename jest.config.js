@@ -11,16 +11,18 @@ const shipsUncompiled = [
   'react-error-boundary',
 ];
 
+const fromApp = (file) => require.resolve(file, { paths: [`${__dirname}/mobile`] });
+
 const onPlatform = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-  resolver: 'react-native-reanimated/jest/resolver.js',
+  resolver: fromApp('react-native-reanimated/jest/resolver.js'),
   roots: ['<rootDir>/mobile', '<rootDir>/dev/screen-tests'],
   testMatch,
-  transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: require.resolve('./mobile/babel.config.js') }] },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { configFile: fromApp('./babel.config.js') }] },
   transformIgnorePatterns: [`node_modules/(?!${shipsUncompiled.join('|')})`],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [fromApp('react-native-gesture-handler/jestSetup')],
   setupFilesAfterEnv: ['<rootDir>/mobile/jest.setup.js'],
 });
 

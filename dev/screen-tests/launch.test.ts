@@ -3,7 +3,9 @@ import { accountShelf } from '@hourwell/mobile/src/store/Shelf';
 import { createSignInState } from '@hourwell/mobile/src/store/SignInState';
 import { memoryAccounts, memoryDisk } from '../testing/memoryPhone';
 
-const pause = (ms = 0) => new Promise((resolve) => setTimeout(resolve, ms));
+jest.useFakeTimers();
+
+const pause = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const stalledAccounts = { onChange: () => () => undefined };
 
 /** Runs the app's sign-in state once, and returns where it ended. */

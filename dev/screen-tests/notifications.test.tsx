@@ -24,7 +24,7 @@ const reminder = { at: NOW + DAY, message: reminderMessage(task) };
 const settled = (event) =>
   act(async () => {
     event?.();
-    await new Promise((resolve) => setTimeout(resolve, 50));
+    await jest.advanceTimersByTimeAsync(50);
   });
 
 async function openApp({ reminders = [], answers = {}, services = {} } = {}) {

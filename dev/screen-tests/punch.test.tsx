@@ -1,9 +1,9 @@
 import { punchRefusal } from '@hourwell/domain/punch';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from './press';
 import { NOW, renderApp } from './renderApp';
 
 const HOUR = 3600_000;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const accept = ({ punches: [punch] }) => ({ answers: [{ id: punch.id, refusal: null }], state: punch });
 const sent = (calls) =>
   calls.filter(({ path }) => path === 'punch/sync').flatMap(({ input }) => input.punches);
@@ -27,7 +27,6 @@ test('a double tap makes one punch', async () => {
   await renderApp();
   await press('Punch in');
   await press('Punch out');
-  await act(async () => undefined);
   expect(screen.getByText('1 punch waiting to be sent')).toBeVisible();
 });
 

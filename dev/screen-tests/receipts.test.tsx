@@ -3,6 +3,7 @@ import { claimsFeature } from '@hourwell/mobile/src/features/claims';
 import { receiptsFeature } from '@hourwell/mobile/src/features/receipts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
+import { press } from './press';
 import { NOW, renderApp } from './renderApp';
 
 const sek = (minor) => ({ minor, currency: 'SEK' });
@@ -56,10 +57,6 @@ const openCamera = ({ permission = 'granted', services, ...scene } = {}) =>
     ...scene,
   });
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 const field = (label) => screen.getByLabelText(label);
 const inputs = (calls, path) => calls.filter((call) => call.path === path).map(({ input }) => input);
 const keptFiles = ({ files }) => files.list('receipts-1/anna');

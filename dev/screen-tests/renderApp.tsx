@@ -9,11 +9,15 @@ import { homeFeature } from '@hourwell/mobile/src/features/home';
 import { punchFeature } from '@hourwell/mobile/src/features/punch';
 import { isTab } from '@hourwell/mobile/src/navigation/defineScreen';
 import type { DeviceServices } from '@hourwell/mobile/src/services/DeviceServices';
+import { jest } from '@jest/globals';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { crashStandIns } from '../stand-ins/crashes';
 import { memoryAccounts, memoryDisk } from '../testing/memoryPhone';
+
+// Time passes only while a test waits, so no timer fires between its steps or outlasts it.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
 interface Scene {
   /** Home and punching are always there. */

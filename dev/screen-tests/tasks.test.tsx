@@ -3,6 +3,7 @@ import { taskRefusal } from '@hourwell/domain/tasks';
 import { tasksFeature } from '@hourwell/mobile/src/features/tasks';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { press } from './press';
 import { NOW, renderApp } from './renderApp';
 
 const task = {
@@ -13,7 +14,6 @@ const task = {
   dates: { from: '2026-02-01', to: '2026-02-28' },
   deadline: NOW + 3600_000,
 };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const openTask = (answers) =>
   renderApp({

@@ -3,10 +3,10 @@ import { scheduleFeature } from '@hourwell/mobile/src/features/schedule';
 import { timeReportFeature } from '@hourwell/mobile/src/features/time-report';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { emptySheet, punched } from '../../packages/domain/src/time-report/timesheet.fixture';
+import { press } from './press';
 import { renderApp } from './renderApp';
 
 const MONDAY = 'Mon 2 Mar, Ordinary time';
-const press = async (name) => fireEvent.press(await screen.findByText(name));
 
 /** A server that holds March's sheet and runs the real rules on it. */
 function serverFor(mode) {
@@ -47,7 +47,7 @@ test('a cell that is not hours keeps its text, says why and holds up submitting'
   await show(serverFor('period').answers);
   await typeInCell('7;5');
   expect(await screen.findByText('“7;5” on 2 Mar is not saved')).toBeOnTheScreen();
-  await act(() => press('Submit period'));
+  await press('Submit period');
   expect(screen.getByLabelText(MONDAY)).toHaveDisplayValue('7;5');
   expect(screen.queryByText('Submit')).toBeNull();
 });
@@ -86,7 +86,7 @@ test('submitting stops when a punch has changed the report since it was reviewed
 test('submitting sends a queued punch first, and does not go ahead without it', async () => {
   const server = serverFor('day');
   const offline = await renderApp();
-  fireEvent.press(await screen.findByRole('button', { name: 'Punch in' }));
+  await press('Punch in');
   await screen.findByText('1 punch waiting to be sent');
   offline.unmount();
 

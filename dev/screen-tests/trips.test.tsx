@@ -7,16 +7,12 @@ import { createFakeGps, NEW_PHONE } from '../stand-ins/trips/createFakeGps';
 import { driveFaults } from '../stand-ins/trips/driveFaults';
 import { memoryDisk } from '../testing/memoryPhone';
 import { simulateDrive, simulateParking } from '../testing/simulateDrive';
+import { press } from './press';
 import { NOW, renderApp } from './renderApp';
 
 const drive = simulateDrive({ km: 2, start: NOW });
 const kmOf = (fixes) => fixes.reduce((sum, fix) => sum + fix.speed, 0) / 1000;
 const button = (name) => screen.findByRole('button', { name });
-const settle = () => act(async () => undefined);
-async function press(name) {
-  fireEvent.press(await button(name));
-  await settle();
-}
 const type = (fields) =>
   Object.entries(fields).forEach(([label, text]) => fireEvent.changeText(screen.getByLabelText(label), text));
 const places = { From: 'Office', To: 'Plant', Purpose: 'Service' };
