@@ -11,13 +11,13 @@ test('the scheduled function reaches every organisation and feature, also past a
   const { scheduledWork } = createFunctions(
     () => services,
     [
-      { scheduled: ({ organisation }) => Promise.reject(new Error(`Trouble in ${organisation.id}`)) },
+      { scheduled: () => Promise.reject(new Error('Trouble')) },
       { scheduled: async ({ organisation }) => reached.push(organisation.id) },
     ],
   );
 
   await expect(scheduledWork.run({ scheduleTime: new Date().toISOString() })).rejects.toThrow(
-    /Trouble in first.*Trouble in second/,
+    /first: Error: Trouble\s+at .*second: Error: Trouble\s+at /s,
   );
   expect(reached).toEqual(['first', 'second']);
 });
