@@ -35,8 +35,8 @@ test('a token that cannot be renewed offline signs nobody out', async () => {
   expect(client.onSignedOut).not.toHaveBeenCalled();
 });
 
-test.each([200, 401])(
-  'a captive portal’s page with status %i is neither a success nor a refusal',
+test.each([200, 400, 401])(
+  'a page from a captive portal or from Cloud Functions, with status %i, is no success and no refusal',
   async (status) => {
     const client = clientWith(async () => ({ status, data: '<html>Welcome</html>' }));
     await expect(client.call(save, {})).rejects.toMatchObject({ reason: 'server' });
