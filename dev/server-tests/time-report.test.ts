@@ -1,11 +1,13 @@
 import { requestAbsenceChange } from '@hourwell/api/absence';
+import { syncPunches } from '@hourwell/api/punch';
+import { getTask } from '@hourwell/api/tasks';
 import { editTimeReport } from '@hourwell/api/time-report';
 import { balanceSummary } from '@hourwell/backend/features/balances/balanceSummary';
 import { describe, expect, it } from 'vitest';
 import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
 import { decide } from '../testing/decide';
-import { reportTime } from '../testing/reportTime';
+import { punchAt, reportTime } from '../testing/reportTime';
 
 const MON = '2026-09-07';
 
@@ -81,6 +83,17 @@ describe('submitting and deciding', () => {
     });
     expect((await september.submit()).status).toBe('approved');
     await expect(september.addRow(MON, { minutes: 30 })).rejects.toThrow('read-only');
+  });
+
+  it.each([
+    ['2026-09-30 08:00', 'in'],
+    ['2026-10-02 08:00', undefined],
+  ])('shows the approver an open punch only if it is in the period: %s', async (moment, shown) => {
+    const { org, september } = await afterSeptember('anna');
+    await org.as('anna').call(syncPunches, { punches: [punchAt('in', moment)] });
+    const { id } = await september.submit();
+    const { detail } = await org.as('maria').call(getTask, { id: `approve_time-${id}` });
+    expect(detail.punch?.type).toBe(shown);
   });
 
   it('goes in date order', async () => {

@@ -1,9 +1,10 @@
 import type { ReportView } from '@hourwell/api/time-report';
-import { calendarDateSchema, type DateRange } from '@hourwell/domain/calendar';
+import { calendarDateSchema, dateAt, type DateRange } from '@hourwell/domain/calendar';
 import type { Person } from '@hourwell/domain/people';
 import { rangeOver } from '@hourwell/domain/schedule';
 import type { Decision } from '@hourwell/domain/tasks';
 import {
+  isScheduleHeldElsewhere,
   nextToApprove,
   reviewOf,
   rowsToSettle,
@@ -76,9 +77,13 @@ export const timeApproval: ApprovalHandler<ReportView> = {
   },
   async describe(ctx, { task }) {
     const view = await viewReport(ctx, await employeeOf(ctx.db, task), task.dates);
-    // Corrections on later reports are decided with those.
-    const elsewhere = view.sheet.elsewhere.filter(({ date }) => date < task.dates.from);
-    return { ...view, sheet: { ...view.sheet, elsewhere } };
+    // Corrections on later reports are decided with those, and show only where they lessen what this one pays.
+    const elsewhere = view.sheet.elsewhere.filter(
+      ({ date }) => date < task.dates.from || isScheduleHeldElsewhere(view.sheet, date),
+    );
+    const isOpenInPeriod =
+      view.punch?.type === 'in' && dateAt(view.punch.at, view.sheet.zone) <= task.dates.to;
+    return { ...view, punch: isOpenInPeriod ? view.punch : null, sheet: { ...view.sheet, elsewhere } };
   },
   decide: (ctx, tx, { task, employee, decision }) =>
     (decision.outcome === 'approved' ? approve : reject)(ctx, tx, employee, task.dates, decision),

@@ -60,6 +60,14 @@ function workDateOfPunch(at: Instant, days: readonly PlannedDay[], zone: string)
 const isAsScheduled = (row: TimeRow) =>
   row.source === 'schedule' && row.timeCode === ORDINARY && row.replacesShiftId !== null;
 
+/** Those stay only where a correction gives the rest of their shift. */
+const withoutAsScheduled = (rows: readonly TimeRow[]) =>
+  rows.filter(
+    (row) =>
+      !isAsScheduled(row) ||
+      rows.some((other) => other.replacesShiftId === row.replacesShiftId && !isAsScheduled(other)),
+  );
+
 function byCode(rows: readonly TimeRow[], date: CalendarDate, rules: Rules) {
   const worked = { ordinary: 0, hasOrdinary: false, coded: [] as Workday['coded'] };
   for (const { timeCode, minutes } of rows) {
@@ -126,7 +134,8 @@ export function workdays(facts: Facts, range: DateRange, view: Viewpoint): Map<C
       }))
       .filter(({ minutes }) => minutes > 0);
 
-    const rows = (rowsByDate.get(date) ?? []).filter((row) => mode !== 'discrepancy' || !isAsScheduled(row));
+    const stored = rowsByDate.get(date) ?? [];
+    const rows = mode === 'discrepancy' ? withoutAsScheduled(stored) : stored;
     const granted = absences.filter(({ status }) => withPending || status === 'approved');
     const worked = date > asOf ? [] : workedRows(planned, rows, granted, zone);
     const { ordinary, hasOrdinary, coded } = byCode(worked, date, rules);

@@ -1,5 +1,5 @@
-import type { Absence, AbsenceType } from '../absence';
-import type { CalendarDate } from '../calendar';
+import { type Absence, type AbsenceType, pendingChange } from '../absence';
+import type { CalendarDate, DateRange } from '../calendar';
 import type { PlannedDay, TimeAway } from '../schedule';
 import type { TimeCode } from './settings';
 import { isEditable, type TimeReport } from './TimeReport';
@@ -9,12 +9,17 @@ import { rowsLessAbsence, workedRows } from './workedRows';
 export interface SheetAbsence extends TimeAway, Pick<AbsenceType, 'name' | 'draws'> {
   id: string;
   pending: boolean;
+  /** The dates whose cancellation waits for a decision. */
+  cancelling?: DateRange;
 }
 
 export const sheetAbsence = (absence: Absence): SheetAbsence => {
   const { id, from, to, fromTime, toTime, cancelledDates, type, status } = absence;
   const { name, draws } = type;
-  return { id, from, to, fromTime, toTime, cancelledDates, name, draws, pending: status === 'pending' };
+  const change = pendingChange(absence);
+  const cancelling = change?.kind === 'cancel' ? { from: change.from, to: change.to } : undefined;
+  const pending = status === 'pending';
+  return { id, from, to, fromTime, toTime, cancelledDates, name, draws, pending, cancelling };
 };
 
 /** A report with all that its rules need to know. The app and the server run the same rules on it. */

@@ -1,4 +1,4 @@
-import { matchingShift } from '../schedule';
+import { matchingShift, type PlannedDay } from '../schedule';
 import { addRows, checkRestoredShifts, removeRows, setAside } from './changeRows';
 import { lineKey } from './gridLines';
 import { answerSuggestion } from './punchSuggestion';
@@ -8,15 +8,26 @@ import { rowFromEntry } from './rowFromEntry';
 import { ORDINARY } from './settings';
 import { isCorrection } from './TimeReport';
 import { orRefusal, timeRefusal } from './timeRefusal';
-import { isPunched, ordinaryRow, type TimeRow } from './TimeRow';
-import { isOpen, plannedOn, type Timesheet, withReport, workedOn } from './Timesheet';
-import { standingShifts } from './workedRows';
+import { isPunched, ordinaryRow, type TimeRow, totalMinutes } from './TimeRow';
+import { isOpen, plannedOn, rowsOn, type Timesheet, withReport, workedOn } from './Timesheet';
+import { scheduledRows, standingShifts } from './workedRows';
 
 const EDITS_REMEMBERED = 50;
 
+/** The shifts that were approved as scheduled in part, as around leave, and that have had no correction yet. */
+function shiftsApprovedInPart(sheet: Timesheet, day: PlannedDay, rowId: string) {
+  const rows = rowsOn(sheet, day.date);
+  const scheduled = rows.filter(({ source }) => source === 'schedule');
+  const entered = rows.filter(({ id, source }) => source !== 'schedule' && id !== rowId);
+  return standingShifts(day, entered).filter((shift) => {
+    const approved = totalMinutes(scheduled.filter((row) => row.replacesShiftId === shift.id));
+    return approved > 0 && approved < totalMinutes(scheduledRows(shift, [], sheet.zone));
+  });
+}
+
 /**
  * A correction only adds, since the shifts of its date belong to another report. But ordinary time for a shift that
- * was handed in with no hours, as for leave since cancelled, is that shift, which the balances would count as well.
+ * was handed in short, as for leave since cancelled, is the rest of that shift, which the balances would count as well.
  */
 function shiftOfCorrection(sheet: Timesheet, { id, date, time, timeCode }: RowEntry) {
   const day = plannedOn(sheet, date);
@@ -25,7 +36,8 @@ function shiftOfCorrection(sheet: Timesheet, { id, date, time, timeCode }: RowEn
     day,
     workedOn(sheet, date).filter((row) => row.id !== id),
   );
-  return ('minutes' in time ? unworked[0] : matchingShift({ date, ...time }, unworked))?.id ?? null;
+  if ('minutes' in time) return (unworked[0] ?? shiftsApprovedInPart(sheet, day, id)[0])?.id ?? null;
+  return matchingShift({ date, ...time }, unworked)?.id ?? null;
 }
 
 function saveRow(sheet: Timesheet, entry: RowEntry) {

@@ -80,8 +80,15 @@ export const rowsFromSchedule = (sheet: Timesheet, dates: readonly CalendarDate[
       return shifts.flatMap((shift) => scheduledRows(shift, taken, sheet.zone));
     });
 
+const ownRowsOn = (sheet: Timesheet, date: CalendarDate) =>
+  workedOn(sheet, date).filter((row) => !sheet.elsewhere.includes(row));
+
+/** Whether a correction on another report holds some of that day's scheduled time. */
+export const isScheduleHeldElsewhere = (sheet: Timesheet, date: CalendarDate) =>
+  totalMinutes(ownRowsOn(sheet, date)) !== totalMinutes(workedOn({ ...sheet, elsewhere: [] }, date));
+
 /** All the time that approving the report pays for, as rows. */
 export const rowsToSettle = (sheet: Timesheet) => [
   ...correctionsOf(sheet),
-  ...daysOfPeriod(sheet).flatMap(({ date }) => inClockOrder(workedOn({ ...sheet, elsewhere: [] }, date))),
+  ...daysOfPeriod(sheet).flatMap(({ date }) => inClockOrder(ownRowsOn(sheet, date))),
 ];

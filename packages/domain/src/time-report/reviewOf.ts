@@ -1,3 +1,4 @@
+import { isWithin, laterDate } from '../calendar';
 import { type Minutes, sumMinutes } from '../minutes';
 import { type GridLine, gridLines, lineKey } from './gridLines';
 import type { PunchSuggestion } from './punchSuggestion';
@@ -20,6 +21,7 @@ export interface ReportReview {
   /** Days on which reported work fills most of an approved absence, so that one of the two is likely wrong. */
   workedWhileAbsent: ReportDay[];
   suggestions: PunchSuggestion[];
+  /** An application for its scheduled time, or a request to cancel one, waits for a decision. */
   hasPendingAbsence: boolean;
 }
 
@@ -27,6 +29,15 @@ function isWorkedWhileAbsent({ absences, workedMinutes, targetMinutes }: ReportD
   const absent = totalMinutes(absences.filter(({ pending }) => !pending));
   return absent > 0 && workedMinutes > 0 && workedMinutes > targetMinutes - absent / 2;
 }
+
+const awaitsCancellation = (sheet: Timesheet, { date, counted, absences }: ReportDay) =>
+  counted &&
+  sheet.absences.some(
+    ({ id, from, cancelling }) =>
+      cancelling &&
+      isWithin(laterDate(date, from), cancelling) &&
+      absences.some((absence) => absence.id === id),
+  );
 
 export function reviewOf(sheet: Timesheet): ReportReview {
   const days = reportDays(sheet);
@@ -52,6 +63,7 @@ export function reviewOf(sheet: Timesheet): ReportReview {
     unreported: days.filter((day) => day.unreportedMinutes > 0),
     workedWhileAbsent: days.filter(isWorkedWhileAbsent),
     suggestions: [...lateSuggestions(sheet), ...days.flatMap((day) => day.suggestion ?? [])],
-    hasPendingAbsence: absences.some(({ pending }) => pending),
+    hasPendingAbsence:
+      absences.some(({ pending }) => pending) || days.some((day) => awaitsCancellation(sheet, day)),
   };
 }

@@ -45,13 +45,17 @@ export function scheduledRows(shift: Shift, gaps: readonly Span[], zone: string)
   });
 }
 
-/** A row filled from the schedule says no more than the schedule did, so absence approved since takes its place. */
+/**
+ * A row filled from the schedule says no more than the schedule did, so absence approved since takes its place,
+ * and it is void on a day that has since fallen outside employment.
+ */
 export function rowsLessAbsence(
-  { date, shifts }: PlannedDay,
+  { date, shifts, counted }: PlannedDay,
   rows: readonly TimeRow[],
   absences: readonly TimeAway[],
   zone: string,
 ): readonly TimeRow[] {
+  if (!counted) return rows.filter(({ source }) => source !== 'schedule');
   return rows.flatMap((row) => {
     const shift = row.source === 'schedule' && shifts.find(({ id }) => id === row.replacesShiftId);
     if (!shift) return row;
@@ -90,7 +94,8 @@ export function workedRows(
   zone: string,
 ): readonly TimeRow[] {
   const standing = standingShifts(day, rows);
-  if (standing.length === 0) return rowsLessAbsence(day, rows, absences, zone);
+  const entered = rowsLessAbsence(day, rows, absences, zone);
+  if (standing.length === 0) return entered;
   const gaps = [...awaySpans(day.date, absences), ...rows.flatMap((row) => rowSpans(day.date, row, zone))];
-  return [...standing.flatMap((shift) => scheduledRows(shift, gaps, zone)), ...rows];
+  return [...standing.flatMap((shift) => scheduledRows(shift, gaps, zone)), ...entered];
 }
