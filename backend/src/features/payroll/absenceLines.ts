@@ -4,7 +4,13 @@ import { type CalendarDate, isWithin } from '@hourwell/domain/calendar';
 import { sumMinutes } from '@hourwell/domain/minutes';
 import type { Organisation } from '@hourwell/domain/organisation';
 import { awaySpan, overlapOf, type PlannedDay } from '@hourwell/domain/schedule';
-import { rowSpans, type TimeRow, totalMinutes } from '@hourwell/domain/time-report';
+import {
+  rowsLessAbsence,
+  rowSpans,
+  type TimeCode,
+  type TimeRow,
+  totalMinutes,
+} from '@hourwell/domain/time-report';
 import type { AbsenceLine, TimeLine } from './PayrollLines';
 import { timeLineOf } from './timeLines';
 
@@ -15,6 +21,13 @@ export interface AbsenceDay {
   scheduledMinutes: number;
   /** Time that was approved as worked on schedule before the absence was known, and that it takes the place of. */
   displaced: TimeLine[];
+  /** The absence begins the next morning, during this date's night shift, so this is not one of its calendar days. */
+  isEve?: true;
+}
+
+/** A day of an approved period, with the time codes that it was approved under. */
+export interface SettledDay extends PlannedDay {
+  timeCodes: TimeCode[];
 }
 
 export interface ExportedAbsence {
@@ -41,16 +54,16 @@ function displacedBy(
   return rows.flatMap((row) => {
     const [span] = rowSpans(day.date, row, zone);
     if (row.source !== 'schedule' || !away || !span) return [];
-    const shared = overlapOf(span, away);
+    const isWhollyAway = overlapOf(span, away) === span.to - span.from;
     const minutes =
-      shared === span.to - span.from ? row.minutes : Math.min(shared, coveredOn(day, absence), row.minutes);
+      row.minutes - (isWhollyAway ? 0 : totalMinutes(rowsLessAbsence(day, [row], [absence], zone)));
     return minutes > 0 ? [{ ...timeLineOf(row, timeReport.timeCodes, true), minutes }] : [];
   });
 }
 
 /** The hours of these absences on one day: what they cover of the schedule, less what was worked all the same. */
 export function absenceDaysOn(
-  day: PlannedDay,
+  day: SettledDay,
   absences: Absence[],
   rows: TimeRow[],
   organisation: Organisation,
@@ -58,7 +71,7 @@ export function absenceDaysOn(
   const present = absences.filter((absence) => coversDate(absence, day.date) || coveredOn(day, absence) > 0);
   const displaced = present.map((absence) => displacedBy(absence, day, rows, organisation));
   const isOrdinary = (row: TimeRow) =>
-    organisation.timeReport.timeCodes.some(({ id, ordinary }) => ordinary && id === row.timeCode);
+    day.timeCodes.some(({ id, ordinary }) => ordinary && id === row.timeCode);
   const worked =
     totalMinutes(rows.filter(isOrdinary)) - sumMinutes(displaced.flat().map(({ minutes }) => minutes));
   // Flex leave earns no credit in the balances, but payroll is told its hours like any other's.
@@ -68,13 +81,14 @@ export function absenceDaysOn(
   }));
   const { credits } = creditDay(day.targetMinutes, Math.max(0, worked), covering);
 
-  return present.map((absence, index) => ({
+  return present.map((absence, index): { absence: Absence; day: AbsenceDay } => ({
     absence,
     day: {
       date: day.date,
       minutes: credits[index] ?? 0,
       scheduledMinutes: day.targetMinutes,
       displaced: displaced[index] ?? [],
+      ...(day.date < absence.from && { isEve: true }),
     },
   }));
 }
@@ -82,7 +96,7 @@ export function absenceDaysOn(
 /** What tells payroll of a day (`days` is 1), or takes it back (-1). */
 export function linesOfDay(
   { type }: Absence,
-  { displaced, ...day }: AbsenceDay,
+  { displaced, isEve, ...day }: AbsenceDay,
   days: 1 | -1,
   correction: boolean,
 ) {
@@ -90,7 +104,7 @@ export function linesOfDay(
     ...day,
     payrollCode: type.payrollCode,
     minutes: days * day.minutes,
-    days,
+    days: isEve ? 0 : days,
     correction,
   };
   return { absence, time: displaced.map((line) => ({ ...line, minutes: -days * line.minutes, correction })) };

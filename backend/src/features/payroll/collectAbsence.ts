@@ -4,9 +4,9 @@ import { type CalendarDate, datesIn, sharedDates } from '@hourwell/domain/calend
 import type { Person } from '@hourwell/domain/people';
 import { rangeOver } from '@hourwell/domain/schedule';
 import { periodOf } from '@hourwell/domain/time-report';
-import type { Context, Transaction } from '../../server';
+import { sortBy } from 'es-toolkit';
+import type { Context, Database, Transaction } from '../../server';
 import { findAbsence, listAbsencesIn } from '../absence/absenceRepository';
-import { loadPlan } from '../schedule/loadPlan';
 import { reportsAround, reportsCorrecting } from '../time-report/loadTimesheet';
 import {
   type AbsenceDay,
@@ -15,32 +15,43 @@ import {
   holdsWorkDate,
   linesOfDay,
 } from './absenceLines';
+import { loadSettledDays } from './loadSettledDays';
 import { dropAbsenceDue, getExportedDays, putExportedDays } from './payrollRepository';
 
 /** How far the person's time has gone to payroll: before this batch, and with it. */
 interface Reach {
   before: CalendarDate | null;
   through: CalendarDate;
-  /** The dates to which this batch adds late time, which can leave less of them to an absence. */
+  /** The earlier dates on which this batch changes time or absence, and so what is left to any absence there. */
   corrected: CalendarDate[];
 }
 
 const isDue = ({ absence, days }: ExportedAbsence, date: CalendarDate, { corrected }: Reach) =>
   holdsWorkDate(absence, date) && (corrected.includes(date) || !days.some((day) => day.date === date));
 
+function dueDates(each: ExportedAbsence, { balancesFrom }: Person, reach: Reach) {
+  const reached = sharedDates(workDatesReached(each.absence), { from: balancesFrom, to: reach.through });
+  return reached ? datesIn(reached).filter((date) => isDue(each, date, reach)) : [];
+}
+
+const cancelledDates = ({ absence, days }: ExportedAbsence) =>
+  days.map(({ date }) => date).filter((date) => !holdsWorkDate(absence, date));
+
+/** In the order of their ids, in which the balances too share a day between them. */
+async function loadExported(db: Database, ids: string[]): Promise<ExportedAbsence[]> {
+  const loaded = await Promise.all(
+    [...new Set(ids)].sort().map((id) => Promise.all([findAbsence(db, id), getExportedDays(db, id)])),
+  );
+  return loaded.flatMap(([absence, days]) => (absence ? [{ absence, days }] : []));
+}
+
 /** The days that payroll has not been told of or that may have changed, as they now come out. */
 async function dueDays(ctx: Context, person: Person, known: ExportedAbsence[], reach: Reach) {
-  const dates = known.flatMap((each) => {
-    const reached = sharedDates(workDatesReached(each.absence), {
-      from: person.balancesFrom,
-      to: reach.through,
-    });
-    return reached ? datesIn(reached).filter((date) => isDue(each, date, reach)) : [];
-  });
+  const dates = known.flatMap((each) => dueDates(each, person, reach));
   const reports = await reportsAround(ctx, person.id, dates);
   const [correcting, plans] = await Promise.all([
     reportsCorrecting(ctx, person.id, reports),
-    Promise.all(reports.map((report) => loadPlan(ctx, person, periodOf(report)))),
+    Promise.all(reports.map((report) => loadSettledDays(ctx, person, periodOf(report)))),
   ]);
   const rows = [...reports, ...correcting].flatMap((report) =>
     report.periodEnd <= reach.through ? report.rows : [],
@@ -69,15 +80,14 @@ export async function collectAbsence(
   reach: Reach,
 ) {
   const { db } = ctx;
-  const { before, through, corrected } = reach;
+  const { before, through } = reach;
+  const changed = (await loadExported(db, absenceIds))
+    .flatMap((each) => [...dueDates(each, person, reach), ...cancelledDates(each)])
+    .filter((date) => before !== null && date <= before);
+  const corrected = [...reach.corrected, ...changed];
   const affected = corrected.length > 0 ? await listAbsencesIn(db, person.id, rangeOver(corrected)) : [];
-  const loaded = await Promise.all(
-    [...new Set([...absenceIds, ...affected.map(({ id }) => id)])].map((id) =>
-      Promise.all([findAbsence(db, id), getExportedDays(db, id)]),
-    ),
-  );
-  const known = loaded.flatMap(([absence, days]) => (absence ? [{ absence, days }] : []));
-  const due = await dueDays(ctx, person, known, reach);
+  const known = await loadExported(db, [...absenceIds, ...affected.map(({ id }) => id)]);
+  const due = await dueDays(ctx, person, known, { ...reach, corrected });
 
   const lines = known.flatMap(({ absence, days }) => {
     const current = due.filter((each) => each.absence === absence).map(({ day }) => day);
@@ -94,9 +104,10 @@ export async function collectAbsence(
     ];
   });
   return {
-    absence: lines
-      .map(({ absence }) => absence)
-      .sort((a, b) => a.date.localeCompare(b.date) || a.days - b.days),
+    absence: sortBy(
+      lines.map(({ absence }) => absence),
+      ['date', 'days'],
+    ),
     time: lines.flatMap(({ time }) => time),
   };
 }

@@ -10,12 +10,13 @@ import { getExportedUnsettled, putExportedUnsettled } from './payrollRepository'
 
 const LEAVER_FOLLOWED_DAYS = 365;
 
-/** What has changed in the settled periods since the last settlement. */
+/** What has changed in the settled periods since the last settlement. Time that is not approved is left out. */
 async function unsettledCorrections(ctx: Context, person: Person) {
   const facts = await loadFacts(ctx, person);
   const last = facts.settled.at(-1);
   if (!last) return [];
-  const lines = ledger(facts, ctx.organisation, ctx.now, last.through).lines.filter(
+  const reports = facts.reports.filter(({ status }) => status === 'approved');
+  const lines = ledger({ ...facts, reports }, ctx.organisation, ctx.now, last.through).lines.filter(
     ({ corrects }) => corrects,
   );
   return payrollLines({ ...last, lines }).filter(({ event }) => event !== 'closing');

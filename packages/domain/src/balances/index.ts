@@ -8,6 +8,7 @@ export * from './effectOfAbsence';
 export { isRosteredLeave } from './estimatedDays';
 export * from './Facts';
 export * from './forecastEnd';
+export * from './holidayAsSettled';
 export * from './ledger';
 export * from './Line';
 export * from './payrollLines';

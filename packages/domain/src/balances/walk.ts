@@ -1,13 +1,13 @@
 import { holdsDates } from '../absence';
 import { addDays, type CalendarDate, datesIn } from '../calendar';
 import { periodAround, type Periods } from '../organisation';
-import { type Terms, termsOn } from '../people';
 import { groupByDate } from '../schedule';
 import type { Book } from './Book';
 import { bookAdjustment, bookOpenings } from './bookAdjustments';
 import { bookCaps, bookLeaving, restartOvertime } from './bookEndings';
 import { bookWorkday } from './bookWorkday';
 import type { Facts } from './Facts';
+import { holidayAsSettled } from './holidayAsSettled';
 import type { Line, LineState } from './Line';
 import { copyOf, emptyPosition, type Position } from './Position';
 import { NO_ABSENCE, tallyDate } from './vacation/absenceTally';
@@ -25,14 +25,6 @@ export interface Walk {
 
 // Where two records meet on one date, their ids decide the order, and not the order of entry.
 const byId = (a: { id: string }, b: { id: string }) => Number(a.id > b.id) - Number(a.id < b.id);
-
-/** A settled date keeps its holiday, unless back-dated terms have since given it another calendar. */
-function holidayAsSettled(facts: Facts, date: CalendarDate, terms: Terms) {
-  const settlement = facts.settled.find(({ through }) => date <= through);
-  return settlement && termsOn(settlement.employment, date).holidayCalendar === terms.holidayCalendar
-    ? (settlement.holidays.find((holiday) => holiday.date === date) ?? null)
-    : facts.holidayOn(date, terms);
-}
 
 function bookMorning(book: Book) {
   const { date, facts, policy, position } = book;
