@@ -3,6 +3,7 @@ import { addDays } from '@hourwell/domain/calendar';
 import { describe, expect, it, vi } from 'vitest';
 import { createOrganisation } from '../testing/createOrganisation';
 import { reportTime } from '../testing/reportTime';
+import { storeInFormat1 } from '../testing/storeInFormat1';
 import { watchStore } from '../testing/watchStore';
 
 const inSeptember = (settings) => createOrganisation({ now: '2026-09-01', settings });
@@ -156,11 +157,7 @@ describe('adjustments', () => {
     const org = await inSeptember();
     org.setTime('2026-09-20');
     await org.import(file(...onDays(2)));
-    const path = `organisations/${org.id}/payrollFigures/cia`;
-    await org.server.services.documents.transaction(async (reader) => {
-      const [{ latest, ...fields }] = await reader.getAll([path]);
-      return [{ path, fields: { ...fields, formatVersion: 1 } }];
-    });
+    await storeInFormat1(org, 'payrollFigures/cia', 'latest');
     expect((await balances(org)).flex.value).toBe(120);
     await org.import(file(...onDays(3)));
     expect((await balances(org)).flex.value).toBe(180);

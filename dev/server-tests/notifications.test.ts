@@ -12,6 +12,7 @@ import { applyFor } from '../testing/applyFor';
 import { createOrganisation } from '../testing/createOrganisation';
 import { decide } from '../testing/decide';
 import { reportTime } from '../testing/reportTime';
+import { storeInFormat1 } from '../testing/storeInFormat1';
 
 let org, anna, maria;
 beforeEach(async () => {
@@ -127,11 +128,7 @@ describe('the notices of a task', () => {
   });
 
   it('reach the manager of a person who is stored in format 1', async () => {
-    const path = `organisations/${org.id}/people/anna`;
-    await org.server.services.documents.transaction(async (reader) => {
-      const [{ approverId, ...fields }] = await reader.getAll([path]);
-      return [{ path, fields: { ...fields, formatVersion: 1 } }];
-    });
+    await storeInFormat1(org, 'people/anna', 'approverId');
     await applyFor(anna, '2026-07-06');
     expect(await unread(maria)).toBe(1);
   });

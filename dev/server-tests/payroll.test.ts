@@ -14,6 +14,7 @@ import {
   setUp,
 } from '../testing/payrollMonth';
 import { reportTime } from '../testing/reportTime';
+import { storeInFormat1 } from '../testing/storeInFormat1';
 
 /** 120.50 kronor of parking, and 42 km at 2.50. */
 async function approvedClaim(org, title = 'Site visit') {
@@ -210,6 +211,14 @@ test('an interrupted export is finished by the next, and two at once export noth
     (await Promise.all([exportBatch(org), exportBatch(org)])).map((batch) => [batch.number, batch]),
   );
   expect([...racing.values()].reduce((sum, batch) => sum + batch.hours('bo', '100'), 0)).toBe(160);
+});
+
+test('a batch that is stored in format 1 is written again unchanged', async () => {
+  const org = await setUp();
+  await approvedReport(org, 'cia');
+  const { files } = await exportBatch(org);
+  await storeInFormat1(org, 'payrollParts/1_cia', 'lockedOut');
+  expect(await filesOf(org, 1)).toEqual(files);
 });
 
 test('no cell can become a formula, and Swedish Excel gets its own separators', async () => {

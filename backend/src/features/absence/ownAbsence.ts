@@ -33,6 +33,9 @@ export const askForChange = (
     if (earlier?.kind === request.kind && earlier.from === request.from && earlier.to === request.to)
       return absence;
     if (earlier) throw absenceRefusal('already-sent', { id: absence.id });
+    const { balancesFrom } = ctx.caller;
+    if (absence.from < balancesFrom && request.from < balancesFrom)
+      throw absenceRefusal('too-early', { date: balancesFrom });
 
     const changed = requestChange(absence, request, ctx.organisation.absence, ctx.now);
     askForApproval(ctx, tx, changed, request);

@@ -18,7 +18,7 @@ export interface AbsenceLine {
   payrollCode: string;
   minutes: number;
   scheduledMinutes: number;
-  /** 1, or -1 for a date that is taken back. */
+  /** 1, or -1 for a date that is taken back; 0 for the night shift in which an absence begins. */
   days: number;
   correction: boolean;
 }
@@ -49,6 +49,13 @@ export interface UnreportedLine extends DateRange {
   manager: string;
 }
 
+/** Time or a claim that a deactivated person entered and can no longer submit. */
+export interface LockedOutLine {
+  date: CalendarDate;
+  time: Pick<TimeLine, 'payrollCode' | 'minutes'> | null;
+  claim: Pick<ClaimLine, 'title' | 'amount'> | null;
+}
+
 export interface PayrollLines {
   time: TimeLine[];
   absence: AbsenceLine[];
@@ -56,4 +63,5 @@ export interface PayrollLines {
   claims: ClaimLine[];
   costs: CostLine[];
   unreported: UnreportedLine[];
+  lockedOut: LockedOutLine[];
 }

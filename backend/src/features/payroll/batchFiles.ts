@@ -1,5 +1,6 @@
 import { decimalText, type Money } from '@hourwell/domain/money';
 import type { Dimensions } from '@hourwell/domain/organisation';
+import { kebabCase } from 'es-toolkit';
 import Papa from 'papaparse';
 import type { PayrollLines } from './PayrollLines';
 import type { Batch, BatchPart } from './payrollRepository';
@@ -82,6 +83,15 @@ function columnsFor({ dimensionKinds }: Batch, separator: Separator) {
       ['Status', (line) => line.status],
       ['Manager', (line) => line.manager],
     ],
+    lockedOut: [
+      ['Date', (line) => line.date],
+      ['Pay code', ({ time }) => time && time.payrollCode],
+      ['Hours', ({ time }) => time && hours(time.minutes)],
+      ['Minutes', ({ time }) => time && time.minutes],
+      ['Claim', ({ claim }) => claim && claim.title],
+      ['Amount', ({ claim }) => claim && amount(claim.amount)],
+      ['Currency', ({ claim }) => claim && claim.amount.currency],
+    ],
   };
   return columns;
 }
@@ -102,7 +112,7 @@ export function batchFiles(batch: Batch, parts: BatchPart[], separator: Separato
       ]),
     );
     const text = Papa.unparse<Cell[]>([headings, ...rows], { delimiter: separator, escapeFormulae: FORMULA });
-    return { name: `${kind}.csv`, rows: rows.length, text: `${BYTE_ORDER_MARK}${text}\r\n` };
+    return { name: `${kebabCase(kind)}.csv`, rows: rows.length, text: `${BYTE_ORDER_MARK}${text}\r\n` };
   }
   return (Object.keys(columns) as (keyof PayrollLines)[]).map(fileOf);
 }

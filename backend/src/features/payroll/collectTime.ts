@@ -1,21 +1,15 @@
 import { addDays, type CalendarDate, earlierDate } from '@hourwell/domain/calendar';
 import { periodsIn } from '@hourwell/domain/organisation';
 import type { Person } from '@hourwell/domain/people';
-import { correctionsOf, nextToApprove, type ReportStatus, statusOf } from '@hourwell/domain/time-report';
+import { correctionsOf } from '@hourwell/domain/time-report';
 import type { Context, Transaction } from '../../server';
 import { getProgress, getReport } from '../time-report/reportRepository';
 import { collectAbsence } from './collectAbsence';
 import { collectBalances } from './collectBalances';
-import type { UnreportedLine } from './PayrollLines';
 import { getExportedThrough, putExportedThrough } from './payrollRepository';
 import { sumTimeLines, timeLinesOf } from './timeLines';
 
-const UNREPORTED: Partial<Record<ReportStatus, UnreportedLine['status']>> = {
-  submitted: 'waiting for approval',
-  rejected: 'rejected',
-};
-
-/** The approved periods up to `limit` that have not gone out, with their absence and balances, and those not yet approved. */
+/** The approved periods up to `limit` that have not gone out, with their absence and balances. */
 export async function collectTime(
   ctx: Context & { db: Transaction },
   person: Person,
@@ -30,16 +24,7 @@ export async function collectTime(
     getProgress(db, person.id),
     getExportedThrough(db, person.id),
   ]);
-
-  const owed = {
-    from: nextToApprove(person, progress, periods).from,
-    to: earlierDate(limit, person.left ?? limit),
-  };
-  const isExpected = (person.active || person.left !== null) && person.balancesFrom <= owed.to;
-  const unreported = periodsIn(owed, periods)
-    .map((period) => ({ ...period, status: UNREPORTED[statusOf(period, progress)] ?? 'not submitted' }))
-    .filter(({ status }) => isExpected || status !== 'not submitted');
-  if (!progress.approvedThrough) return { time: [], absence: [], balances: [], unreported };
+  if (!progress.approvedThrough) return { time: [], absence: [], balances: [] };
 
   const due = {
     from: before ? addDays(before, 1) : person.balancesFrom,
@@ -63,6 +48,5 @@ export async function collectTime(
     time: sumTimeLines([...worked, ...away.time]),
     absence: away.absence,
     balances,
-    unreported,
   };
 }

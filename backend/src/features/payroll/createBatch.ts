@@ -9,6 +9,7 @@ import { listPeople } from '../people/peopleRepository';
 import { listTripsInClaims } from '../trips/tripRepository';
 import { collectClaims } from './collectClaims';
 import { collectTime } from './collectTime';
+import { lockedOutLines } from './lockedOutLines';
 import {
   type Batch,
   findBatch,
@@ -18,6 +19,7 @@ import {
   putBatch,
   putPart,
 } from './payrollRepository';
+import { unreportedPeriods } from './unreportedPeriods';
 
 const PEOPLE_PER_TRANSACTION = 25;
 
@@ -84,20 +86,24 @@ export async function createBatch(ctx: Context, date: CalendarDate): Promise<Bat
       hasPart(tx, batch.number, person.id),
     ]);
     if (isAdded || stored?.complete) return;
-    const [time, claims] = await Promise.all([
+    const within = { ...ctx, db: tx };
+    const [time, claims, unreported, lockedOut] = await Promise.all([
       collectTime(
-        { ...ctx, db: tx },
+        within,
         person,
         batch.through,
         absencesOf(person).map(({ absenceId }) => absenceId),
       ),
       collectClaims(tx, batch.number, claimsOf(person), tripsOf(person)),
+      unreportedPeriods(within, person, batch.through),
+      lockedOutLines(within, person),
     ]);
     const manager = names.get(person.managerId ?? '') ?? '';
     const lines = {
       ...time,
       ...claims,
-      unreported: time.unreported.map((period) => ({ ...period, manager })),
+      unreported: unreported.map((period) => ({ ...period, manager })),
+      lockedOut,
     };
     if (Object.values(lines).some(({ length }) => length > 0))
       putPart(tx, batch.number, person.id, {

@@ -25,7 +25,9 @@ export interface BatchPart extends PayrollLines {
 const batches = defineCollection<Batch>('payrollBatches');
 const newestBatches = defineQuery(batches, { orderBy: 'number', descending: true });
 
-const parts = defineCollection<BatchPart & { batch: number }>('payrollParts');
+const parts = defineCollection<BatchPart & { batch: number }>('payrollParts', [
+  (stored) => ({ ...stored, lockedOut: [] }),
+]);
 const partsOfBatch = defineQuery(parts, { where: ['batch'] });
 
 const exportedTime = defineCollection<{ through: CalendarDate }>('payrollTime');

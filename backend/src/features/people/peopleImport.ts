@@ -1,7 +1,7 @@
 import { mayApprove, type Person } from '@hourwell/domain/people';
 import { defineImport, type ImportContext, refuseRepeats } from '../../server';
 import { getProvider } from '../organisation/organisationRepository';
-import { hasUnexportedTime } from '../payroll/hasUnexportedTime';
+import { checkReportedTime } from './checkReportedTime';
 import { peopleColumns, type PersonRow } from './peopleColumns';
 import { putPerson } from './peopleRepository';
 import { personFromRow } from './personFromRow';
@@ -64,22 +64,15 @@ function checkManager(people: Map<string, Person>, rows: Map<string, PersonRow>,
   }
 }
 
-/** Time before a person's first counted day is no longer seen, so it must have reached payroll before that day moves. */
-async function checkStart({ db }: ImportContext, row: PersonRow, known?: Person, person?: Person) {
-  if (!known || !person || known.balancesFrom === person.balancesFrom) return;
-  const move = `Time would count from ${person.balancesFrom} instead of ${known.balancesFrom}`;
-  const name = row.balancesFrom ? 'balancesFrom' : 'hired';
-  if (await hasUnexportedTime(db, person.id)) row.error(name, `${move}; export the approved time first`);
-  else row.warn(name, `${move}, which changes the balances`);
-}
-
 export const peopleImport = defineImport({
   kind: 'people',
   columns: peopleColumns,
   async apply(ctx, allRows) {
     const before = new Map(ctx.people);
     const rows = readPeople(ctx, allRows);
-    await Promise.all([...rows].map(([id, row]) => checkStart(ctx, row, before.get(id), ctx.people.get(id))));
+    await Promise.all(
+      [...rows].map(([id, row]) => checkReportedTime(ctx, row, before.get(id), ctx.people.get(id))),
+    );
     assignStaff(ctx.people);
 
     const needsEmail = (await getProvider(ctx.db))?.match?.to !== 'employeeNumber';

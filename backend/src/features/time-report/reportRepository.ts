@@ -12,6 +12,7 @@ import { type Database, defineCollection, defineQuery, type Transaction } from '
 /** A report holds its rows, so a period costs one read. It is stored once something is entered or submitted. */
 const timeReports = defineCollection<TimeReport>('timeReports');
 const everyReport = defineQuery(timeReports);
+const byStatus = defineQuery(timeReports, { where: ['userId', 'status'] });
 
 const progresses = defineCollection<ReportProgress>('reportProgress');
 
@@ -20,6 +21,9 @@ export const getReport = async (db: Database, userId: string, period: DateRange)
 
 export const getProgress = async (db: Database, userId: string) =>
   (await db.get(progresses, userId)) ?? NO_PROGRESS;
+
+export const listUnapprovedReports = (db: Database, userId: string) =>
+  db.list(byStatus({ userId, status: ['draft', 'submitted', 'rejected'] }));
 
 export const hasAnyReport = async (db: Database) => (await db.first(everyReport({}))) !== null;
 
