@@ -1,9 +1,8 @@
 import type { Person } from '@hourwell/domain/people';
+import { escape } from 'es-toolkit';
 import { PASSWORD } from './password';
 
 const LOGINS_SHOWN = 6;
-
-const asText = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 const STYLE = `
   :root { color-scheme: light dark; --page: #eef1f6; --card: #fff; --text: #16203a; --quiet: #55607a; --line: #d9deea; --brand: #24408e; --error: #b3261e }
@@ -32,7 +31,7 @@ function loginButton({ name, email, role, terms }: Person) {
   const about = role === 'admin' ? 'manager' : pattern ? `${reportingMode} mode` : 'rostered';
   return `<form method="post">
     <input type="hidden" name="password" value="${PASSWORD}">
-    <button name="email" value="${asText(email ?? '')}">${asText(name)} <small>${about}</small></button>
+    <button name="email" value="${escape(email ?? '')}">${escape(name)} <small>${about}</small></button>
   </form>`;
 }
 
@@ -45,13 +44,13 @@ export const signInPage = (
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Sign in to ${asText(organisation)}</title>
+<title>Sign in to ${escape(organisation)}</title>
 <link rel="icon" href="data:,">
 <style>${STYLE}</style>
 <main>
-  <header><h1>${asText(organisation)}</h1><p>Sign in with your work account to continue to Hourwell.</p></header>
+  <header><h1>${escape(organisation)}</h1><p>Sign in with your work account to continue to Hourwell.</p></header>
   <form method="post">
-    <label>E-mail <input name="email" type="email" autocomplete="username" required value="${asText(refusedEmail ?? '')}"></label>
+    <label>E-mail <input name="email" type="email" autocomplete="username" required value="${escape(refusedEmail ?? '')}"></label>
     <label>Password <input name="password" type="password" autocomplete="current-password" required></label>
     ${refusedEmail === null ? '' : '<p role="alert">The e-mail address or the password is wrong.</p>'}
     <button>Sign in</button>

@@ -1,3 +1,4 @@
+import { escape } from 'es-toolkit';
 import { type ReceiptLine, receiptLines, type ReceiptSketch } from './receiptLines';
 
 export interface Shot {
@@ -12,8 +13,6 @@ const MARGIN = 36;
 const LINE_HEIGHT = 42;
 const TABLE_MARGIN = 70;
 
-const escaped = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
-
 function drawLine({ left, centre, right, large }: ReceiptLine, index: number): string {
   const y = MARGIN + (index + 1) * LINE_HEIGHT;
   const length = `${left ?? ''}${centre ?? ''}${right ?? ''}`.length;
@@ -22,7 +21,7 @@ function drawLine({ left, centre, right, large }: ReceiptLine, index: number): s
   }
   const size = Math.min(large ? 34 : 24, (1.6 * (PAPER_WIDTH - 2 * MARGIN)) / (length + 1));
   const text = (words: string | undefined, x: number, anchor: string) =>
-    words ? `<text x="${x}" y="${y}" text-anchor="${anchor}">${escaped(words)}</text>` : '';
+    words ? `<text x="${x}" y="${y}" text-anchor="${anchor}">${escape(words)}</text>` : '';
   return `<g font-size="${size}" font-weight="${large ? 'bold' : 'normal'}">
     ${text(left, MARGIN, 'start')}${text(centre, PAPER_WIDTH / 2, 'middle')}${text(right, PAPER_WIDTH - MARGIN, 'end')}
   </g>`;
