@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { fromWhereTyped } from '@hourwell/backend/admin/fromWhereTyped';
 import { readPhoto } from '@hourwell/backend/features/receipt-reading/readPhoto';
 import { dateAt, instant } from '@hourwell/domain/calendar';
 import { currencySchema, majorUnits } from '@hourwell/domain/money';
@@ -19,8 +19,7 @@ const today = dateAt(instant(Date.now()), 'UTC');
 
 for (const file of program.args) {
   const began = performance.now();
-  // npm runs a script in the project's root, and names the folder that it was started from.
-  const { ocrStatus, fields, unsure, hint } = await readFile(path.resolve(process.env.INIT_CWD ?? '', file))
+  const { ocrStatus, fields, unsure, hint } = await readFile(fromWhereTyped(file))
     .then((image) => readPhoto(image, { today, homeCurrency }))
     .catch((error: Error) => {
       console.error(`${file}: ${error.message}`);

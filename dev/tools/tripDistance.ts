@@ -1,5 +1,6 @@
 /** Prints the distance of each trace, `{"points": [{lat, lng, t, accuracy, speed}]}`, as the server measures it. */
 import { readFileSync } from 'node:fs';
+import { fromWhereTyped } from '@hourwell/backend/admin/fromWhereTyped';
 import { instant } from '@hourwell/domain/calendar';
 import { type Fix, measureRecording, packFixes } from '@hourwell/domain/trips';
 import { z } from 'zod';
@@ -33,7 +34,9 @@ if (files.length === 0) {
 }
 for (const file of files) {
   try {
-    const { points } = traceSchema.parse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
+    const { points } = traceSchema.parse(
+      JSON.parse(new TextDecoder().decode(readFileSync(fromWhereTyped(file)))),
+    );
     const { measured } = measureRecording({
       segments: [segmentOf(points)],
       fixes: packFixes(points),
