@@ -3,6 +3,7 @@ import { receiptsFeature } from '@hourwell/mobile/src/features/receipts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
+import { press } from './press';
 import { renderApp } from './renderApp';
 
 const photo = (name, edits) => ({ width: 300, height: 400, toJpeg: async () => name, ...edits });
@@ -37,10 +38,6 @@ async function openCamera({ camera, picked, taken = photo('taken') } = {}) {
   return { queued, unmount };
 }
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 const shutter = () => screen.getByRole('button', { name: 'Take photo' });
 
 test('the shutter waits while another app has the camera', async () => {
