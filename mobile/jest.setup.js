@@ -6,5 +6,3 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
-
-if (process.env.CI) jest.retryTimes(2, { logErrorsBeforeRetry: true });
