@@ -1,11 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import { chunk } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import type { PendingWrites } from '../database/PendingWrites';
 import { OperatorError } from '../server/OperatorError';
 import type { DocumentStore, Fields, Write } from '../services/DocumentStore';
 import type { ImportReport } from './ImportReport';
 
 const DOCUMENTS_PER_COMMIT = 400;
+
+/**
+ * An import that is run again passes over what it finds done in these collections. So each is stored after all that
+ * follows from it: a roster after its mark on the balances, a withdrawn shift after the denial of its requests.
+ */
+const STORED_LAST = ['tasks', 'shiftRequests', 'openShifts', 'rosters', 'adjustments', 'payslips'];
+
+const collectionOf = (path: string) => path.split('/').at(-2) ?? '';
 
 export interface Change extends Write {
   before: Fields | null;
@@ -28,7 +36,7 @@ export async function changesOf(store: DocumentStore, pending: PendingWrites): P
 export function countChanges(changes: Change[]): ImportReport['changes'] {
   const counts: ImportReport['changes'] = {};
   for (const { path, before, fields } of changes) {
-    const ofCollection = (counts[path.split('/').at(-2) ?? ''] ??= { added: 0, changed: 0, removed: 0 });
+    const ofCollection = (counts[collectionOf(path)] ??= { added: 0, changed: 0, removed: 0 });
     ofCollection[!before ? 'added' : fields ? 'changed' : 'removed'] += 1;
   }
   return counts;
@@ -36,7 +44,8 @@ export function countChanges(changes: Change[]): ImportReport['changes'] {
 
 /** Never overwrites what someone saved in the app after the import read it. */
 export async function storeChanges(store: DocumentStore, changes: Change[]) {
-  for (const some of chunk(changes, DOCUMENTS_PER_COMMIT))
+  const ordered = sortBy(changes, [({ path }) => STORED_LAST.indexOf(collectionOf(path))]);
+  for (const some of chunk(ordered, DOCUMENTS_PER_COMMIT))
     await store.transaction(async (reader) => {
       const current = await reader.getAll(some.map(({ path }) => path));
       const overtaken = some.find(

@@ -91,7 +91,6 @@ export async function addAdjustments(tx: Transaction, userId: string, added: rea
   const datedAfter = (after: CalendarDate | null) =>
     known.filter(({ date }) => after === null || date > after);
   const after = datedAfter(latest.after).at(-MOST_COPIED - 1)?.date ?? latest.after;
-  // These are stored first, since an import that is run again passes over the adjustments that it finds.
   putPayrollFigures(tx, userId, {
     ...figures,
     importedDates: [...importedDates, ...new Set(added.map(({ date }) => date))],

@@ -92,18 +92,6 @@ export async function denyPendingRequests(ctx: Context, tx: Transaction, shifts:
     tx,
     shifts.map(({ id }) => id),
   );
-  const deny = (request: ShiftRequest, { date }: OpenShift) => {
-    putRequest(tx, { ...request, status: 'denied' });
-    return declineTask(ctx, tx, {
-      kind,
-      refId: request.id,
-      employeeId: request.userId,
-      dates: { from: date, to: date },
-    });
-  };
-  await Promise.all(
-    shifts.flatMap((shift) =>
-      pending.filter(({ shiftId }) => shiftId === shift.id).map((request) => deny(request, shift)),
-    ),
-  );
+  for (const request of pending) putRequest(tx, { ...request, status: 'denied' });
+  await Promise.all(pending.map(({ id }) => declineTask(ctx, tx, { kind, refId: id })));
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { DateRange, Instant } from '@hourwell/domain/calendar';
-import { type DecidedTask, decisionMessage, messageIdsOf, taskMessage } from '@hourwell/domain/notifications';
+import { decisionMessage, messageIdsOf, taskMessage } from '@hourwell/domain/notifications';
 import type { Person } from '@hourwell/domain/people';
 import {
+  type ApprovalKind,
   assigneeOf,
   reminderTime,
   type Task,
@@ -73,21 +74,12 @@ export async function withdrawTask(tx: Transaction, ref: TaskRef) {
   const task = await openTaskOf(tx, ref);
   if (task) retractNotices(tx, task);
   closeTask(tx, ref);
+  return task;
 }
 
 /** Ends a task that a decision on another has settled, and tells the employee that the answer is no. */
-export async function declineTask(
-  ctx: Context,
-  tx: Transaction,
-  { kind, refId, employeeId, dates }: Omit<DecidedTask, 'isChange'> & Pick<Task, 'employeeId'>,
-) {
-  await withdrawTask(tx, { kind, refId });
-  const declined = {
-    kind,
-    refId,
-    isChange: false,
-    dates: { from: dates.from, to: dates.to },
-    revision: randomUUID(),
-  };
-  ctx.services.push.send(ctx, tx, employeeId, decisionMessage(declined, 'rejected'));
+export async function declineTask(ctx: Context, tx: Transaction, ref: TaskRef & { kind: ApprovalKind }) {
+  const task = await withdrawTask(tx, ref);
+  if (task)
+    ctx.services.push.send(ctx, tx, task.employeeId, decisionMessage({ ...task, ...ref }, 'rejected'));
 }
