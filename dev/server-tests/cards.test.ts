@@ -186,3 +186,13 @@ test('a late statement is matched to a submitted card expense, and never to an o
     warnings: [],
   });
 });
+
+test('another purchase cannot be matched to a card expense that is handed in, where nobody would see it', async () => {
+  const { anna, load, claimId } = await setUp();
+  const expenseId = await anna.addExpense(claimId, { paidBy: 'company_card' });
+  await anna.submit(claimId);
+  await load(hotel);
+  const [{ id }] = await anna.unmatched();
+  await expect(anna.call(matchTransaction, { id, claimId, expenseId })).rejects.toThrow('claims/closed');
+  expect(await anna.unmatched()).toHaveLength(1);
+});

@@ -212,6 +212,17 @@ test('a drive that is logged twice is pointed out to the approver, also across c
   expect((await task()).detail.warnings).toMatchObject([{ kind: 'duplicate', item: { type: 'trip' } }]);
 });
 
+test('a drive is pointed out as claimed twice when its first claim was moved from another month', async () => {
+  const { anna, id, task } = await setUp();
+  const first = await anna.newClaim({ from: '2026-02-02', to: '2026-02-02' });
+  await anna.call(addClaimTrips, { id: first, tripIds: [await anna.logTrip(20)] });
+  await anna.call(saveClaim, { id: first, heading: { title: 'Site visit', from: DAY, to: DAY } });
+  await anna.submit(first);
+  await anna.call(addClaimTrips, { id, tripIds: [await anna.logTrip(20)] });
+  await anna.submit(id);
+  expect((await task()).detail.warnings).toMatchObject([{ kind: 'duplicate', item: { type: 'trip' } }]);
+});
+
 test('the hints come from the person’s own history', async () => {
   const { org, anna, id } = await setUp();
   const expenseId = await anna.addExpense(id, { merchant: 'Pressbyrån Uppsala', category: 'meals' });

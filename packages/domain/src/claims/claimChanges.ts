@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { cardRefusal, type CardTransaction, isRefund } from '../cards';
+import { cardRefusal, type CardTransaction, isRefund, resembles } from '../cards';
 import { commonRefusal } from '../refusal';
 import type { Decision } from '../tasks';
 import { claimRefusal } from './claimRefusal';
@@ -64,8 +64,10 @@ export function matchCard(claim: ExpenseClaim, expenseId: string, transaction: C
   const expense = expenseIn(claim, expenseId);
   if (!expense || transaction.userId !== claim.userId) throw commonRefusal('not-found');
   if (expense.cardTxId === transaction.id) return { claim, transaction };
-  // On a claim that is handed in, a match must not change what is paid out.
-  if (expense.paidBy === 'employee') requireOpen(claim);
+  // On a claim that is handed in, a match must neither change what is paid out nor hide another purchase.
+  const homeAmount = claim.submission?.totals.homeAmounts[expenseId]?.amount ?? null;
+  if (expense.paidBy === 'employee' || !resembles(transaction, { ...expense, homeAmount }))
+    requireOpen(claim);
   if (expense.cardTxId) throw cardRefusal('expense-matched');
   if (transaction.matchedExpenseId) throw cardRefusal('transaction-matched');
   if (isRefund(transaction) !== isRefund(expense)) throw cardRefusal('refund-mismatch');
