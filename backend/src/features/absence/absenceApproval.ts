@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { AbsenceFigures } from '@hourwell/api/absence';
-import { decideAbsence, decideChange } from '@hourwell/domain/absence';
+import { decideAbsence, decideChange, workDatesReached } from '@hourwell/domain/absence';
 import { assertAffordable } from '@hourwell/domain/balances';
+import { datesIn } from '@hourwell/domain/calendar';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import type { Task } from '@hourwell/domain/tasks';
 import type { Database } from '../../server';
 import { readAhead } from '../balances/readAhead';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
 import { employeeOf } from '../tasks/employeeOf';
+import { reportLateSchedule } from '../time-report/reportLateSchedule';
 import { findAbsence } from './absenceRepository';
 import { saveAbsence } from './absenceWrites';
 import { figuresOf } from './figuresOf';
@@ -45,5 +47,7 @@ export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
       ? [decideAbsence(absence, decision)]
       : decideChange(absence, decision, ctx.organisation.absence, `${employee.id}_${randomUUID()}`);
     for (const one of decided) await saveAbsence(tx, one);
+    if (decision.outcome === 'approved')
+      await reportLateSchedule(ctx, tx, employee, datesIn(workDatesReached(absence)));
   },
 };

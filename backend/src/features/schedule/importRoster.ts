@@ -66,14 +66,12 @@ function refuseOverlaps(entries: Entry[]) {
 const timesOf = ({ date, start, end, breakMinutes, breakStart }: Shift) =>
   [date, start, end, breakMinutes, breakStart].join();
 
-function firstChange(before: Shift[], after: Shift[]): CalendarDate | undefined {
+function changedDates(before: Shift[], after: Shift[]): CalendarDate[] {
   const missingFrom = (others: Shift[]) => {
     const known = new Set(others.map(timesOf));
     return (shift: Shift) => !known.has(timesOf(shift));
   };
-  return [...before.filter(missingFrom(after)), ...after.filter(missingFrom(before))]
-    .map(({ date }) => date)
-    .sort()[0];
+  return [...before.filter(missingFrom(after)), ...after.filter(missingFrom(before))].map(({ date }) => date);
 }
 
 /**
@@ -126,7 +124,7 @@ export async function importRoster(
     .find((row) => row.start && !isEmployedOn(person, row.date))
     ?.warn('date', `${person.name} is not employed on this date, so the shift does not count`);
 
-  const changedFrom = firstChange(before, after);
-  if (changedFrom) await noteRosterChange(ctx.db, person.id, changedFrom);
+  const changed = changedDates(before, after);
+  if (changed.length > 0) await noteRosterChange(ctx, ctx.db, person, changed);
   return lost.filter(({ open, date }) => !open && !named.has(date));
 }

@@ -51,6 +51,6 @@ export const shiftApproval: ApprovalHandler<ShiftRequestDetail> = {
     putRequest(tx, { ...request, status: 'granted' });
     await replaceRoster(tx, employee.id, day, [...(await readRoster(tx, employee.id, day)), shiftOf(shift)]);
     await denyPendingRequests(ctx, tx, [shift]);
-    await noteRosterChange(tx, employee.id, shift.date);
+    await noteRosterChange(ctx, tx, employee, [shift.date]);
   },
 };

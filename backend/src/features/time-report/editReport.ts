@@ -10,10 +10,13 @@ import {
   type TimeReport,
   timeRefusal,
 } from '@hourwell/domain/time-report';
+import { xor } from 'es-toolkit';
 import type { CallContext, Context } from '../../server';
 import { requireDimensions } from '../dimensions/requireDimensions';
 import { storeReport } from './corrections';
 import { loadTimesheet } from './loadTimesheet';
+import { reportLateSchedule } from './reportLateSchedule';
+import { getReport } from './reportRepository';
 import { periodStarting } from './viewReport';
 
 function checkReach(
@@ -54,6 +57,8 @@ export function editReport(ctx: CallContext, { id, periodStart, edit }: InputOf<
     if (edited === sheet) return sheet.report;
     const report = await withDimensionNames({ ...ctx, db: tx }, edited.report, edit);
     await storeReport(ctx, tx, report);
-    return report;
+    const changed = xor(sheet.report.rows, report.rows).map(({ date }) => date);
+    await reportLateSchedule(ctx, tx, ctx.caller, changed);
+    return getReport(tx, ctx.caller.id, period);
   });
 }

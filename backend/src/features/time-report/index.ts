@@ -2,6 +2,7 @@ import { editTimeReport, getTimeReport, submitTimeReport } from '@hourwell/api/t
 import { route, type ServerFeature } from '../../server';
 import { checkTimeSettings } from './checkTimeSettings';
 import { editReport } from './editReport';
+import { reportChangedEmployment } from './reportLateSchedule';
 import { submitReport } from './submitReport';
 import { timeApproval } from './timeApproval';
 import { periodStarting, viewReport } from './viewReport';
@@ -16,4 +17,5 @@ export const timeReportFeature: ServerFeature = {
   ],
   approvals: [timeApproval],
   checkSettings: checkTimeSettings,
+  afterImport: (ctx, { people }) => reportChangedEmployment(ctx, people),
 };

@@ -12,7 +12,14 @@ import {
 import { sumMinutes } from '../minutes';
 import { termsOn } from '../people';
 import { clockSpan, groupByDate, instantFrom, planDays, type PlannedDay } from '../schedule';
-import { isEditable, ORDINARY, periodOf, type TimeCode, type TimeRow, workedRows } from '../time-report';
+import {
+  isEditable,
+  periodOf,
+  type TimeCode,
+  type TimeRow,
+  withoutAsScheduled,
+  workedRows,
+} from '../time-report';
 import type { Amount } from './Amount';
 import { averageDay, datesToEstimate } from './estimatedDays';
 import type { Facts } from './Facts';
@@ -55,18 +62,6 @@ function workDateOfPunch(at: Instant, days: readonly PlannedDay[], zone: string)
   const dayBefore = addDays(date, -1);
   return days.some((day) => day.date === dayBefore && endOf(day, zone) > at) ? dayBefore : date;
 }
-
-// Approval writes these down from the schedule. They are worked out anew, so that late absence replaces them.
-const isAsScheduled = (row: TimeRow) =>
-  row.source === 'schedule' && row.timeCode === ORDINARY && row.replacesShiftId !== null;
-
-/** Those stay only where a correction gives the rest of their shift. */
-const withoutAsScheduled = (rows: readonly TimeRow[]) =>
-  rows.filter(
-    (row) =>
-      !isAsScheduled(row) ||
-      rows.some((other) => other.replacesShiftId === row.replacesShiftId && !isAsScheduled(other)),
-  );
 
 function byCode(rows: readonly TimeRow[], date: CalendarDate, rules: Rules) {
   const worked = { ordinary: 0, hasOrdinary: false, coded: [] as Workday['coded'] };

@@ -1,6 +1,7 @@
 import { matchingShift, type PlannedDay } from '../schedule';
 import { addRows, checkRestoredShifts, removeRows, setAside } from './changeRows';
 import { lineKey } from './gridLines';
+import { withoutLateSchedule } from './lateSchedule';
 import { answerSuggestion } from './punchSuggestion';
 import { type EditOf, MAX_ROW_COMMENT, type ReportEdit, type RowEntry } from './ReportEdit';
 import { rowsFromSchedule } from './reportDays';
@@ -29,19 +30,24 @@ function shiftsApprovedInPart(sheet: Timesheet, day: PlannedDay, rowId: string) 
  * A correction only adds, since the shifts of its date belong to another report. But ordinary time for a shift that
  * was handed in short, as for leave since cancelled, is the rest of that shift, which the balances would count as well.
  */
-function shiftOfCorrection(sheet: Timesheet, { id, date, time, timeCode }: RowEntry) {
+function shiftOfCorrection(sheet: Timesheet, { id, date, time, timeCode, replacesShiftId }: RowEntry) {
   const day = plannedOn(sheet, date);
   if (!day || timeCode !== ORDINARY) return null;
   const unworked = standingShifts(
     day,
     workedOn(sheet, date).filter((row) => row.id !== id),
   );
-  if ('minutes' in time) return (unworked[0] ?? shiftsApprovedInPart(sheet, day, id)[0])?.id ?? null;
-  return matchingShift({ date, ...time }, unworked)?.id ?? null;
+  const short = [...unworked, ...shiftsApprovedInPart(sheet, day, id)];
+  const named = short.find((shift) => shift.id === replacesShiftId);
+  return (
+    ('minutes' in time ? (named ?? short[0]) : (matchingShift({ date, ...time }, short) ?? named))?.id ?? null
+  );
 }
 
-function saveRow(sheet: Timesheet, entry: RowEntry) {
-  if (entry.date > sheet.report.periodEnd) throw timeRefusal('other-period', { date: entry.date });
+function saveRow(given: Timesheet, entry: RowEntry) {
+  if (entry.date > given.report.periodEnd) throw timeRefusal('other-period', { date: entry.date });
+  // The employee's word comes before the schedule's. The server puts back what the row leaves of it.
+  const sheet = withReport(given, withoutLateSchedule(given.report, [entry.date]));
   const row = rowFromEntry(
     sheet,
     isCorrection(entry, sheet.report)

@@ -1,5 +1,6 @@
 export * from './applyEdit';
 export * from './gridLines';
+export * from './lateSchedule';
 export type { PunchSuggestion } from './punchSuggestion';
 export * from './recordStay';
 export * from './reportDays';

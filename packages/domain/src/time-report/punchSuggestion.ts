@@ -80,9 +80,12 @@ function replaceWith(sheet: Timesheet, date: CalendarDate, pairs: TimeRow[], row
   const replaced = displaced.filter((row) => yielding && isBookedAlike(row, yielding));
   const kept = displaced.filter((row) => !replaced.includes(row));
   const booked = yielding && { dimensions: yielding.dimensions, comment: yielding.comment };
+  const shifts = (plannedOn(sheet, date)?.shifts ?? []).filter(
+    ({ id }) => !late || replaced.some((row) => row.replacesShiftId === id),
+  );
   const rows = inClockOrder(pairs).map((pair) => {
-    const times = late ? null : clockTimesOf(pair, sheet.zone);
-    const shift = times && matchingShift(times, plannedOn(sheet, date)?.shifts ?? []);
+    const times = clockTimesOf(pair, sheet.zone);
+    const shift = times && matchingShift(times, shifts);
     return { ...pair, ...booked, replacesShiftId: shift?.id ?? null };
   });
   const cleared = removeRows(sheet, (row) => replaced.some(({ id }) => id === row.id));

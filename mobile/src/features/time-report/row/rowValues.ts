@@ -2,6 +2,8 @@ import { type CalendarDate, parseClockTime } from '@hourwell/domain/calendar';
 import { formatMinutes, minutes, parseDuration } from '@hourwell/domain/minutes';
 import {
   type GridLine,
+  isCorrection,
+  isLateSchedule,
   PLAIN_LINE,
   plannedOn,
   type RowEntry,
@@ -90,6 +92,12 @@ function valuesOfRow({
   return { ...valuesOfEntry({ ...rest, time }), hours: formatMinutes(worked) };
 }
 
+/** Absence can cut a filled row in parts, whose ids are the row's with a number added. */
+export function storedRow({ report }: Timesheet, rowId: string | undefined) {
+  const rows = report.rows.filter((row) => !isLateSchedule(row, report));
+  return rows.find(({ id }) => id === rowId) ?? rows.find(({ id }) => id === rowId?.replace(/_\d+$/, ''));
+}
+
 /** What the form opens with: the row that was tapped, or else what the day's schedule suggests. */
 export function openingValues(
   sheet: Timesheet,
@@ -97,13 +105,15 @@ export function openingValues(
   rowId: string | undefined,
   newId: string,
 ): RowValues {
-  const stored = sheet.report.rows.find(({ id }) => id === rowId);
+  const stored = storedRow(sheet, rowId);
   if (stored) return valuesOfRow(stored);
 
   const worked = workedOn(sheet, date);
   const day = plannedOn(sheet, date);
-  const standing = worked.filter(
-    (row) => day && standingShifts(day, sheet.report.rows).some(({ id }) => id === row.replacesShiftId),
+  const standing = worked.filter((row) =>
+    isCorrection(row, sheet.report)
+      ? isLateSchedule(row, sheet.report) && sheet.report.rows.includes(row)
+      : day && standingShifts(day, sheet.report.rows).some(({ id }) => id === row.replacesShiftId),
   );
   const tapped = standing.find(({ id }) => id === rowId) ?? standing[0];
   if (tapped) {

@@ -19,7 +19,7 @@ import { useConfirm, useHaptic, useToast } from '../../../ui';
 import { editOutbox, saveEdit } from '../editOutbox';
 import type { RowRoute } from '../routes';
 import { rowTexts } from './rowTexts';
-import { entryOfEdit, openingValues, rowFormSchema, valuesOfEntry } from './rowValues';
+import { entryOfEdit, openingValues, rowFormSchema, storedRow, valuesOfEntry } from './rowValues';
 
 /** What saving the entry would come to, or why it cannot be saved. */
 function outcomeOf(sheet: Timesheet, entry: RowEntry) {
@@ -42,7 +42,8 @@ export function useRowForm(sheet: Timesheet, { date, periodStart, rowId, refused
     if (!entry) return openingValues(sheet, date, rowId, uuid());
     return valuesOfEntry(refused.payload.periodStart === periodStart ? entry : { ...entry, id: uuid() });
   });
-  const draftKey = `time-report/row/${periodStart}/${refusedId ?? rowId ?? date}`;
+  const [storedId] = useState(() => storedRow(sheet, rowId)?.id);
+  const draftKey = `time-report/row/${periodStart}/${refusedId ?? storedId ?? rowId ?? date}`;
   const { form, restored, discardDraft } = useDraftForm(draftKey, rowFormSchema, opening);
   const [showsDraft, setShowsDraft] = useState(restored);
   const values = form.watch();
@@ -66,7 +67,7 @@ export function useRowForm(sheet: Timesheet, { date, periodStart, rowId, refused
     values,
     preview: outcome instanceof Refusal ? undefined : outcome,
     refusal: outcome instanceof Refusal ? outcome : null,
-    isStored: opening.id === rowId,
+    isStored: opening.id === storedId,
     showsDraft,
     startOver() {
       form.reset(opening);
