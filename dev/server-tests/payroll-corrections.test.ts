@@ -139,6 +139,19 @@ describe('sickness on a day that was approved as scheduled', () => {
     ]);
   });
 
+  test('takes back a night once when it comes to cover another absence', async () => {
+    const org = await inApril({ cia: { week: ['', '22:00-06:00'] } });
+    const morning = '2027-02-10';
+    const leave = (from, fromTime, toTime) =>
+      approvedAbsence(org, 'cia', from, morning, { typeId: 'unpaid', fromTime, toTime });
+    await approvedReport(org, 'cia');
+    const id = await leave(DAY, '22:00', '01:00');
+    await leave(morning, '04:00', '06:00');
+    await approvedChange(org, 'cia', id, 'sick', DAY);
+    // Three of the month's four nights stay.
+    expect((await exportBatch(org)).hours('cia', '100')).toBe(24);
+  });
+
   test('is paid by the holidays that the period was approved under', async () => {
     const org = await inApril();
     await approvedReport(org, 'cia');

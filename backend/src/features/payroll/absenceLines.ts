@@ -3,7 +3,7 @@ import { creditDay } from '@hourwell/domain/balances';
 import { type CalendarDate, isWithin } from '@hourwell/domain/calendar';
 import { sumMinutes } from '@hourwell/domain/minutes';
 import type { Organisation } from '@hourwell/domain/organisation';
-import { awaySpan, overlapOf, type PlannedDay } from '@hourwell/domain/schedule';
+import { awaySpans, type PlannedDay, without } from '@hourwell/domain/schedule';
 import {
   rowsLessAbsence,
   rowSpans,
@@ -44,19 +44,22 @@ export const holdsWorkDate = (absence: Absence, date: CalendarDate) =>
   isWithin(date, workDatesReached(absence)) &&
   coversDate(absence, date < absence.from ? absence.from : date);
 
+/** The scheduled time that an absence takes back, of what the `earlier` ones on that day have left. */
 function displacedBy(
   absence: Absence,
+  earlier: Absence[],
   day: PlannedDay,
   rows: TimeRow[],
   { zone, timeReport }: Organisation,
 ): TimeLine[] {
-  const away = awaySpan(day.date, absence);
   return rows.flatMap((row) => {
-    const [span] = rowSpans(day.date, row, zone);
-    if (row.source !== 'schedule' || !away || !span) return [];
-    const isWhollyAway = overlapOf(span, away) === span.to - span.from;
-    const minutes =
-      row.minutes - (isWhollyAway ? 0 : totalMinutes(rowsLessAbsence(day, [row], [absence], zone)));
+    const spans = rowSpans(day.date, row, zone);
+    if (row.source !== 'schedule' || spans.length === 0) return [];
+    const leftBy = (absences: Absence[]) =>
+      without(spans, awaySpans(day.date, absences)).length === 0
+        ? 0
+        : totalMinutes(rowsLessAbsence(day, [row], absences, zone));
+    const minutes = leftBy(earlier) - leftBy([...earlier, absence]);
     return minutes > 0 ? [{ ...timeLineOf(row, timeReport.timeCodes, true), minutes }] : [];
   });
 }
@@ -69,7 +72,9 @@ export function absenceDaysOn(
   organisation: Organisation,
 ) {
   const present = absences.filter((absence) => coversDate(absence, day.date) || coveredOn(day, absence) > 0);
-  const displaced = present.map((absence) => displacedBy(absence, day, rows, organisation));
+  const displaced = present.map((absence, index) =>
+    displacedBy(absence, present.slice(0, index), day, rows, organisation),
+  );
   const isOrdinary = (row: TimeRow) =>
     day.timeCodes.some(({ id, ordinary }) => ordinary && id === row.timeCode);
   const worked =
