@@ -36,17 +36,23 @@ export async function readUnmatched(ctx: CallContext, { cursor }: { cursor: stri
   return { items: await flagLookalikes(ctx, ctx.caller.id, items), next };
 }
 
+async function transactionWithNearbyClaims(ctx: CallContext, id: string) {
+  const transaction = await ownTransaction(ctx.db, ctx.caller.id, id);
+  return { transaction, nearby: await claimsAround(ctx, ctx.caller.id, [transaction]) };
+}
+
+async function openClaimsWithRates(ctx: CallContext) {
+  const openClaims = await listNewestOpenClaims(ctx.db, ctx.caller.id);
+  return { openClaims, rates: await ratesFor(ctx, openClaims) };
+}
+
 export async function readTransaction(
   ctx: CallContext,
   { id }: { id: string },
 ): Promise<CardTransactionView> {
-  const [transaction, openClaims] = await Promise.all([
-    ownTransaction(ctx.db, ctx.caller.id, id),
-    listNewestOpenClaims(ctx.db, ctx.caller.id),
-  ]);
-  const [nearby, rates] = await Promise.all([
-    claimsAround(ctx, ctx.caller.id, [transaction]),
-    ratesFor(ctx, openClaims),
+  const [{ transaction, nearby }, { openClaims, rates }] = await Promise.all([
+    transactionWithNearbyClaims(ctx, id),
+    openClaimsWithRates(ctx),
   ]);
   const claims = unionBy(openClaims, nearby, (claim) => claim.id);
   const expenses = claimedExpenses(claims, rates, ctx.organisation);

@@ -6,14 +6,16 @@ import { commonRefusal } from '@hourwell/domain/refusal';
 import { linkTrip, unlinkTrip } from '@hourwell/domain/trips';
 import { union, without } from 'es-toolkit';
 import type { CallContext } from '../../server';
-import { findClaimedTrips, findTrip, findTrips, listUnclaimedTrips, putTrip } from '../trips/tripRepository';
+import { listLoggedTrips } from '../trips/logPageRepository';
+import { findClaimedTrips, findTrip, findTrips, putTrip } from '../trips/tripRepository';
 import { changeClaim, ownClaim } from './claimAccess';
 import { pricedInOrder } from './claimFacts';
 import { fileClaimUnder } from './claimRepository';
 
 export async function readClaimableTrips(ctx: CallContext, { id }: { id: string }) {
   const claim = await ownClaim(ctx, id);
-  return { trips: pricedInOrder(ctx, await listUnclaimedTrips(ctx.db, claim.userId, claim)) };
+  const driven = await listLoggedTrips(ctx.db, claim.userId, claim);
+  return { trips: pricedInOrder(ctx, driven).filter(({ claimId }) => claimId === null) };
 }
 
 export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof addClaimTrips>) {

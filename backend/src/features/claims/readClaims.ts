@@ -32,14 +32,8 @@ async function countWaiting({ db, caller }: CallContext) {
   return { receipts, cards };
 }
 
-export async function readClaimPage(
-  ctx: CallContext,
-  { cursor }: { cursor: string | null },
-): Promise<ClaimPage> {
-  const [page, waiting] = await Promise.all([
-    pageClaims(ctx.db, ctx.caller.id, cursor),
-    cursor ? null : countWaiting(ctx),
-  ]);
+async function pageWithTotals(ctx: CallContext, cursor: string | null) {
+  const page = await pageClaims(ctx.db, ctx.caller.id, cursor);
   const [rates, openTrips] = await Promise.all([
     ratesFor(ctx, page.items),
     findClaimedTrips(ctx.db, page.items.filter(isClaimOpen)),
@@ -50,7 +44,15 @@ export async function readClaimPage(
     const { total, toBePaid, complete, tripCount } = totalsOf(ctx, claim, pricedInOrder(ctx, trips), rates);
     return { ...labelOf(claim), total, toBePaid, complete, tripCount, expenseCount: claim.expenses.length };
   });
-  return { items, next: page.next, waiting };
+  return { items, next: page.next };
+}
+
+export async function readClaimPage(
+  ctx: CallContext,
+  { cursor }: { cursor: string | null },
+): Promise<ClaimPage> {
+  const [page, waiting] = await Promise.all([pageWithTotals(ctx, cursor), cursor ? null : countWaiting(ctx)]);
+  return { ...page, waiting };
 }
 
 export const readOpenClaims = async ({ db, caller }: CallContext) => ({

@@ -21,18 +21,20 @@ function matchPerson(db: Database, { match }: Provider, claims: Claims) {
  * The active person behind an account at the provider. Once they have signed in, only that account is
  * theirs, so whoever inherits their e-mail address does not inherit their payslips.
  */
-export const admit = (db: Database, provider: Provider, claims: Claims) =>
-  db.transaction(async (tx) => {
-    const { issuer } = provider;
-    const link = await findLink(tx, issuer, claims.sub);
-    const linked = link && (await getPerson(tx, link.personId));
-    if (linked?.active) return linked;
+export async function admit(db: Database, provider: Provider, claims: Claims) {
+  const account = { issuer: provider.issuer, subject: claims.sub };
+  const [link, matched] = await Promise.all([findLink(db, account), matchPerson(db, provider, claims)]);
+  const linked = link && (link.personId === matched?.id ? matched : await getPerson(db, link.personId));
+  if (linked?.active) return linked;
+  if (!matched?.active) throw signInRefusal('not-employed');
 
-    const person = await matchPerson(tx, provider, claims);
-    if (!person?.active || (await getLink(tx, person.id))?.issuer === issuer)
+  await db.transaction(async (tx) => {
+    const held = await getLink(tx, matched.id);
+    if (held?.issuer === account.issuer && held.subject !== account.subject)
       throw signInRefusal('not-employed');
     // Someone who comes back under a new employee number keeps their account.
     if (link) deleteLink(tx, link.personId);
-    putLink(tx, { personId: person.id, issuer, subject: claims.sub });
-    return person;
+    putLink(tx, { personId: matched.id, ...account });
   });
+  return matched;
+}

@@ -11,7 +11,6 @@ const links = defineCollection<SignInLink>('signInLinks');
 const bySubject = defineQuery(links, { where: ['issuer', 'subject'] });
 
 export const getLink = (db: Database, personId: string) => db.get(links, personId);
-export const findLink = (db: Database, issuer: string, subject: string) =>
-  db.first(bySubject({ issuer, subject }));
+export const findLink = (db: Database, account: Omit<SignInLink, 'personId'>) => db.first(bySubject(account));
 export const putLink = (tx: Transaction, link: SignInLink) => tx.put(links, link.personId, link);
 export const deleteLink = (tx: Transaction, personId: string) => tx.delete(links, personId);

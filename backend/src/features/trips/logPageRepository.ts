@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@hourwell/domain/calendar';
+import { type CalendarDate, type DateRange, isWithin, monthsIn } from '@hourwell/domain/calendar';
 import type { Trip } from '@hourwell/domain/trips';
 import { type Database, defineCollection, type Transaction } from '../../server';
 import { findTrips } from './tripRepository';
@@ -18,8 +18,10 @@ const idsOn = async (db: Database, page: string) => (await db.get(pages, page))?
 export const listDraftTrips = async (db: Database, userId: string) =>
   findTrips(db, (await idsOn(db, draftPage(userId))).slice(0, MOST_DRAFTS_SHOWN));
 
-export const listTripsOfMonth = async (db: Database, userId: string, month: CalendarDate) =>
-  findTrips(db, await idsOn(db, monthPage(userId, month)));
+export async function listLoggedTrips(db: Database, userId: string, dates: DateRange) {
+  const ids = await Promise.all(monthsIn(dates).map(({ from }) => idsOn(db, monthPage(userId, from))));
+  return (await findTrips(db, ids.flat())).filter(({ date }) => isWithin(date, dates));
+}
 
 /** Follows a trip that is added, finished, moved to another date or deleted. */
 export async function refileTrip(tx: Transaction, before: Trip | null, after: Trip | null) {

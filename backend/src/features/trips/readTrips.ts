@@ -1,12 +1,12 @@
 import type { InputOf } from '@hourwell/api';
 import type { exportTrips, TripDetail, TripMonth } from '@hourwell/api/trips';
-import { addMonths, type CalendarDate, isWithin, monthAround } from '@hourwell/domain/calendar';
+import { addDays, addMonths, type CalendarDate, monthAround, sharedDates } from '@hourwell/domain/calendar';
 import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { isLocked, mileageTerms, priceTrip, type Trip } from '@hourwell/domain/trips';
 import type { CallContext } from '../../server';
 import { describeDimensions } from '../dimensions/requireDimensions';
-import { listDraftTrips, listTripsOfMonth } from './logPageRepository';
+import { listDraftTrips, listLoggedTrips } from './logPageRepository';
 import { findRoute } from './routeRepository';
 import { oldestKeptRoute } from './routeRetention';
 import { findTrip } from './tripRepository';
@@ -19,7 +19,7 @@ const priced = ({ organisation }: CallContext, trips: Trip[]) =>
 export async function readMonth(ctx: CallContext, { month }: { month: CalendarDate }): Promise<TripMonth> {
   const [drafts, trips] = await Promise.all([
     listDraftTrips(ctx.db, ctx.caller.id),
-    listTripsOfMonth(ctx.db, ctx.caller.id, month),
+    listLoggedTrips(ctx.db, ctx.caller.id, monthAround(month)),
   ]);
   return { drafts: priced(ctx, drafts), trips: priced(ctx, trips) };
 }
@@ -27,12 +27,9 @@ export async function readMonth(ctx: CallContext, { month }: { month: CalendarDa
 export async function readForExport(ctx: CallContext, { cursor, ...range }: InputOf<typeof exportTrips>) {
   const first = monthAround(cursor ?? range.from).from;
   const next = addMonths(first, MONTHS_PER_EXPORT_PAGE);
-  const months = Array.from({ length: MONTHS_PER_EXPORT_PAGE }, (_, later) => addMonths(first, later)).filter(
-    (month) => month <= range.to,
-  );
-  const trips = await Promise.all(months.map((month) => listTripsOfMonth(ctx.db, ctx.caller.id, month)));
-  const inRange = trips.flat().filter(({ date }) => isWithin(date, range));
-  return { items: priced(ctx, inRange), next: next <= range.to ? next : null };
+  const dates = sharedDates(range, { from: first, to: addDays(next, -1) });
+  const trips = dates ? await listLoggedTrips(ctx.db, ctx.caller.id, dates) : [];
+  return { items: priced(ctx, trips), next: next <= range.to ? next : null };
 }
 
 export const describeTrip = async (ctx: CallContext, trip: Trip): Promise<TripDetail> => ({

@@ -1,11 +1,9 @@
-import type { DateRange } from '@hourwell/domain/calendar';
 import { type DrivingHabits, NO_HABITS, type Trip } from '@hourwell/domain/trips';
 import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
 
 const trips = defineCollection<Trip>('trips');
 const habits = defineCollection<DrivingHabits>('drivingHabits');
 
-const byDate = defineQuery(trips, { where: ['userId', 'status'], orderBy: 'date', descending: true });
 const byClaim = defineQuery(trips, { where: ['claimId'] });
 
 export const findTrip = (db: Database, id: string) => db.get(trips, id);
@@ -18,9 +16,6 @@ export async function findClaimedTrips(db: Database, claims: readonly { id: stri
   const named = await findTrips(db, [...new Set(claims.flatMap(({ tripIds }) => tripIds))]);
   return named.filter(({ claimId }) => claims.some(({ id }) => id === claimId));
 }
-
-export const listUnclaimedTrips = async (db: Database, userId: string, { from, to }: DateRange) =>
-  (await db.list(byDate({ userId, status: 'logged' }, { from, to }))).filter((trip) => trip.claimId === null);
 
 export const listTripsInClaims = (db: Database, claimIds: readonly string[]) =>
   db.list(byClaim({ claimId: claimIds }));
