@@ -2,6 +2,7 @@ import { App } from '@hourwell/mobile/App';
 import { features } from '@hourwell/mobile/src/features';
 import type { DeviceServices } from '@hourwell/mobile/src/services/DeviceServices';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { CorePanel, coreStandIns } from '../stand-ins/core';
 import { crashStandIns } from '../stand-ins/crashes';
 import { NotificationPanel, notificationStandIns } from '../stand-ins/notifications';
@@ -11,6 +12,9 @@ import { TripPanel, tripStandIns } from '../stand-ins/trips';
 import { uiStandIns } from '../stand-ins/ui';
 import { languageKey } from './languageKey';
 import { ScreenPanel } from './panel/ScreenPanel';
+
+// As on a phone, where it is the default, the tabs behind the open one are not drawn.
+enableScreens();
 
 const services: DeviceServices = {
   ...coreStandIns(),

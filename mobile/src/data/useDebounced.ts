@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const PAUSE_MS = 250;
+const TYPING_PAUSE_MS = 250;
 
-/** The value once typing has paused, so that not every key makes a call. */
-export function useDebounced<Value>(value: Value) {
+/** The value once it has stopped changing, so that not every key makes a call. */
+export function useDebounced<Value>(value: Value, pauseMs = TYPING_PAUSE_MS) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, pauseMs]);
   return settled;
 }

@@ -7,6 +7,8 @@ import type { Shelf } from '../store/Shelf';
 import { takeTurns } from '../store/takeTurns';
 import type { OutboxItem, OutboxKind } from './OutboxKind';
 
+/** A new item waits this long, so that it is on the screen before its request is put together. */
+const DRAWN_WITHIN_MS = 100;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -54,13 +56,17 @@ export class Outbox {
   }
 
   /** Resolves when the item is on disk. An item with the same id is replaced and keeps its place, which repairs it. */
-  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload, { sendInMs = 0 } = {}) {
+  async add<Payload>(
+    kind: OutboxKind<Payload>,
+    id: string,
+    payload: Payload,
+    { sendInMs = DRAWN_WITHIN_MS } = {},
+  ) {
     await this.change(async () => {
       const { items } = this.store.getState();
       const position = this.find(id)?.position ?? (items.at(-1)?.position ?? 0) + 1;
       await this.put({ id, kind: kind.name, position, payload, refusal: null });
     });
-    // Even with no wait, the screen is drawn before the request is put together.
     setTimeout(() => void this.flush(kind), sendInMs);
   }
 

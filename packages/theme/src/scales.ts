@@ -46,7 +46,6 @@ export const motion = {
   fast: 160,
   normal: 240,
   pulse: 750,
-  spring: { damping: 20, stiffness: 280, mass: 0.7 },
 } as const;
 
 export const disabledOpacity = 0.4;

@@ -1,5 +1,6 @@
 import { dateAt, type Instant } from '@hourwell/domain/calendar';
 import { FORGOTTEN_AFTER_HOURS, forgotToPunchOut, nextPunchType } from '@hourwell/domain/punch';
+import { useDebounced } from '../../data/useDebounced';
 import { formatStopwatch } from '../../i18n/createFormat';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
@@ -9,6 +10,9 @@ import { Banner, Button, Card, Icon, Row, Stack, StatusPill, Text } from '../../
 import { punchTexts } from './punchTexts';
 import { usePunch } from './usePunch';
 import { usePunchState } from './usePunchState';
+
+/** The card mentions a punch that takes longer, and does not grow and shrink for one that goes straight through. */
+const USUALLY_SENT_WITHIN_MS = 1500;
 
 function Elapsed({ since }: { since: Instant }) {
   return (
@@ -25,6 +29,7 @@ export function PunchCard() {
   const today = useToday();
   const { zone } = useProfile().organisation;
   const { state, pendingSync } = usePunchState();
+  const isHeldUp = useDebounced(pendingSync > 0, USUALLY_SENT_WITHIN_MS) && pendingSync > 0;
   const punchNow = usePunch();
   const forgot = forgotToPunchOut(state, useNow(30_000));
   const next = nextPunchType(state);
@@ -49,7 +54,7 @@ export function PunchCard() {
         variant={isIn && !forgot ? 'tinted' : 'filled'}
         onPress={punchNow}
       />
-      {pendingSync > 0 && (
+      {isHeldUp && (
         <Row justify="center">
           <Icon name="cloud-upload" size={16} color="muted" />
           <Text variant="small" color="muted">

@@ -18,7 +18,7 @@ export const newPunch = (type: Punch['type'], at: Instant, stated = false): Punc
 
 /** Saves the punch at once. Where one is wanted, a position that arrives in time is added before it is sent. */
 export async function recordPunch({ outbox, services }: Session, punch: Punch, withPosition: boolean) {
-  await outbox.add(punchOutbox, punch.id, punch, { sendInMs: withPosition ? POSITION_WAIT_MS : 0 });
+  await outbox.add(punchOutbox, punch.id, punch, withPosition ? { sendInMs: POSITION_WAIT_MS } : {});
   if (!withPosition) return;
 
   async function addPosition() {

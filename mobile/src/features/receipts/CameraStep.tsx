@@ -64,7 +64,7 @@ export function CameraStep({ capture, torch, onTorch }: CameraStepProps) {
         <CaptureTool icon="images" label={t('camera.gallery')} disabled={busy} onPress={capture.pick} />
         <Tappable
           aria-label={t('camera.take')}
-          feedback="spring"
+          feedback="shrink"
           disabled={!ready || busy}
           onPress={shoot}
           style={styles.shutter}

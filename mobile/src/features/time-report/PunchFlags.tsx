@@ -1,5 +1,6 @@
 import { dateAt, type DateRange, isWithin } from '@hourwell/domain/calendar';
 import { forgotToPunchOut, stateWithQueued } from '@hourwell/domain/punch';
+import { useDeferredValue } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { openTab, useAppNavigation } from '../../navigation/useAppNavigation';
@@ -16,7 +17,8 @@ export function PunchFlags({ report: { punch, sheet }, dates }: { report: Report
   const format = useFormat();
   const navigation = useAppNavigation();
   const now = useNow(60_000);
-  const queue = useOutboxItems(punchOutbox);
+  // A punch shows on its own button first.
+  const queue = useDeferredValue(useOutboxItems(punchOutbox));
 
   const unsent = queue.flatMap(({ payload, refusal }) => (refusal ? [] : payload));
   const refused = queue.flatMap(({ payload, refusal }) => (refusal ? payload : []));

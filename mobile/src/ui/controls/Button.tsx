@@ -50,7 +50,7 @@ export function Button(props: ButtonProps) {
   return (
     <Tappable
       {...rest}
-      feedback="spring"
+      feedback="shrink"
       disabled={disabled || loading}
       aria-busy={loading}
       onPress={() => {

@@ -1,15 +1,15 @@
 import { disabledOpacity, motion } from '@hourwell/theme';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { makeStyles } from './makeStyles';
 
 export interface TappableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {
-  /** How a press shows. Only `spring` animates, so rows and grid cells use the others. */
-  feedback?: 'dim' | 'highlight' | 'spring';
+  /** How a press shows. Only `shrink` animates, so rows and grid cells use the others. */
+  feedback?: 'dim' | 'highlight' | 'shrink';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -19,7 +19,7 @@ export interface TappableProps extends Omit<
 export function Tappable({ feedback = 'dim', style, ...rest }: TappableProps) {
   const styles = useStyles();
   const resting = [rest.disabled && styles.disabled, style];
-  if (feedback === 'spring') return <Springing role="button" {...rest} style={resting} />;
+  if (feedback === 'shrink') return <Shrinking role="button" {...rest} style={resting} />;
   return (
     <Pressable role="button" {...rest} style={({ pressed }) => [resting, pressed && styles[feedback]]} />
   );
@@ -27,15 +27,21 @@ export function Tappable({ feedback = 'dim', style, ...rest }: TappableProps) {
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-function Springing({ style, ...rest }: Omit<TappableProps, 'feedback'>) {
-  const scale = useSharedValue(1);
-  const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+/** A transition runs off the JavaScript thread everywhere, so it never holds up what the press does. */
+const eased: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: motion.fast,
+  transitionTimingFunction: 'ease-out',
+};
+
+function Shrinking({ style, ...rest }: Omit<TappableProps, 'feedback'>) {
+  const [pressed, setPressed] = useState(false);
   return (
     <AnimatedPressable
       {...rest}
-      onPressIn={() => scale.set(withSpring(0.97, motion.spring))}
-      onPressOut={() => scale.set(withSpring(1, motion.spring))}
-      style={[style, scaled]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[style, eased, { transform: [{ scale: pressed ? 0.97 : 1 }] }]}
     />
   );
 }

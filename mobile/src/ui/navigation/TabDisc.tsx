@@ -23,7 +23,7 @@ export function TabDisc({ label, icon, caption, running, onPress }: TabDiscProps
   return (
     <Tappable
       aria-label={label}
-      feedback="spring"
+      feedback="shrink"
       onPress={() => {
         haptic('tap');
         onPress();
