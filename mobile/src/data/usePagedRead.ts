@@ -3,9 +3,9 @@ import type { Page } from '@hourwell/domain/input';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
-import { useSession } from '../providers/SessionContext';
 import { UNKEPT_ANSWER_MS } from '../store/lastLists';
 import { useIsInView } from './useIsInView';
+import { useReadCall } from './useReadCall';
 
 type ItemOf<C extends Call> = OutputOf<C> extends Page<infer Item> ? Item : never;
 
@@ -15,13 +15,12 @@ export function usePagedRead<C extends Call<z.ZodType, Page<unknown>>>(
   input: Omit<ArgumentOf<C>, 'cursor'>,
   { offline = true } = {},
 ) {
-  const { client } = useSession();
+  const read = useReadCall();
   const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } =
     useInfiniteQuery({
       queryKey: [call.path, input, 'pages'],
       queryFn: async ({ pageParam }) =>
-        (await client.call(call, { ...input, cursor: pageParam } as ArgumentOf<C>)) as OutputOf<C> &
-          Page<ItemOf<C>>,
+        (await read(call, { ...input, cursor: pageParam } as ArgumentOf<C>)) as OutputOf<C> & Page<ItemOf<C>>,
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.next,
       subscribed: useIsInView(),

@@ -1,9 +1,9 @@
 import type { ArgumentOf, Call, OutputOf } from '@hourwell/api';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useSession } from '../providers/SessionContext';
 import { UNKEPT_ANSWER_MS } from '../store/lastLists';
 import { queryKeyOf } from './queryKeyOf';
 import { useIsInView } from './useIsInView';
+import { useReadCall } from './useReadCall';
 
 type ReadOptions<Output> = Pick<
   UseQueryOptions<Output>,
@@ -21,10 +21,10 @@ export function useRead<C extends Call>(
   input: ArgumentOf<C>,
   { offline = true, changedByWrites = true, ...options }: ReadOptions<OutputOf<C>> = {},
 ) {
-  const { client } = useSession();
+  const read = useReadCall();
   return useQuery<OutputOf<C>>({
     queryKey: queryKeyOf(call, input),
-    queryFn: () => client.call(call, input),
+    queryFn: () => read(call, input),
     subscribed: useIsInView(),
     meta: { offline, changedByWrites },
     ...(offline ? {} : { gcTime: UNKEPT_ANSWER_MS }),

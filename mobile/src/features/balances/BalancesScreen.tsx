@@ -10,10 +10,30 @@ import { balanceTexts } from './balanceTexts';
 import { BalanceCard } from './cards/BalanceCard';
 import { useAsOfText } from './useAsOfText';
 
-function Overview({ summary }: { summary: BalanceSummary }) {
+function Further({ summary }: { summary: BalanceSummary }) {
   const t = useTexts(balanceTexts);
   const navigation = useAppNavigation();
-  // The first two cards fill a phone's screen, so it does not wait for the others.
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="calendar-clock"
+          title={t('onDate.title')}
+          subtitle={t('onDate.hint')}
+          onPress={() => navigation.navigate('BalancesOnDate')}
+        />
+        <ListRow icon="calendar-plus" title={t('apply')} onPress={() => navigation.navigate('NewAbsence')} />
+      </RowGroup>
+      <Text variant="small" color="muted" align="center">
+        {useAsOfText(summary)}
+      </Text>
+    </>
+  );
+}
+
+function Overview({ summary }: { summary: BalanceSummary }) {
+  const navigation = useAppNavigation();
+  // The first two cards fill a phone's screen, so it does not wait for the rest.
   const drawn = useDeferredValue(true, false);
   const card = (balance: BalanceKind) => (
     <BalanceCard
@@ -34,18 +54,7 @@ function Overview({ summary }: { summary: BalanceSummary }) {
           {drawn && card('overtime')}
         </Stack>
       </Columns>
-      <RowGroup>
-        <ListRow
-          icon="calendar-clock"
-          title={t('onDate.title')}
-          subtitle={t('onDate.hint')}
-          onPress={() => navigation.navigate('BalancesOnDate')}
-        />
-        <ListRow icon="calendar-plus" title={t('apply')} onPress={() => navigation.navigate('NewAbsence')} />
-      </RowGroup>
-      <Text variant="small" color="muted" align="center">
-        {useAsOfText(summary)}
-      </Text>
+      {drawn && <Further summary={summary} />}
     </>
   );
 }

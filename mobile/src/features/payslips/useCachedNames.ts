@@ -1,12 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useIsInView } from '../../data/useIsInView';
 import { useSession } from '../../providers/SessionContext';
 import { payslipCacheOf } from './PayslipCache';
 
 /** The cache's contents, looked up again each time the screen comes back into view. */
 export function useCachedNames() {
   const cache = payslipCacheOf(useSession());
-  const [names, setNames] = useState<string[]>([]);
-  useFocusEffect(useCallback(() => void cache.names().then(setNames), [cache]));
-  return names;
+  const { data = [] } = useQuery({
+    queryKey: ['cached-payslips'],
+    queryFn: () => cache.names(),
+    staleTime: 0,
+    subscribed: useIsInView(),
+    meta: { offline: false, changedByWrites: false },
+  });
+  return data;
 }

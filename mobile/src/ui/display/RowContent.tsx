@@ -33,37 +33,43 @@ export function RowContent(props: RowContentProps) {
   const { hasLargeText, isTablet } = useLayout();
   const inline = isTablet || !hasLargeText;
   const align = inline ? 'right' : 'left';
+  const words = (
+    <>
+      <Text variant="strong">{title}</Text>
+      {!!subtitle && (
+        <Text variant="small" color="muted">
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+  const wordsAndFigures = (!!value || status) && (
+    <View style={inline && styles.inline}>
+      <View style={[styles.words, inline && styles.middle]}>{words}</View>
+      {!!value && (
+        <View style={[styles.words, inline && styles.figures]}>
+          <Text variant="strong" color={valueColor} align={align} tabular>
+            {value}
+          </Text>
+          {!!valueHint && (
+            <Text variant="small" color="muted" align={align} tabular>
+              {valueHint}
+            </Text>
+          )}
+        </View>
+      )}
+      {status && (
+        <View style={inline ? styles.figures : styles.under}>
+          <StatusPill {...status} />
+        </View>
+      )}
+    </View>
+  );
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={[styles.middle, styles.lines]}>
-        <View style={inline && styles.inline}>
-          <View style={[styles.words, inline && styles.middle]}>
-            <Text variant="strong">{title}</Text>
-            {!!subtitle && (
-              <Text variant="small" color="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          {!!value && (
-            <View style={[styles.words, inline && styles.figures]}>
-              <Text variant="strong" color={valueColor} align={align} tabular>
-                {value}
-              </Text>
-              {!!valueHint && (
-                <Text variant="small" color="muted" align={align} tabular>
-                  {valueHint}
-                </Text>
-              )}
-            </View>
-          )}
-          {status && (
-            <View style={inline ? styles.figures : styles.under}>
-              <StatusPill {...status} />
-            </View>
-          )}
-        </View>
+      <View style={[styles.middle, children ? styles.lines : styles.words]}>
+        {wordsAndFigures || words}
         {children}
       </View>
       {!!trailing && <View style={styles.figures}>{trailing}</View>}

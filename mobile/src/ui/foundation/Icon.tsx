@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { icons, type IconName } from './icons';
 import { inkColor, type Ink } from './ink';
 import { useTheme } from './useTheme';
@@ -16,9 +16,16 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 20, color = 'text', bold, label }: IconProps) {
   const theme = useTheme();
   const Glyph = icons[name];
-  return (
-    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
-      <Glyph size={size} color={inkColor(theme, color)} strokeWidth={bold ? 2.25 : 1.75} />
+  const glyph = (
+    <Glyph size={size} color={inkColor(theme, color)} strokeWidth={bold ? 2.25 : 1.75} style={styles.glyph} />
+  );
+  return label ? (
+    <View accessible role="img" aria-label={label}>
+      {glyph}
     </View>
+  ) : (
+    glyph
   );
 });
+
+const styles = StyleSheet.create({ glyph: { position: 'relative', flexShrink: 0 } });

@@ -1,7 +1,6 @@
 import { typography, type TextVariant } from '@hourwell/theme';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { inkColor, type Ink } from './ink';
-import { useTheme } from './useTheme';
+import { type Ink, useInkStyles } from './ink';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,7 +16,7 @@ export interface TextProps extends NativeTextProps {
 const figureScaleLimits: Partial<Record<TextVariant, number>> = { timer: 1.15, display: 1.3, figure: 1.5 };
 
 export function Text({ variant = 'body', color = 'text', align, tabular, grow, style, ...rest }: TextProps) {
-  const theme = useTheme();
+  const inks = useInkStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={figureScaleLimits[variant] ?? 2}
@@ -26,7 +25,8 @@ export function Text({ variant = 'body', color = 'text', align, tabular, grow, s
         styles[variant],
         grow ? styles.grow : styles.shrink,
         (tabular ?? variant in figureScaleLimits) && styles.tabular,
-        { color: inkColor(theme, color), textAlign: align },
+        inks[color],
+        align && styles[align],
         style,
       ]}
     />
@@ -35,6 +35,9 @@ export function Text({ variant = 'body', color = 'text', align, tabular, grow, s
 
 const styles = StyleSheet.create({
   ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },

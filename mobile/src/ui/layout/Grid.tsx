@@ -24,7 +24,7 @@ export function Grid({ minWidth = 140, gap = 'sm', children }: PropsWithChildren
   return (
     <View
       style={[styles.grid, { margin: -space[gap] / 2 }]}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
     >
       <FillsCellContext value>
         {tiles.map((tile, index) => (
