@@ -10,11 +10,13 @@ import { payslipStandIns } from '../stand-ins/payslips';
 import { ReceiptPanel, receiptStandIns } from '../stand-ins/receipts';
 import { TripPanel, tripStandIns } from '../stand-ins/trips';
 import { uiStandIns } from '../stand-ins/ui';
+import { followTextSize } from './followTextSize';
 import { languageKey } from './languageKey';
 import { ScreenPanel } from './panel/ScreenPanel';
 
 // As on a phone, where it is the default, the tabs behind the open one are not drawn.
 enableScreens();
+followTextSize();
 
 const services: DeviceServices = {
   ...coreStandIns(),

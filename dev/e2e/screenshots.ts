@@ -15,20 +15,34 @@ const VARIANTS = [
   { width: 880, colorScheme: 'light', swedish: false, textScale: 1 },
 ] as const;
 
-/** A browser has no system text size, so each text is enlarged where it stands. */
-const scaleText = (page: Page, scale: number) =>
-  page.locator('#root [dir="auto"], [role="dialog"] [dir="auto"]').evaluateAll((texts: HTMLElement[], by) => {
-    for (const text of texts.filter((each) => !each.closest('[role="tab"]'))) text.style.zoom = String(by);
+/** Tells the app of the system's text size, so that it lays itself out for it. */
+const setFontScale = (page: Page, scale: number) =>
+  page.evaluate((fontScale) => {
+    document.documentElement.dataset.fontScale = fontScale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, String(scale));
+
+/** Enlarges each text as a phone does, apart from the tab bar's. The result holds their styles from before. */
+const enlargeTexts = (page: Page, scale: number) =>
+  page.evaluateHandle((by) => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')]
+      .filter((text) => !text.closest('#panel, [role="tab"], [role="tablist"] + :last-child > button'))
+      .map((text) => ({ text, before: text.style.cssText, computed: getComputedStyle(text) }));
+    for (const { text, computed } of texts)
+      for (const size of ['lineHeight', 'fontSize'] as const)
+        text.style[size] = `${parseFloat(computed[size]) * by}px`;
+    return texts;
   }, scale);
 
 async function shoot(page: Page, { width, colorScheme, swedish, textScale }: (typeof VARIANTS)[number]) {
   await page.setViewportSize({ width, height: HEIGHT });
   await page.emulateMedia({ colorScheme });
+  await setFontScale(page, textScale);
   if (swedish) await page.keyboard.press('F4');
   await page.waitForTimeout(450);
-  await scaleText(page, textScale);
+  const enlarged = await enlargeTexts(page, textScale);
   const image = await page.screenshot({ style: ':focus-visible { outline: none !important }' });
-  await scaleText(page, 1);
+  await enlarged.evaluate((texts) => texts.forEach(({ text, before }) => (text.style.cssText = before)));
   if (swedish) await page.keyboard.press('F4');
   return image;
 }

@@ -30,4 +30,11 @@ export const tour: Tour = async ({ demo, phoneOf, look }) => {
   await forgetful.expireSignIn();
   await expect(forgetful.field('Company identifier')).toBeVisible();
   await look(forgetful, 'sign-in');
+
+  await bo.page.keyboard.press('F4');
+  await bo.expireSignIn();
+  await bo.field('Företags-id').fill('nordvig');
+  await bo.press('Logga in');
+  await expect(bo.text(/^Inget företag har det id:t/)).toBeVisible();
+  await look(bo, 'sign-in-refused-in-swedish');
 };
