@@ -17,7 +17,7 @@ export const balancesDemo: DemoFeature = {
         sweden: {
           country: 'SE',
           closed: [
-            { date: '01-05', from: '12:00', name: 'Trettondagsafton' },
+            { date: '01-05', from: '12:00', name: 'Epiphany Eve' },
             { date: '04-30', from: '12:00', name: 'Valborgsmässoafton' },
           ],
         },

@@ -29,8 +29,9 @@ export const formatNumber = (language: Language, value: number, mostDecimals = 2
     .format(value)
     .replace('-', '−');
 
+/** No line breaks between a day and its month. */
 export const formatDate = (language: Language, date: CalendarDate, pattern = 'D MMM YYYY') =>
-  moment.utc(Date.parse(date)).locale(language).format(pattern);
+  moment.utc(Date.parse(date)).locale(language).format(pattern.replace('D M', 'D\u00a0M'));
 
 /** A running time, `1:05:09`. */
 export function formatStopwatch(ms: number) {

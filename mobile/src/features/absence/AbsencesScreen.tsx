@@ -20,7 +20,7 @@ export function AbsencesScreen({ navigation }: ScreenProps<'Absences'>) {
   const today = useToday();
   const query = usePagedRead(listAbsences, {});
   const absences: Absence[] = query.data?.items ?? [];
-  const apply = { label: t('new'), onPress: () => navigation.navigate('NewAbsence') };
+  const apply = { label: t('new'), icon: 'plus' as const, onPress: () => navigation.navigate('NewAbsence') };
 
   const sections = (['waiting', 'coming', 'earlier'] as const).map((key) => {
     const latestFirst = absences.filter((absence) => sectionOf(absence, today) === key);
@@ -47,7 +47,7 @@ export function AbsencesScreen({ navigation }: ScreenProps<'Absences'>) {
       empty={
         <EmptyState icon="tree-palm" title={t('empty.title')} message={t('empty.message')} action={apply} />
       }
-      footer={(absences.length > 0 || !query.data) && <Button icon="plus" {...apply} />}
+      footer={(absences.length > 0 || !query.data) && <Button {...apply} />}
     />
   );
 }

@@ -154,7 +154,7 @@ export const absenceTexts = defineTexts('absence', {
       'unknown-type': 'Den här frånvarotypen används inte längre. Välj en annan.',
       'ends-before-start': 'Sista dagen kan inte ligga före den första.',
       'too-long': 'En ansökan kan gälla högst {{days}} dagar. Dela upp den i två.',
-      'too-early': 'Frånvaro kan anges från {{date, date}}. Fråga löneavdelningen om tidigare datum.',
+      'too-early': 'Frånvaro kan anges från {{date, date}}. Fråga lönekontoret om tidigare datum.',
       'too-late': 'Du kan ansöka om dagar till och med {{date, date}}.',
       overlap:
         'Det här överlappar en annan av dina ansökningar den {{date, date}}. Välj andra dagar, eller ändra den först.',

@@ -35,6 +35,11 @@ export function AbsenceEffectCard({ effect }: { effect: AbsenceEffect }) {
               />
             </Fragment>
           ))}
+          {balance === 'vacation' && numberOf(effect.cost) > workdays && (
+            <Text variant="small" color="muted">
+              {t('effect.fiveDayWeek')}
+            </Text>
+          )}
           {estimated && (
             <Text variant="small" color="muted">
               {t('effect.estimated')}

@@ -98,6 +98,7 @@ export const balanceTexts = defineTexts('balances', {
       leftIn: 'Left to book in {{year}}',
       unpaid_one: '{{days}} will be unpaid, since the paid days do not last.',
       unpaid_other: '{{days}} will be unpaid, since the paid days do not last.',
+      fiveDayWeek: 'A full week costs five vacation days, however its hours are spread.',
       estimated:
         'The roster does not cover all of this, so the cost is estimated from the days worked per week.',
     },
@@ -214,6 +215,7 @@ export const balanceTexts = defineTexts('balances', {
       leftIn: 'Kvar att boka {{year}}',
       unpaid_one: '{{days}} blir obetald, eftersom de betalda dagarna inte räcker.',
       unpaid_other: '{{days}} blir obetalda, eftersom de betalda dagarna inte räcker.',
+      fiveDayWeek: 'En hel vecka kostar fem semesterdagar, hur timmarna än är fördelade.',
       estimated:
         'Schemat täcker inte hela tiden, så kostnaden är uppskattad efter antalet arbetsdagar per vecka.',
     },

@@ -24,7 +24,7 @@ export const detailTexts = defineTexts('details', {
     break: '{{minutes}} min break',
   },
   sv: {
-    title: 'Mina uppgifter',
+    title: 'Min profil',
     employment: 'Anställning',
     employeeNumber: 'Anställningsnummer',
     email: 'E-post',
@@ -34,7 +34,7 @@ export const detailTexts = defineTexts('details', {
     roles: { employee: 'Medarbetare', admin: 'Attestant' },
     hired: 'Anställd sedan',
     left: 'Sista dag',
-    correction: 'Kontakta din chef eller löneavdelningen om något behöver rättas.',
+    correction: 'Kontakta din chef eller lönekontoret om något behöver rättas.',
     workingTime: 'Arbetstid',
     comingWorkingTime: 'Arbetstid från {{date}}',
     hoursPerWeek: 'Timmar per vecka',

@@ -28,13 +28,13 @@ export const payslipTexts = defineTexts('payslips', {
     availableOffline: 'Tillgängligt offline',
     empty: {
       title: 'Inga lönebesked än',
-      message: 'Dina lönebesked visas här så snart löneavdelningen skickar dem.',
+      message: 'Dina lönebesked visas här så snart lönekontoret skickar dem.',
       action: 'Uppdatera',
     },
     refusals: {
       'not-on-device':
         'Du saknar anslutning och lönebeskedet har inte öppnats på den här enheten. Anslut och försök igen.',
-      unreadable: 'Filen kan inte visas. Be löneavdelningen att skicka lönebeskedet igen.',
+      unreadable: 'Filen kan inte visas. Be lönekontoret att skicka lönebeskedet igen.',
     },
   },
 });

@@ -1,7 +1,8 @@
+import { space } from '@hourwell/theme';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { Row } from '../layout/Row';
 
-/** One line of chips that scrolls sideways. */
+/** One line of chips that scrolls sideways, out to the screen's edges. */
 export function ChipStrip(props: ViewProps) {
   return (
     <ScrollView
@@ -9,10 +10,14 @@ export function ChipStrip(props: ViewProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.strip}
+      contentContainerStyle={styles.content}
     >
       <Row {...props} />
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  content: { paddingHorizontal: space.md },
+});

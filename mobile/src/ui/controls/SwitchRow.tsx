@@ -21,7 +21,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush 
         tabIndex={-1}
         disabled={disabled}
         onPress={() => onChange(!value)}
-        style={[rowStyles.row, rowStyles.flush, styles.words]}
+        style={[rowStyles.row, flush && rowStyles.flush, styles.words]}
       >
         <RowContent title={label} subtitle={hint} icon={icon} />
       </Pressable>
@@ -44,5 +44,5 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, flush 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
   inset: { paddingHorizontal: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, paddingHorizontal: 0 },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../foundation/makeStyles';
+import { useLayout } from '../foundation/useLayout';
 import { barBottom, barHeight, discRise, discSize } from './tabBarMetrics';
 import { TabButton, type Tab } from './TabButton';
 
@@ -16,11 +17,12 @@ interface TabBarProps {
 export function TabBar({ tabs, disc }: TabBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
   const buttons = tabs.map(({ key, ...tab }) => <TabButton key={key} {...tab} />);
   const half = Math.ceil(tabs.length / 2);
   return (
     <View style={[styles.dock, { paddingBottom: barBottom(insets.bottom) }]}>
-      <View style={styles.ground} />
+      {!isTablet && <View style={styles.ground} />}
       <View role="tablist" style={styles.bar}>
         {buttons.slice(0, half)}
         <View style={styles.notch} />

@@ -75,7 +75,7 @@ export function TripsScreen({ navigation, route }: ScreenProps<'Trips'>) {
             icon="car"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('empty.action'), onPress: addByHand }}
+            action={{ label: t('empty.action'), icon: 'plus', onPress: addByHand }}
           />
         }
         footer={
