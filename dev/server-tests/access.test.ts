@@ -94,5 +94,13 @@ test.each(accessCases.map((row) => [row.call.path, row]))(
     }
 
     expect(await sendRaw(org, owner, call, input), owner).toMatchObject({ status: 200, refusal: null });
+    if (call.anonymous) return;
+
+    await org.import({ people: { [owner]: { active: false } } });
+    for (const body of [input, { ...input, role: 'admin' }])
+      expect(await sendRaw(org, owner, call, body), 'once deactivated').toMatchObject({
+        refusal: 'common/signed-out',
+        writes: [],
+      });
   },
 );

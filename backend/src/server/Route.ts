@@ -1,5 +1,5 @@
 import type { Call, InputOf, OutputOf } from '@hourwell/api';
-import { authenticate } from '../middleware/authenticate';
+import { authenticate, type Bearer, letIn, verifyToken } from '../middleware/authenticate';
 import { parseInput } from '../middleware/parseInput';
 import type { CallContext, Server } from './Context';
 
@@ -31,6 +31,26 @@ export const route = <C extends Call>(
   maxBytes,
   answer: async (request, server) =>
     handle(await authenticate(server, request.idToken), parseInput(call, request, maxBytes)),
+});
+
+/**
+ * A route whose query needs only the token, and so runs while the caller's record is read. `query` must change
+ * nothing; what it finds, or refuses, reaches only a person who is let in.
+ */
+export const queryRoute = <C extends Call, Found>(
+  call: C,
+  query: (bearer: Bearer, input: NoInfer<InputOf<C>>) => Promise<Found>,
+  present: NoInfer<(ctx: CallContext, found: Found) => OutputOf<C> | Promise<OutputOf<C>>>,
+): Route => ({
+  call,
+  maxBytes: USUAL_MAX_BYTES,
+  async answer(request, server) {
+    const bearer = await verifyToken(server, request.idToken);
+    const find = async () => query(bearer, parseInput(call, request, USUAL_MAX_BYTES));
+    const [ctx, found] = [letIn(server, bearer), find()];
+    await Promise.allSettled([ctx, found]);
+    return present(await ctx, await found);
+  },
 });
 
 /** For signing in, before there is a token. */

@@ -1,13 +1,13 @@
 import * as calls from '@hourwell/api/cards';
-import { route, type ServerFeature } from '../../server';
+import { queryRoute, route, type ServerFeature } from '../../server';
 import { match, setLink, unmatch } from './cardMatching';
 import { cardsImport } from './cardsImport';
-import { readTransaction, readUnmatched } from './readCards';
+import { findUnmatched, findWithClaims, withCandidates, withFlags } from './readCards';
 
 export const cardsFeature: ServerFeature = {
   routes: [
-    route(calls.listUnmatchedTransactions, readUnmatched),
-    route(calls.getCardTransaction, readTransaction),
+    queryRoute(calls.listUnmatchedTransactions, findUnmatched, withFlags),
+    queryRoute(calls.getCardTransaction, findWithClaims, withCandidates),
     route(calls.matchTransaction, match),
     route(calls.unmatchTransaction, unmatch),
     route(calls.setTransactionLink, setLink),

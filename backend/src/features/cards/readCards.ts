@@ -1,9 +1,15 @@
 import { monthKeysIn } from '@hourwell/domain/calendar';
 import type { CardTransactionView, FlaggedTransaction } from '@hourwell/api/cards';
 import { bookingWindow, type CardTransaction, resembles } from '@hourwell/domain/cards';
-import { claimedExpenses, matchCandidates, reimbursedLookalike } from '@hourwell/domain/claims';
+import {
+  claimedExpenses,
+  type ExpenseClaim,
+  matchCandidates,
+  reimbursedLookalike,
+} from '@hourwell/domain/claims';
+import type { Page } from '@hourwell/domain/input';
 import { unionBy } from 'es-toolkit';
-import type { CallContext, Context } from '../../server';
+import type { Bearer, CallContext, Context, Database } from '../../server';
 import { listClaimsInMonths, listNewestOpenClaims } from '../claims/claimRepository';
 import { ratesFor } from '../claims/rateRepository';
 import { ownTransaction } from './cardMatching';
@@ -11,7 +17,7 @@ import { pageUnmatched } from './cardRepository';
 
 const MOST_CANDIDATES = 30;
 
-const claimsAround = ({ db }: Context, userId: string, transactions: CardTransaction[]) =>
+const claimsAround = (db: Database, userId: string, transactions: CardTransaction[]) =>
   listClaimsInMonths(
     db,
     userId,
@@ -24,36 +30,32 @@ export async function flagLookalikes(
   userId: string,
   transactions: CardTransaction[],
 ): Promise<FlaggedTransaction[]> {
-  const expenses = claimedExpenses(await claimsAround(ctx, userId, transactions), {}, ctx.organisation);
+  const expenses = claimedExpenses(await claimsAround(ctx.db, userId, transactions), {}, ctx.organisation);
   return transactions.map((transaction) => ({
     ...transaction,
     lookalike: reimbursedLookalike(transaction, expenses),
   }));
 }
 
-export async function readUnmatched(ctx: CallContext, { cursor }: { cursor: string | null }) {
-  const { items, next } = await pageUnmatched(ctx.db, ctx.caller.id, cursor);
-  return { items: await flagLookalikes(ctx, ctx.caller.id, items), next };
+export const findUnmatched = ({ db, personId }: Bearer, { cursor }: { cursor: string | null }) =>
+  pageUnmatched(db, personId, cursor);
+
+export const withFlags = async (ctx: CallContext, { items, next }: Page<CardTransaction>) => ({
+  items: await flagLookalikes(ctx, ctx.caller.id, items),
+  next,
+});
+
+export function findWithClaims({ db, personId }: Bearer, { id }: { id: string }) {
+  const transaction = ownTransaction(db, personId, id);
+  const nearby = transaction.then((found) => claimsAround(db, personId, [found]));
+  return Promise.all([transaction, nearby, listNewestOpenClaims(db, personId)]);
 }
 
-async function transactionWithNearbyClaims(ctx: CallContext, id: string) {
-  const transaction = await ownTransaction(ctx.db, ctx.caller.id, id);
-  return { transaction, nearby: await claimsAround(ctx, ctx.caller.id, [transaction]) };
-}
-
-async function openClaimsWithRates(ctx: CallContext) {
-  const openClaims = await listNewestOpenClaims(ctx.db, ctx.caller.id);
-  return { openClaims, rates: await ratesFor(ctx, openClaims) };
-}
-
-export async function readTransaction(
+export async function withCandidates(
   ctx: CallContext,
-  { id }: { id: string },
+  [transaction, nearby, openClaims]: [CardTransaction, ExpenseClaim[], ExpenseClaim[]],
 ): Promise<CardTransactionView> {
-  const [{ transaction, nearby }, { openClaims, rates }] = await Promise.all([
-    transactionWithNearbyClaims(ctx, id),
-    openClaimsWithRates(ctx),
-  ]);
+  const rates = await ratesFor(ctx, openClaims);
   const claims = unionBy(openClaims, nearby, (claim) => claim.id);
   const expenses = claimedExpenses(claims, rates, ctx.organisation);
   return {

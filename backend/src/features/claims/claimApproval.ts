@@ -16,6 +16,7 @@ async function awaitingDecision(db: Database, id: string) {
 
 export const claimApproval: ApprovalHandler<ClaimStatement> = {
   kind: 'approve_claim',
+  readAhead: ({ db }, refId) => findClaim(db, refId),
 
   async describe(ctx, { task: { refId } }) {
     const claim = await awaitingDecision(ctx.db, refId);

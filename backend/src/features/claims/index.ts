@@ -1,16 +1,16 @@
 import * as calls from '@hourwell/api/claims';
-import { route, type ServerFeature } from '../../server';
+import { queryRoute, route, type ServerFeature } from '../../server';
 import { claimApproval } from './claimApproval';
 import { hasAnyClaim } from './claimRepository';
 import { addTrips, readClaimableTrips, takeOffTrip } from './claimTrips';
 import { readExpenseHints, removeExpense, storeExpense } from './expenses';
 import { ratesImport } from './ratesImport';
-import { readClaim, readClaimPage, readOpenClaims } from './readClaims';
+import { findClaimPage, readClaim, readOpenClaims, withTotals } from './readClaims';
 import { handInClaim, removeClaim, storeClaim } from './writeClaims';
 
 export const claimsFeature: ServerFeature = {
   routes: [
-    route(calls.listClaims, readClaimPage),
+    queryRoute(calls.listClaims, findClaimPage, withTotals),
     route(calls.listOpenClaims, readOpenClaims),
     route(calls.getClaim, readClaim),
     route(calls.saveClaim, storeClaim),

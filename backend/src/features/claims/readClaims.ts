@@ -6,7 +6,8 @@ import {
   reviewClaim,
   unmatchedTransactions,
 } from '@hourwell/domain/claims';
-import type { CallContext } from '../../server';
+import type { Page } from '@hourwell/domain/input';
+import type { Bearer, CallContext } from '../../server';
 import { countUnmatched } from '../cards/cardRepository';
 import { countInboxReceipts } from '../receipts/receiptRepository';
 import { findClaimedTrips } from '../trips/tripRepository';
@@ -24,16 +25,26 @@ const labelOf = ({ id, title, from, to, destination, status }: ExpenseClaim): Cl
   status,
 });
 
-async function countWaiting({ db, caller }: CallContext) {
+async function countWaiting({ db, personId }: Bearer) {
   const [receipts, cards] = await Promise.all([
-    countInboxReceipts(db, caller.id),
-    countUnmatched(db, caller.id),
+    countInboxReceipts(db, personId),
+    countUnmatched(db, personId),
   ]);
   return { receipts, cards };
 }
 
-async function pageWithTotals(ctx: CallContext, cursor: string | null) {
-  const page = await pageClaims(ctx.db, ctx.caller.id, cursor);
+export async function findClaimPage(bearer: Bearer, { cursor }: { cursor: string | null }) {
+  const [page, waiting] = await Promise.all([
+    pageClaims(bearer.db, bearer.personId, cursor),
+    cursor ? null : countWaiting(bearer),
+  ]);
+  return { ...page, waiting };
+}
+
+export async function withTotals(
+  ctx: CallContext,
+  page: Page<ExpenseClaim> & Pick<ClaimPage, 'waiting'>,
+): Promise<ClaimPage> {
   const [rates, openTrips] = await Promise.all([
     ratesFor(ctx, page.items),
     findClaimedTrips(ctx.db, page.items.filter(isClaimOpen)),
@@ -44,15 +55,7 @@ async function pageWithTotals(ctx: CallContext, cursor: string | null) {
     const { total, toBePaid, complete, tripCount } = totalsOf(ctx, claim, pricedInOrder(ctx, trips), rates);
     return { ...labelOf(claim), total, toBePaid, complete, tripCount, expenseCount: claim.expenses.length };
   });
-  return { items, next: page.next };
-}
-
-export async function readClaimPage(
-  ctx: CallContext,
-  { cursor }: { cursor: string | null },
-): Promise<ClaimPage> {
-  const [page, waiting] = await Promise.all([pageWithTotals(ctx, cursor), cursor ? null : countWaiting(ctx)]);
-  return { ...page, waiting };
+  return { ...page, items };
 }
 
 export const readOpenClaims = async ({ db, caller }: CallContext) => ({

@@ -1,9 +1,9 @@
 import { searchDimensionValues } from '@hourwell/api/dimensions';
-import { route, type ServerFeature } from '../../server';
+import { queryRoute, type ServerFeature } from '../../server';
 import { dimensionsImport } from './dimensionsImport';
 import { searchValues } from './searchValues';
 
 export const dimensionsFeature: ServerFeature = {
-  routes: [route(searchDimensionValues, searchValues)],
+  routes: [queryRoute(searchDimensionValues, searchValues, (_ctx, page) => page)],
   imports: [dimensionsImport],
 };

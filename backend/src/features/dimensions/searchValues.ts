@@ -2,7 +2,7 @@ import type { InputOf } from '@hourwell/api';
 import type { searchDimensionValues } from '@hourwell/api/dimensions';
 import { type Page, wordsIn } from '@hourwell/domain/input';
 import type { DimensionValue } from '@hourwell/domain/organisation';
-import type { Context } from '../../server';
+import type { Bearer } from '../../server';
 import { pageActiveValues } from './dimensionRepository';
 import { narrowestPrefix, wordsOf } from './searchWords';
 
@@ -18,13 +18,13 @@ const reachesFurther = (a: Found, b: Found) =>
  * one is checked for the other words, reading on until there is a match.
  */
 export async function searchValues(
-  ctx: Context,
+  bearer: Bearer,
   { kind, search, cursor }: InputOf<typeof searchDimensionValues>,
 ): Promise<Found> {
   const sought = wordsIn(search);
   const lookedUp = sought.length > 0 ? sought.slice(-WORDS_LOOKED_UP) : [''];
   const pages = await Promise.all(
-    lookedUp.map((word) => pageActiveValues(ctx.db, kind, narrowestPrefix([word]), cursor)),
+    lookedUp.map((word) => pageActiveValues(bearer.db, kind, narrowestPrefix([word]), cursor)),
   );
   const page = pages.reduce((best, other) => (reachesFurther(best, other) ? best : other));
 
@@ -32,5 +32,5 @@ export async function searchValues(
     .filter((value) => sought.every((start) => wordsOf(value).some((word) => word.startsWith(start))))
     .map(({ code, name }) => ({ kind, code, name }));
   if (items.length > 0 || page.next === null) return { items, next: page.next };
-  return searchValues(ctx, { kind, search, cursor: page.next });
+  return searchValues(bearer, { kind, search, cursor: page.next });
 }
