@@ -9,6 +9,9 @@ const working = async () =>
     ...{ access_token: 'renewed', refresh_token: 'refresh', expires_in: '3600' },
   });
 
+// Firebase leaves its 30 s timeout running when a request fails.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 const network = jest.spyOn(globalThis, 'fetch');
 const disk = new Map();
 const storage = {
