@@ -51,7 +51,7 @@ test('a pushed task is shown without its title, and a press opens it', async () 
   });
   await emit(taskMessage(task));
   expect(tray().shown).toMatchObject([
-    { title: 'Expense claim to approve', body: 'Bo Ekström, 23–24 Feb · Due 4 Mar 09:00' },
+    { title: 'Expense claim to approve', body: 'Bo Ekström, 23–24\u00a0Feb · Due 4\u00a0Mar 09:00' },
   ]);
   expect(JSON.stringify(tray())).not.toContain('Dinner');
 

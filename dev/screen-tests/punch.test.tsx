@@ -27,7 +27,15 @@ test('a double tap makes one punch', async () => {
   await renderApp();
   await press('Punch in');
   await press('Punch out');
-  expect(screen.getByText('1 punch waiting to be sent')).toBeVisible();
+  expect(await screen.findByText('1 punch waiting to be sent')).toBeVisible();
+});
+
+test('a punch that goes straight through is never shown as waiting', async () => {
+  const { calls } = await renderApp({ answers: { 'punch/sync': accept } });
+  await press('Punch in');
+  await screen.findByText('In');
+  expect(screen.queryByText(/waiting to be sent/)).toBeNull();
+  await waitFor(() => expect(sent(calls)).toHaveLength(1));
 });
 
 test('a punch that the disk cannot take is not shown as made', async () => {

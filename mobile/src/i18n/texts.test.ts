@@ -52,7 +52,7 @@ test('dates and numbers follow the language, and times the organisation’s zone
   const [en, sv] = ['en', 'sv'].map((language) => createFormat(language, 'Europe/Stockholm', 2026));
   const amount = { minor: -303814, currency: 'SEK' };
   expect([en.money(amount), sv.money(amount)]).toEqual(['−3,038.14\u00a0SEK', '−3\u00a0038,14\u00a0SEK']);
-  expect([en.day('2026-05-04'), sv.day('2027-05-04')]).toEqual(['Mon 4 May', 'Tis 4 maj 2027']);
-  expect(en.range({ from: '2026-12-28', to: '2027-01-05' })).toBe('28 Dec 2026 – 5 Jan 2027');
-  expect(en.dayAndTime(Date.UTC(2026, 4, 3, 22, 30))).toBe('Mon 4 May 00:30');
+  expect([en.day('2026-05-04'), sv.day('2027-05-04')]).toEqual(['Mon 4\u00a0May', 'Tis 4\u00a0maj 2027']);
+  expect(en.range({ from: '2026-12-28', to: '2027-01-05' })).toBe('28\u00a0Dec 2026 – 5\u00a0Jan 2027');
+  expect(en.dayAndTime(Date.UTC(2026, 4, 3, 22, 30))).toBe('Mon 4\u00a0May 00:30');
 });

@@ -86,7 +86,8 @@ test('an item changed while it is being sent is sent again, and released once', 
   });
   const { outbox } = await outboxOf(trip);
   await outbox.add(trip, 'a', 'first');
-  await jest.advanceTimersByTimeAsync(50);
+  await jest.advanceTimersByTimeAsync(150);
+  expect(sentBy(trip)).toEqual(['first']);
   await outbox.add(trip, 'a', 'second');
   await jest.advanceTimersByTimeAsync(200);
   expect(sentBy(trip)).toEqual(['first', 'second']);
