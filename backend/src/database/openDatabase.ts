@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { sum } from 'es-toolkit';
 import type { DocumentStore, StoreQuery, StoreReader } from '../services/DocumentStore';
 import type { Collection } from './Collection';
 import { cursorAt, positionAt } from './cursor';
@@ -73,10 +74,8 @@ function readsFrom(reader: StoreReader, organisationId: string): Omit<Database, 
         next: last ? cursorAt(positionOf(last, query.orderBy)) : null,
       };
     },
-    async count(query) {
-      const counts = await Promise.all(withinLimit(scoped(query)).map((part) => reader.count(part)));
-      return counts.reduce((sum, count) => sum + count, 0);
-    },
+    count: async (query) =>
+      sum(await Promise.all(withinLimit(scoped(query)).map((part) => reader.count(part)))),
   };
 }
 

@@ -4,7 +4,10 @@ import type { Tone } from '../ui';
 export const statusTones = {
   draft: 'neutral',
   submitted: 'warning',
+  pending: 'warning',
   approved: 'success',
   rejected: 'danger',
+  withdrawn: 'neutral',
+  cancelled: 'neutral',
   paid: 'success',
 } satisfies Record<string, Tone>;

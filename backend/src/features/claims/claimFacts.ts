@@ -1,4 +1,4 @@
-import { earlierDate, laterDate, monthKeysIn, sharedDates } from '@hourwell/domain/calendar';
+import { monthKeysIn, sharedDates } from '@hourwell/domain/calendar';
 import { bookingWindow } from '@hourwell/domain/cards';
 import {
   claimedExpenses,
@@ -7,6 +7,7 @@ import {
   type ExpenseClaim,
   type RateTable,
 } from '@hourwell/domain/claims';
+import { rangeOver } from '@hourwell/domain/schedule';
 import { byTimeDriven, mileageTerms, type PricedTrip, priceTrip, type Trip } from '@hourwell/domain/trips';
 import { uniq } from 'es-toolkit';
 import type { Context } from '../../server';
@@ -25,7 +26,7 @@ export const totalsOf = (ctx: Context, claim: ExpenseClaim, trips: PricedTrip[],
 /** Everything that a review looks at. */
 export async function gatherFacts(ctx: Context, claim: ExpenseClaim): Promise<ClaimFacts> {
   const dates = uniq(claim.expenses.map(({ date }) => date));
-  const span = { from: dates.reduce(earlierDate, claim.from), to: dates.reduce(laterDate, claim.to) };
+  const span = rangeOver([claim.from, claim.to, ...dates]);
   const near = dates.map((date) => bookingWindow({ from: date, to: date }));
   const months = monthKeysIn(claim.tripIds.length > 0 ? [...near, claim] : near);
   const [linkedTrips, rates, unmatched, neighbours] = await Promise.all([

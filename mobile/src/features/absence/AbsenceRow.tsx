@@ -1,7 +1,8 @@
 import { type Absence, holdsDates, pendingChange } from '@hourwell/domain/absence';
+import { statusTones } from '../../components/statusTones';
 import { useLanguage, useTexts } from '../../i18n/useTexts';
 import { ListRow, type ListRowProps, Text } from '../../ui';
-import { iconOf, statusTones } from './absenceLooks';
+import { iconOf } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
 import { shownSpans, useSpanText } from './useSpanText';
 

@@ -1,9 +1,10 @@
 import type { AbsenceFigures } from '@hourwell/api/absence';
 import { type AbsenceChange, partOf } from '@hourwell/domain/absence';
+import { statusTones } from '../../components/statusTones';
 import { useTexts } from '../../i18n/useTexts';
 import { Card, Divider, KeyValue, ListRow, Stack } from '../../ui';
 import { useAmountFormat } from '../balances/useAmountFormat';
-import { changeIcons, statusTones } from './absenceLooks';
+import { changeIcons } from './absenceLooks';
 import { absenceTexts } from './absenceTexts';
 import { Remark } from './Remark';
 import { useSpanText } from './useSpanText';

@@ -1,13 +1,5 @@
-import type { AbsenceStatus, AbsenceType } from '@hourwell/domain/absence';
-import type { IconName, Tone } from '../../ui';
-
-export const statusTones: Record<AbsenceStatus, Tone> = {
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'danger',
-  withdrawn: 'neutral',
-  cancelled: 'neutral',
-};
+import type { AbsenceType } from '@hourwell/domain/absence';
+import type { IconName } from '../../ui';
 
 const ICONS: Record<AbsenceType['kind'], IconName> = {
   vacation: 'tree-palm',
