@@ -54,7 +54,7 @@ test('4–6 May is refused as overlapping an approved 3–5 May', async ({ phone
   const anna = await phoneOf(org, 'anna');
   await startApplication(anna);
   await chooseDays(anna, `${NEXT_YEAR}-05-04`, `${NEXT_YEAR}-05-06`);
-  const overlap = anna.text(/overlaps another of your applications on 4 May/);
+  const overlap = anna.text(/overlaps another of your applications on 4\sMay/);
   await expect(overlap).toHaveCount(1);
   await anna.press('Send application');
   await expect(overlap).toHaveCount(2);
