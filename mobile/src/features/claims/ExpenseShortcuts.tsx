@@ -35,7 +35,7 @@ function Shortcut({ to, icon, waiting }: ShortcutProps) {
 export function ExpenseShortcuts({ waiting }: Partial<Pick<ClaimPage, 'waiting'>>) {
   const unsent = useOutboxItems(receiptOutbox).length;
   return (
-    <Grid>
+    <Grid minWidth={120}>
       <Shortcut to="ReceiptCapture" icon="camera" />
       <Shortcut to="ReceiptInbox" icon="inbox" waiting={unsent + (waiting?.receipts ?? 0)} />
       <Shortcut to="Cards" icon="credit-card" waiting={waiting?.cards} />

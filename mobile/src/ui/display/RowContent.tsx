@@ -43,7 +43,8 @@ export function RowContent(props: RowContentProps) {
       )}
     </>
   );
-  const wordsAndFigures = (!!value || status) && (
+  const onlyWords = !value && !status && !children;
+  const wordsAndFigures = (
     <View style={inline && styles.inline}>
       <View style={[styles.words, inline && styles.middle]}>{words}</View>
       {!!value && (
@@ -68,8 +69,8 @@ export function RowContent(props: RowContentProps) {
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={[styles.middle, children ? styles.lines : styles.words]}>
-        {wordsAndFigures || words}
+      <View style={[styles.middle, onlyWords ? styles.words : styles.lines]}>
+        {onlyWords ? words : wordsAndFigures}
         {children}
       </View>
       {!!trailing && <View style={styles.figures}>{trailing}</View>}
