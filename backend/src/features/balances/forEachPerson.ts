@@ -1,4 +1,5 @@
 import type { Person } from '@hourwell/domain/people';
+import { chunk } from 'es-toolkit';
 
 const PEOPLE_AT_ONCE = 100;
 
@@ -9,7 +10,6 @@ export async function forEachPerson<Row extends { person: Person }>(
 ) {
   const byPerson = new Map<Person, Row[]>(rows.map(({ person }) => [person, []]));
   for (const row of rows) byPerson.get(row.person)?.push(row);
-  const waiting = [...byPerson];
-  while (waiting.length > 0)
-    await Promise.all(waiting.splice(0, PEOPLE_AT_ONCE).map((entry) => work(...entry)));
+  for (const some of chunk([...byPerson], PEOPLE_AT_ONCE))
+    await Promise.all(some.map((entry) => work(...entry)));
 }

@@ -1,18 +1,10 @@
+import { type Cell, csvText, type Separator } from '@hourwell/domain/csv';
 import { decimalText, type Money } from '@hourwell/domain/money';
 import type { Dimensions } from '@hourwell/domain/organisation';
 import { kebabCase } from 'es-toolkit';
-import Papa from 'papaparse';
 import type { PayrollLines } from './PayrollLines';
 import type { Batch, BatchPart } from './payrollRepository';
 
-/** With a semicolon, as Swedish Excel expects, numbers get a decimal comma. */
-type Separator = ',' | ';';
-
-/** Whatever a spreadsheet would take for a formula. A negative number stays a number. */
-const FORMULA = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
-const BYTE_ORDER_MARK = '\uFEFF';
-
-type Cell = string | number | null;
 type Columns<Line> = [heading: string, cell: (line: Line) => Cell][];
 
 function columnsFor({ dimensionKinds }: Batch, separator: Separator) {
@@ -111,8 +103,11 @@ export function batchFiles(batch: Batch, parts: BatchPart[], separator: Separato
         ...columns[kind].map(([, cell]) => cell(line)),
       ]),
     );
-    const text = Papa.unparse<Cell[]>([headings, ...rows], { delimiter: separator, escapeFormulae: FORMULA });
-    return { name: `${kebabCase(kind)}.csv`, rows: rows.length, text: `${BYTE_ORDER_MARK}${text}\r\n` };
+    return {
+      name: `${kebabCase(kind)}.csv`,
+      rows: rows.length,
+      text: csvText([headings, ...rows], separator),
+    };
   }
   return (Object.keys(columns) as (keyof PayrollLines)[]).map(fileOf);
 }

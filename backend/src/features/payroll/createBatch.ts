@@ -6,7 +6,7 @@ import type { Context, Transaction } from '../../server';
 import { OperatorError } from '../../server/OperatorError';
 import { listApprovedClaims } from '../claims/claimRepository';
 import { listPeople } from '../people/peopleRepository';
-import { listTripsInClaims } from '../trips/tripRepository';
+import { findClaimedTrips } from '../trips/tripRepository';
 import { collectClaims } from './collectClaims';
 import { collectTime } from './collectTime';
 import { lockedOutLines } from './lockedOutLines';
@@ -57,17 +57,11 @@ async function loadCandidates({ db }: Context, through: CalendarDate) {
     listAbsencesDue(db),
   ]);
   const claims = approved.filter(({ from }) => from <= through);
-  const withTrips = claims.filter(({ submission }) => submission?.totals.tripCount);
   return {
     people,
     names: new Map(people.map(({ id, name }) => [id, name])),
     claimsOf: byUser(claims),
-    tripsOf: byUser(
-      await listTripsInClaims(
-        db,
-        withTrips.map(({ id }) => id),
-      ),
-    ),
+    tripsOf: byUser(await findClaimedTrips(db, claims)),
     absencesOf: byUser(absences),
   };
 }

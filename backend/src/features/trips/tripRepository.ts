@@ -1,10 +1,8 @@
 import { type DrivingHabits, NO_HABITS, type Trip } from '@hourwell/domain/trips';
-import { type Database, defineCollection, defineQuery, type Transaction } from '../../server';
+import { type Database, defineCollection, type Transaction } from '../../server';
 
 const trips = defineCollection<Trip>('trips');
 const habits = defineCollection<DrivingHabits>('drivingHabits');
-
-const byClaim = defineQuery(trips, { where: ['claimId'] });
 
 export const findTrip = (db: Database, id: string) => db.get(trips, id);
 export const findTrips = (db: Database, ids: readonly string[]) => db.getMany(trips, ids);
@@ -16,9 +14,6 @@ export async function findClaimedTrips(db: Database, claims: readonly { id: stri
   const named = await findTrips(db, [...new Set(claims.flatMap(({ tripIds }) => tripIds))]);
   return named.filter(({ claimId }) => claims.some(({ id }) => id === claimId));
 }
-
-export const listTripsInClaims = (db: Database, claimIds: readonly string[]) =>
-  db.list(byClaim({ claimId: claimIds }));
 
 export const findHabits = async (db: Database, userId: string) => (await db.get(habits, userId)) ?? NO_HABITS;
 export const putHabits = (tx: Transaction, userId: string, value: DrivingHabits) =>

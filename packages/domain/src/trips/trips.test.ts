@@ -178,5 +178,6 @@ test('the CSV file opens in a Swedish spreadsheet, oldest first, with text kept 
     '\ufeffdate;start;end;vehicle;registration;odometerStart;odometerEnd;from;to;purpose;distance;measured;correctionReason;allowance;currency',
     '2026-03-01;00:30;01:10;private_car;;;;Office;Plant;Service;12,34;12,34;;22,83;SEK',
     `2026-03-02;;;private_car;;100;107,5;"'=cmd|x\ny";"Å; ""B""";Service;7,5;;;18,75;SEK`,
+    '',
   ]);
 });

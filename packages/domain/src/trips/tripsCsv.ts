@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { type Instant, timeAt } from '../calendar';
+import { csvText } from '../csv';
 import { decimalText } from '../money';
 import type { Vehicle } from './settings';
 import type { PricedTrip } from './Trip';
@@ -7,7 +7,6 @@ import { byTimeDriven } from './tripTotals';
 
 export interface CsvStyle {
   zone: string;
-  /** Spreadsheets that write a decimal comma expect semicolons between the columns. */
   decimalComma: boolean;
   heading(column: TripColumn): string;
   vehicle(vehicle: Vehicle): string;
@@ -53,12 +52,11 @@ function rowOf(trip: PricedTrip, style: CsvStyle): string[] {
   return COLUMNS.map((column) => cells[column]);
 }
 
-/** The log as a tax audit asks for it, oldest trip first. Text that a spreadsheet would run as a formula stays text. */
+/** The log as a tax audit asks for it, oldest trip first. */
 export function tripsCsv(trips: readonly PricedTrip[], style: CsvStyle): string {
   const data = trips
     .filter((trip) => trip.status === 'logged')
     .sort(byTimeDriven)
     .map((trip) => rowOf(trip, style));
-  const options = { delimiter: style.decimalComma ? ';' : ',', escapeFormulae: /^[=+\-@\t\r]/ };
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMNS.map(style.heading), ...data], options);
+  return csvText([COLUMNS.map(style.heading), ...data], style.decimalComma ? ';' : ',');
 }
