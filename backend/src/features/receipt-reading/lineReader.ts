@@ -4,6 +4,7 @@ import { type Letter, lineDecoder } from './lineDecoder';
 import type { Models } from './loadModels';
 import { measurePrint, type Print } from './measurePrint';
 import type { Network } from './startNetwork';
+import { withLostDecimalMark } from './withLostDecimalMark';
 
 /** The recogniser takes lines of this height, and looks for a character every `STEP` pixels. */
 const HEIGHT = 48;
@@ -58,7 +59,7 @@ export function lineReader({ recognisers, alphabet }: Models) {
     await Promise.all(
       recognisers.map(async (recognise) => {
         for (const { frame, print } of waiting) {
-          lines.push({ frame, letters: await readOne(recognise, image, frame, print) });
+          lines.push({ frame, letters: withLostDecimalMark(await readOne(recognise, image, frame, print)) });
         }
       }),
     );

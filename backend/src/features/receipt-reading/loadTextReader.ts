@@ -3,6 +3,7 @@ import { findTextLines } from './findTextLines';
 import { turn } from './Frame';
 import type { GreyImage } from './GreyImage';
 import { isUpsideDown } from './isUpsideDown';
+import { findLargePrint, withoutDoubles } from './largePrint';
 import { lineReader } from './lineReader';
 import { loadModels } from './loadModels';
 import { withNordicLetters } from './withNordicLetters';
@@ -23,11 +24,9 @@ export async function loadTextReader(): Promise<TextReader> {
     const found = await findTextLines(models, image);
     const flip = (await isUpsideDown(models, image, found.lines)) ? Math.PI : 0;
     const tilt = found.angle + flip;
-    const lines = await readLines(
-      image,
-      found.lines.map((line) => ({ ...line, angle: line.angle + flip })),
-    );
-    return lines
+    const upright = found.lines.map((line) => ({ ...line, angle: line.angle + flip }));
+    const large = await findLargePrint(models, image, upright, tilt);
+    return withoutDoubles(await readLines(image, [...upright, ...large]), large)
       .map((line) => ({ line, place: turn(line.frame, -tilt) }))
       .sort((a, b) => a.place.y - b.place.y)
       .map(({ line, place }, index) => {

@@ -1,2 +1,3 @@
 export * from './extractFields';
 export type * from './Phrase';
+export { medianOf, sumOf } from './Finding';
