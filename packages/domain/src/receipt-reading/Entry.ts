@@ -6,7 +6,7 @@ import type { Vocabulary, Wording } from './Vocabulary';
 /** What the amount on a row is. A row without a known label is an item. */
 export type Role =
   | Extract<Meaning, 'due' | 'total' | 'subtotal' | 'net' | 'vat' | 'rounding' | 'tip' | 'fee' | 'discount'>
-  | Extract<Meaning, 'cash' | 'card' | 'amount' | 'change' | 'otherFigure'>
+  | Extract<Meaning, 'cash' | 'card' | 'amount' | 'change' | 'withdrawal' | 'otherFigure'>
   | 'item';
 
 /** A row as part of the receipt's arithmetic. */
@@ -20,9 +20,11 @@ export interface Entry {
 }
 
 const LARGEST_ROUNDING = 99;
+const COUNT_FIRST = /^\d\d? ?x?\s[a-z]/;
 
 /** Of several meanings on one row the first here counts, so that a `Total discount` is a discount. */
 const PRECEDENCE = [
+  'withdrawal',
   'change',
   'due',
   'otherFigure',
@@ -47,11 +49,17 @@ function roleBesideVat(meanings: readonly Meaning[]): Role {
   if (named && meanings.includes('including')) {
     return ['amount', 'cash', 'net'].includes(named) ? 'total' : named;
   }
-  return named === 'net' || named === 'due' ? named : 'vat';
+  if (named === 'due') return named;
+  return meanings.includes('net') ? 'net' : 'vat';
 }
 
-function roleOf({ meanings, knownLetters, unknownLetters }: Wording): Role {
+function roleOf(
+  { meanings, knownLetters, unknownLetters }: Wording,
+  { hasRate, hasCount }: Record<'hasRate' | 'hasCount', boolean>,
+): Role {
+  if (hasRate && meanings.length > 0 && meanings.every((meaning) => meaning === 'vat')) return 'vat';
   const isTotal = meanings.includes('total') || meanings.includes('due');
+  if (hasCount && !isTotal && unknownLetters > knownLetters) return 'item';
   if (unknownLetters > (isTotal || meanings.includes('vat') ? 3 : 1) * knownLetters + 2) return 'item';
   if (meanings.includes('vat')) return roleBesideVat(meanings);
   // What follows `incl.` is not what the row is: `Total incl. tip`.
@@ -69,7 +77,8 @@ function entryOf(row: Row, vocabulary: Vocabulary, style: AmountStyle): Entry {
   const amounts = figures.filter(({ bare }) => !bare);
   const endsInFigure = /\d\W*$/.test(row.text);
   const amount = amounts.at(-1) ?? (endsInFigure ? figures.at(-1) : null) ?? null;
-  const role = roleOf(wording);
+  const percentages = percentagesIn(row);
+  const role = roleOf(wording, { hasRate: percentages.length > 0, hasCount: COUNT_FIRST.test(row.folded) });
   const isRoundedTotal =
     role === 'rounding' && !style.whole && amount && !amount.bare && amount.size > LARGEST_ROUNDING;
   return {
@@ -77,7 +86,7 @@ function entryOf(row: Row, vocabulary: Vocabulary, style: AmountStyle): Entry {
     wording,
     amounts,
     amount,
-    percentages: percentagesIn(row),
+    percentages,
   };
 }
 

@@ -26,8 +26,11 @@ const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'l', 5: 's' };
 
 const allowedSlips = (term: string) => (term.length >= 10 ? 2 : term.length >= 5 ? 1 : 0);
 
+/** Till type draws u, v and w much alike. */
+const withOneU = (letters: string) => letters.replace(/[vw]/g, 'u');
+
 const wordsOf = (folded: string) =>
-  folded
+  withOneU(folded)
     .replace(/([a-z])([015])(?=[a-z])/g, (_, before: string, digit: string) => before + LOOKALIKES[digit])
     .match(/[a-z]+/g) ?? [];
 
@@ -35,11 +38,17 @@ const wordsOf = (folded: string) =>
 export function vocabularyOf(languages: readonly Language[]): Vocabulary {
   const meaningsByTerm = new Map<string, Meaning[]>();
   for (const [meaning, list] of languages.flatMap(({ words }) => Object.entries(words))) {
-    for (const term of entriesOf(list).map(lettersOf)) {
+    for (const term of entriesOf(list).map(lettersOf).map(withOneU)) {
       meaningsByTerm.set(term, [...(meaningsByTerm.get(term) ?? []), meaning as Meaning]);
     }
   }
-  const longTerms = [...meaningsByTerm.keys()].filter(allowedSlips);
+  // Short titles and trades are a letter away from too many names: Chick, Quest, Shore.
+  const longTerms = [...meaningsByTerm]
+    .filter(
+      ([term, meanings]) => term.length > 5 || meanings.some((one) => one !== 'heading' && one !== 'trade'),
+    )
+    .map(([term]) => term)
+    .filter(allowedSlips);
   const resembling = (text: string) =>
     longTerms.filter(
       (term) =>
@@ -69,7 +78,7 @@ export function vocabularyOf(languages: readonly Language[]): Vocabulary {
     return matches;
   }
 
-  return (folded) => {
+  function wordingOf(folded: string): Wording {
     const words = wordsOf(folded);
     const letters = words.join('');
     let position = 0;
@@ -90,5 +99,13 @@ export function vocabularyOf(languages: readonly Language[]): Vocabulary {
       unknownLetters: letters.length - knownLetters,
       knownLetters,
     };
+  }
+
+  // Every field asks about the same rows.
+  const wordings = new Map<string, Wording>();
+  return (folded) => {
+    const wording = wordings.get(folded) ?? wordingOf(folded);
+    wordings.set(folded, wording);
+    return wording;
   };
 }

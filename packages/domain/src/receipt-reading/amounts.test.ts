@@ -51,6 +51,13 @@ describe('the total', () => {
     ['the VAT on the same row', 'Totalt 180,00  Varav moms 36,00'],
     ['a number of items', 'Total items  12 / Total  180.00'],
     ['an amount in another currency', 'Org.nr 556000-0000 / Totalt SEK  180,00 / Totalt EUR  16,20'],
+    ['an amount in euros', 'Org.nr 556000-0000 / Total in Euro  *216,20 / Totalt SEK  *180,00'],
+    ['a total before unknown taxes', 'Net total  170.00 / State  8.00 / City  2.00 / Total  180.00'],
+    ['what is left of a date', 'Biljett  180,00 / CG.02.26 15:46'],
+    [
+      'an item, when it is called a balance',
+      'Salmon  90.00 / Tare  .01 / Apples  89.07 / Tax .93  Bal  180.00',
+    ],
   ])('is not %s', (_, rows) => {
     expect(read(rows).fields.total).toEqual(money(18000, 'SEK'));
   });
@@ -106,6 +113,25 @@ describe('the total', () => {
     expect(read(rows).unsure).toContain('total');
   });
 
+  test.each([
+    ['after the total', 'Total  180.00 / Cashback  200.00 / Visa  380.00 / Total  380.00'],
+    [
+      'among the items',
+      'Lunch  145,00 / Kaffe  35,00 / Kontantuttag  200,00 / Totalt  380,00 / Kort  380,00',
+    ],
+    ['after the subtotal', 'Subtotal  180.00 / Cash back  200.00 / Total  380.00 / Debit  380.00'],
+    [
+      'as change too',
+      'Total  180.00 / Debit  180.00 / Cash back  20.00 / Total debit  200.00 / Change  20.00',
+    ],
+    ['as change on a card', 'Total  180,00 / Kort  380,00 / Tillbaka  200,00 / Köp  380,00 / Totalt  380,00'],
+    ['as cash on the card slip', 'Köp  180,00 / Kontant  200,00 / Totalt  380,00'],
+  ])('leaves out cash taken out and printed %s', (_, rows) => {
+    const { fields, unsure } = read(rows);
+    expect(fields.total.minor).toBe(18000);
+    expect(unsure).not.toContain('total');
+  });
+
   test('of a refund is negative, and so is its VAT', () => {
     const { fields, unsure } = read('RETURKVITTO / Totalt  -180,00 / Moms 25%  -36,00');
     expect([fields.total.minor, fields.vat.minor]).toEqual([-18000, -3600]);
@@ -148,10 +174,42 @@ describe('the VAT', () => {
     ],
     ['a table with fused columns', 'Moms / 12.00%12.00  100.00 / 25.00%25.00  100.00'],
     ['a table with a misread figure', 'Moms / 12%  100,00  72,00  112,00 / 25%  100,00  25,00  125,00'],
+    ['rows that name no rate', 'Org.nr 556000-0000 / Moms låg  12,00 / Moms hög  25,00'],
+    ['rows that name their goods', 'VAT food and drink 12%  12,00 / VAT all other goods 25%  25,00'],
+    [
+      'a table with returns',
+      'Moms / 25%  200,00  50,00  250,00 / 12%  108,33-  13,00-  121,33- / 0%  108,33  0,00  108,33',
+    ],
   ])('is summed from %s', (_, rows) => {
     const { fields, unsure } = read(`Totalt  237,00 / ${rows}`);
     expect([fields.total.minor, fields.vat.minor]).toEqual([23700, 3700]);
     expect(unsure).not.toContain('vat');
+  });
+
+  test.each([
+    ['two equal taxes', 'Subtotal  100.00 / State tax  4.00 / City tax  4.00 / Total  108.00', 800],
+    ['equal VAT at two rates', 'Totalt  172,00 / Moms 12%  12,00 / Moms 25%  12,00', 2400],
+    [
+      'equal rows of a table',
+      'Totalt  172,00 / Moms / 12%  12,00  100,00  112,00 / 25%  12,00  48,00  60,00',
+      2400,
+    ],
+    ['one tax printed twice', 'Subtotal  100.00 / Tax  4.00 / Total  104.00 / Total tax  4.00', 400],
+    ['a tax beside the wrong label', '43.00 / Subtotal  2.58 / Tax / Total  45.58', 258],
+    [
+      'a tax named after its state',
+      'Austin, TX 78701 / Subtotal  43.00 / TX State  2.58 / Total  45.58',
+      258,
+    ],
+    ['a row under its base', 'Total  0.99 / VAT 21% Taxable  0.20 / VAT amount  0.04', 4],
+    ['a v that is read as u', 'Paris / Total  11,00 / TUA  1,00', 100],
+    ['a table with nothing to tax', 'Totalt  150,00 / Netto  Moms  Brutto / 150,00  0,00  150,00', 0],
+  ])('is read from %s', (_, rows, minor) => {
+    expect(read(rows).fields.vat.minor).toBe(minor);
+  });
+
+  test('is not an item whose name resembles a label', () => {
+    expect(read('1 Tages Dessert  6.80 / Total  44.60').fields.vat).toBeNull();
   });
 
   test('that fits no rate is unsure', () => {
@@ -175,6 +233,20 @@ describe('the currency', () => {
     ['AUD', 'ABN 10 000 000 000 / Total  $9.00'],
     ['GBP', 'VAT No GB999000000 / CAD 45G BAR  1.00 / CAD 110G BAR  2.00 / Total  3.00'],
     ['ZAR', 'Total  ZAR 90.00'],
+    ['ZAR', 'VAT No 4000000000 / Total  90.00'],
+    ['GBP', 'Manches ter, Mill Street / Total  9.00'],
+    ['GBP', 'VAT No. 999000000 / Total  9.00'],
+    ['EUR', 'VAT No. 9999999X / Total  9.00'],
+    ['EUR', 'www. linden. ie / Total  9.00'],
+    ['EUR', 'Kerkstraat 4 / 9999 ZZ Lutjebroek / Total  9.00'],
+    ['USD', '(512) 555-0100 / Total  $9.00 / 15%  $1.35'],
+    ['USD', 'Server Ann  03/22/26 / Brussel sprouts  8.00 / Tax  1.00 / Total  9.00'],
+    ['USD', 'Total:USD$9.00'],
+    ['CAD', 'Burnaby, BC / 604-555-0100 / Sales tax  0.45 / Total  9.45 / GST # 999000000'],
+    ['CHF', 'CHE-100.000.000 MWST / Summe  9.00 / Summe EUR  9.45 / 1 Euro = 0.9524'],
+    ['MXN', 'RFC AAA010101AAA / Total  $90.00 / Gracias por su visita'],
+    ['BRL', 'CNPJ 00.000.000 / Total  R$ 90,00'],
+    ['IDR', 'Jakarta / Total  Rp 90.000'],
   ])('is %s on: %s', (currency, rows) => {
     for (const home of ['SEK', 'DKK', 'EUR']) expect(read(rows, home).fields.currency).toBe(currency);
   });

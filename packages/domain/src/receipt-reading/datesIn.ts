@@ -20,16 +20,18 @@ export interface PrintedDate {
 const START = String.raw`(?:(?<!\d)|(?<=\d:\d\d))`;
 const END = String.raw`(?=$|\D|\d\d?:\d\d|[0-2]\d[.h][0-5]\d(?!\d))`;
 const YEAR = String.raw`(20\d\d|\d\d${END}(?!:\d))`;
+/** After a month's name, this shows that a number before the name was no day: `#4 Mar 19 '26`. */
+const DAY_AND_YEAR = String.raw`\d\d(?: ?[.,/'] ?\d\d|,? 20\d\d)(?![:.]?\d)`;
 const SEPARATOR = ' ?[./-] ?';
 
 const YEAR_FIRST = new RegExp(String.raw`${START}(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)${END}`, 'g');
 const YEAR_LAST = new RegExp(String.raw`${START}(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}`, 'g');
 const DAY_THEN_NAME = new RegExp(
-  String.raw`${START}(\d\d?)(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([a-z0][a-z]{2,10})[\s.,/'-]{0,3}(?:de )?${YEAR}`,
+  String.raw`${START}(\d\d?)(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([a-z]{3,11})[\s.,/'-]{0,3}(?:de )?(?!${DAY_AND_YEAR})${YEAR}`,
   'g',
 );
 const NAME_THEN_DAY = new RegExp(
-  String.raw`(?<![a-z])([a-z]{3,9})[ ./-]{0,2}(\d\d?)(?:st|nd|rd|th)?[ .,/'-]{1,3}${YEAR}`,
+  String.raw`(?<![a-z])([a-z]{3,9})[ ./-]{0,2}(\d\d?)(?:st|nd|rd|th)?(?: [\d:]{8}(?= 20))?[ .,/'-]{1,3}${YEAR}`,
   'g',
 );
 const LOOSE_YEAR_LAST = /(\d\d)[ .,/-]{0,2}(\d\d)[ .,/-]{0,2}(20\d\d)/g;
@@ -73,7 +75,7 @@ function inOrder(a: string, b: string, c: string, order: DateOrder, separator: s
 
 /** From 1 for January; 0 for a word that is no month. */
 function monthNamed(word: string, languages: readonly Language[]): number {
-  const begins = (forms: string) => forms.split(' ').some((name) => name.startsWith(word.replace('0', 'o')));
+  const begins = (forms: string) => forms.split(' ').some((name) => name.startsWith(word));
   return languages.map(({ months }) => entriesOf(months).findIndex(begins) + 1).find(Boolean) ?? 0;
 }
 
@@ -81,7 +83,8 @@ function monthNamed(word: string, languages: readonly Language[]): number {
 export function datesIn(row: Row, order: DateOrder, languages: readonly Language[]): PrintedDate[] {
   let text = withDigitsRepaired(row.folded)
     .replace(WITH_LETTER_O, (found) => found.replaceAll('o', '0'))
-    .replace(SLASHED_ZERO, '0');
+    .replace(SLASHED_ZERO, '0')
+    .replace(/(?<![a-z])(ju[1i]|0ct|n0v)/g, (month) => month.replace(/[1i]/, 'l').replace('0', 'o'));
   const dates: PrintedDate[] = [];
 
   /** What one pattern has taken for a date is hidden from the patterns after it. */

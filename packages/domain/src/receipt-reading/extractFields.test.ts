@@ -43,6 +43,9 @@ describe('the date', () => {
     [AMERICA, '3/4/26'],
     [AMERICA, '03/04/267:45 PM'],
     [AMERICA, 'Mar 4, 2026'],
+    [AMERICA, "#02 MAR.04 '26"],
+    [AMERICA, '#1  Mar 04.26 04:55 PM'],
+    [AMERICA, 'WED MAR 04 20:49:53 2026'],
   ])('under "%s" written %s is 4 March', (country, printed) => {
     expect(read(country, printed).fields.date).toBe('2026-03-04');
   });
@@ -84,6 +87,14 @@ describe('the date', () => {
     expect(read(BRITAIN, '4 March 2026', 'Date 04/03/2020 12:41').fields.date).toBe('2026-03-04');
   });
 
+  test('has the year that is printed most often', () => {
+    expect(read(BRITAIN, '04/03/25 12:41', '04.03.25 - 04.03.26').fields.date).toBe('2025-03-04');
+  });
+
+  test.each(['16 Ju1 25 20:16', "Ju116'25 08:15PM"])('is in July in "%s"', (printed) => {
+    expect(read(printed).fields.date).toBe('2025-07-16');
+  });
+
   test('is left empty when only the card’s expiry is printed', () => {
     expect(read('Total  9.00', 'Exp 01/05/26').fields.date).toBeNull();
   });
@@ -117,21 +128,67 @@ describe('the merchant', () => {
     ['beside its number', ['Bistro Linden (556000-0000)']],
     ['beside its street', ['Bistro Linden Storgatan 14']],
     ['under an order number', ['Your order number is', '264', 'Bistro Linden']],
+    ['after a misread greeting', ['Demo System', 'Nelcome to Bistro Linden']],
+    ['under an advertisement', ['For a chance to win', 'see our survey', 'Bistro Linden']],
+    ['beside its telephone', ['Bistro Linden, puhelin 010 000 0000']],
   ])('is found %s', (_, head) => {
     expect(read(...head, SWEDEN, 'Totalt  90,00').fields.merchant).toBe('Bistro Linden');
   });
 
-  test.each(['Netto', '7-Eleven', 'H&M', 'OKQ8', 'Bar Central', 'Mill Lane Bakery'])(
-    'may be called %s',
-    (name) => {
-      expect(read(name, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
-    },
-  );
+  test.each([
+    'Netto',
+    '7-Eleven',
+    'H&M',
+    'OKQ8',
+    'Bar Central',
+    'Mill Lane Bakery',
+    '1901 Brewing Company',
+    'Olle:s',
+    'Chick Inn',
+    'Sunset Drive-In',
+  ])('may be called %s', (name) => {
+    expect(read(name, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
+  });
 
   test('may run over two rows', () => {
     expect(read('Lindqvist Färg &', 'Tapet', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(
       'Lindqvist Färg & Tapet',
     );
+  });
+
+  test.each([
+    [['Restaurang', 'Linden'], 'Restaurang Linden'],
+    [['Linden', 'Thai Cuisine'], 'Linden Thai Cuisine'],
+    [['Linden', 'of Solna'], 'Linden of Solna'],
+    [['Linden', 'Store 5451'], 'Linden'],
+    [['Linden Gri11'], 'Linden Grill'],
+  ])('printed as %j is %s', (head, name) => {
+    expect(read(...head, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
+  });
+
+  test.each([
+    ['stacked in a logo', ['GREEN', 'LINDEN'], [], 'GREEN LINDEN'],
+    ['misread in the logo', ['Lindcn Hause'], ['Linden House'], 'Linden House'],
+    ['short in the logo', ['Linden'], ['Linden Kitchen'], 'Linden Kitchen'],
+  ])('is whole when it is %s', (_, logo, plain, name) => {
+    const phrases = typeset([...logo, ...plain, 'Storgatan 14', SWEDEN, 'Totalt  90,00'].join('\n')).map(
+      (phrase) => (logo.includes(phrase.text) ? { ...phrase, height: 48, y: 2 * phrase.y - 60 } : phrase),
+    );
+    expect(extractFields(phrases, { today, homeCurrency: 'SEK' }).fields.merchant).toBe(name);
+  });
+
+  test.each([
+    ['over its address', ['Linden', '12 Mill Mews, Austin']],
+    ['over its telephone', ['Linden', '(512) 555-0100']],
+    ['in its thanks', ['Thank you for dining at Linden']],
+  ])('is found at the foot, %s', (_, foot) => {
+    expect(read('Check #42', 'Soup  9.00', 'No onions', 'Total  9.00', ...foot).fields.merchant).toBe(
+      'Linden',
+    );
+  });
+
+  test.each([AMERICA, 'SE1 9ZZ', '2 Skruvar'])('is not "%s"', (row) => {
+    expect(read('12 Mill Street', row, 'Total  9.00').fields.merchant).toBeNull();
   });
 
   test('is the company at the foot when the logo cannot be read', () => {

@@ -31,7 +31,7 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
   b: '8',
 };
 
-const DATES_AND_TIMES = /\d{1,4}([./-])\d{1,2}\1\d{2,4}|\d{1,2}:\d\d(:\d\d)?/g;
+const DATES_AND_TIMES = /\d{0,4}([./-])\d{1,2}\1\d{2,4}|\d{1,2}:\d\d(:\d\d)?/g;
 const PERCENTAGE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
 /** As in `-180,00` and `-kr 180,00`, but not the end of a dashed line. */
 const MINUS_BEFORE = /(?<!-)-$|(?<![a-z-])-([a-z]{2,3} ?|[$£€])$/;
@@ -40,6 +40,7 @@ const MINUS_AFTER = /^-(?![-\d])/;
 const COLON_FOR_COMMA = /(?<=\t(\d{3,5}|[3-9]\d|2[5-9])):(?=\d\d$)/;
 /** `8€40`, whose sign is often read as a letter. */
 const EURO_FOR_COMMA = /(?<=\s\d{1,4})[€e](?=\d\d$)/;
+export const PRICE_LAST = /\t\D{0,3}\d+[.,]\d\d\D{0,4}$/;
 const UNIT = /^ ?(kg|ml|cl|ltr|litre|liter|km|kwh|uhr|am|pm)\b/;
 
 /** Accountants put a column's negative amounts in brackets. */
@@ -47,7 +48,7 @@ const isBracketed = (before: string, after: string) => /\t\(\$?$/.test(before) &
 
 /** Groups of thousands have one separator throughout. Where prices have three decimals, it is never the stop. */
 const wholePart = (decimals: number) =>
-  String.raw`[1-9]\d{0,2}(?:(?<separator>[ ,'${decimals === 3 ? '' : '.'}])\d{3})(?:\k<separator>\d{3})?|\d{1,9}|(?<=[\t-])(?=[.,]\d\d)`;
+  String.raw`[1-9]\d{0,2}(?:(?<separator>[ ,'${decimals === 3 ? '' : '.'}])\d{3})(?:\k<separator>\d{3})?|\d{1,9}|(?<=[\t$-]|[a-z] )(?=[.,]\d\d)`;
 
 /** Puts digits in place of the letters that they were mistaken for, where only a digit can stand. */
 export const withDigitsRepaired = (folded: string) =>
@@ -63,7 +64,7 @@ export const percentagesIn = (row: Row) =>
 export function besideAmount(sign: string): RegExp {
   const mark = fold(sign).replace('$', '\\$');
   const amount = String.raw`(\d+[.,] ?\d{2,3}|\d{3,6})`;
-  const before = String.raw`${/^[a-z]/.test(mark) ? '(?<![a-z])' : ''}${mark}[.:\t -]{0,4}(\d{1,3}[ '])?${amount}(?![a-z\d])`;
+  const before = String.raw`${/^[a-z]/.test(mark) ? '(?<![a-z])' : ''}${mark}[.:$*\t -]{0,4}(\d{1,3}[ '])?${amount}(?![a-z\d])`;
   const after = String.raw`(?<![a-z\d])${amount}[\t ]?${mark}(?![a-z\d])`;
   return new RegExp(String.raw`${before}|${after}|\(${mark}\)`, 'g');
 }

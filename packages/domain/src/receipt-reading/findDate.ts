@@ -37,14 +37,15 @@ function sightingsOf(printed: readonly LabelledDate[], origin: Origin, today: Ca
   });
 }
 
-/** When a day is printed twice with different years one of them is misread, and receipts tend to be recent. */
-const withoutMisreadYears = (all: readonly Sighting[]) =>
-  all.filter(
-    ({ date }) =>
-      !all.some(
-        (other) => other.label !== 'otherDate' && other.date > date && other.date.slice(4) === date.slice(4),
-      ),
+/** When a day is printed with different years the rarer is misread, or else the earlier: receipts tend to be recent. */
+function withoutMisreadYears(all: readonly Sighting[]): Sighting[] {
+  const countOf = (day: CalendarDate) => all.filter(({ date }) => date === day).length;
+  const outvotes = (other: CalendarDate, date: CalendarDate) =>
+    other.slice(4) === date.slice(4) && (countOf(other) - countOf(date) || Number(other > date)) > 0;
+  return all.filter(
+    ({ date }) => !all.some((other) => other.label !== 'otherDate' && outvotes(other.date, date)),
   );
+}
 
 /** A stay or a ride is paid for when it ends. A departure with no arrival before it is a ticket's. */
 const endsStay = ({ label, date }: Sighting, all: readonly Sighting[]) =>

@@ -1,4 +1,4 @@
-import { countries, type Country, type DateOrder } from './countries';
+import { allLanguages, countries, type Country, type DateOrder } from './countries';
 import { besideAmount } from './figures';
 import type { Finding } from './Finding';
 import { english, type Language } from './languages';
@@ -20,11 +20,10 @@ export interface Origin {
 const LEAST_SCORE = 2;
 const SURE_LEAD = 2.5;
 
-const ALL_LANGUAGES = [...new Set(countries.flatMap(({ languages }) => languages))];
 const CODES = [
   ...new Set(countries.map(({ currency }) => currency)),
-  ...'BHD BRL EGP IDR ILS KRW KWD MXN PHP QAR RSD SAR TWD UAH VND ZAR'.split(' '),
-].map((code) => ({ code, pattern: besideAmount(code) }));
+  ...'BHD EGP ILS KRW KWD PHP QAR RON RSD SAR TWD UAH VND'.split(' '),
+].map((code) => ({ code, pattern: besideAmount(code === 'EUR' ? 'euro?s?' : code) }));
 
 const codesIn = (row: Row) =>
   CODES.filter(({ pattern }) => row.folded.search(pattern) >= 0).map(({ code }) => code);
@@ -60,7 +59,7 @@ export function findOrigin(rows: readonly Row[], homeCurrency: string): Origin {
     country: country?.value ?? null,
     currency,
     dateOrder: { value: dateOrderOf(best?.country), sure: isSettled(dateOrderOf) },
-    languages: country?.sure ? [...new Set([...country.value.languages, english])] : ALL_LANGUAGES,
+    languages: country?.sure ? [...new Set([...country.value.languages, english])] : allLanguages,
     isConverted(row) {
       const codes = codesIn(row);
       return codes.length > 0 && !codes.includes(currency.value);

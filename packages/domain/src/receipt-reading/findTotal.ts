@@ -3,6 +3,8 @@ import { bestFirst, type Finding, sumOf } from './Finding';
 import { isVatOf, type VatLine } from './findVatLines';
 import {
   grossAmounts,
+  isPriced,
+  isTotal,
   itemSums,
   paidAmounts,
   type Priced,
@@ -10,6 +12,7 @@ import {
   type Step,
   stepsBetweenSums,
 } from './totalChecks';
+import { withoutCashBack } from './withoutCashBack';
 
 export interface Total extends Finding<number> {
   refund: boolean;
@@ -66,8 +69,6 @@ function sumsBehind(size: number, steps: readonly Step[]): number[] {
   return [...found].slice(1);
 }
 
-const isTotal = ({ role }: Entry) => role === 'due' || role === 'total';
-
 const isRefundTitle = ({ amount, wording: { meanings, unknownLetters } }: Entry) =>
   !amount && unknownLetters === 0 && meanings.length > 0 && meanings.every((meaning) => meaning === 'refund');
 
@@ -87,7 +88,7 @@ function isBorneOut({ score }: Candidate, rival: number, witnesses: readonly Pri
 
 /** The receipt calls only other amounts its total, or more was charged than this. */
 function isContradicted({ size, earlierSums }: Candidate, entries: readonly Priced[]): boolean {
-  const totals = [...sizesOf(entries, 'total'), ...sizesOf(entries, 'due')];
+  const totals = sizesOf(entries, 'total', 'due').filter((total) => total > 0);
   const charged = [...totals.slice(-1), ...sizesOf(entries, 'card')];
   return (
     (totals.length > 0 && !totals.includes(size)) ||
@@ -101,10 +102,12 @@ export function findTotal(
   table: readonly VatLine[],
   vatRates: readonly number[],
 ): Total | null {
-  const figures = entries.filter(
-    (entry): entry is Priced => entry.amount !== null && !table.some((line) => line.entry === entry),
+  const figures = withoutCashBack(
+    entries.filter(
+      (entry): entry is Priced => entry.amount !== null && !table.some((line) => line.entry === entry),
+    ),
   );
-  const priced = figures.filter(({ amount }) => !amount.bare);
+  const priced = figures.filter(isPriced);
   const [paid, gross, items] = [paidAmounts(priced), grossAmounts(priced, table), itemSums(priced)];
   const steps = stepsBetweenSums(priced);
   const vats = sizesOf(priced, 'vat');

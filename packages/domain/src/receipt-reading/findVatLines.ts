@@ -46,7 +46,7 @@ function columnsOf(entry: Entry, usualRates: readonly number[], inTable: boolean
 
 function exemptColumns({ amounts, percentages }: Entry) {
   const sizes = new Set(amounts.map(({ size }) => size));
-  return percentages.includes(0) && sizes.has(0) && sizes.size === 2
+  return (percentages.includes(0) || amounts.length === 3) && sizes.has(0) && sizes.size === 2
     ? { vat: 0, gross: Math.max(...sizes) }
     : undefined;
 }

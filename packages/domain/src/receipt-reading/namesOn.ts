@@ -1,14 +1,17 @@
 import { companyFormPattern } from './companyFormPattern';
 import { countries } from './countries';
+import { PRICE_LAST } from './figures';
+import { medianOf } from './Finding';
 import type { Origin } from './findOrigin';
 import { entriesOf, fold, lettersOf } from './fold';
+import { joinNameParts, type NamePart } from './joinNameParts';
 import type { Language, Meaning } from './languages';
-import { type Name, nameIn } from './nameIn';
-import type { Row } from './Row';
+import { greetingPattern, type Name, nameIn } from './nameIn';
+import { meanOf, type Row } from './Row';
 import type { Vocabulary } from './Vocabulary';
 
 export interface PlacedName extends Name {
-  /** The one or two rows that it stands on. */
+  /** The rows that it stands on. */
   rows: Row[];
   isCompany: boolean;
   isInHead: boolean;
@@ -20,31 +23,24 @@ const HEAD_ROWS = 10;
 /** Known words that a name may well contain. */
 const NAME_WORDS: Meaning[] = ['trade', 'common', 'including', 'excluding'];
 const FIGURE = /\d[.,:]\d\d/;
+const POSTCODE =
+  /^([a-z]{1,2}-)?(\d{3} ?\d{1,2}|\d\d-\d{3})\b|[,. ][a-z]{2}[,. ]{0,2}\d{5}\b|\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}$|, ?[a-z]{2}( \d+)?$|\d, ?\d{4,5} [a-z]/;
+/** Also a waiter's number and name, or a count and an item. */
+const HOUSE_NUMBER_FIRST = /^\d{1,5}(-\d+)?,? [a-z]/;
+const PHONE = /^\W*(tel|ph|tlf|puh)?[a-z]{0,4}\W*\(?\+?\d{2,4}\)?[ -]\d{3}[ -]\d{3,4}$/;
 
 export const isAddress = (row: Row, languages: readonly Language[]) =>
-  languages.some(({ street }) => street?.test(row.folded));
+  [POSTCODE, PHONE, ...languages.map(({ street }) => street)].some((pattern) => pattern?.test(row.folded));
 
 /** Whether this is a title or a label, rather than a name. */
 function isLabel(text: string, vocabulary: Vocabulary, isAloneAtTop: boolean): boolean {
   const { meanings, knownLetters, unknownLetters } = vocabulary(fold(text));
-  if (text.includes(':')) return true;
+  // Swedish and Finnish put a colon before some endings.
+  if (/:(?![sn]\b)/i.test(text)) return true;
   if (meanings.includes('trade') || meanings.every((meaning) => NAME_WORDS.includes(meaning))) return false;
   if (meanings.includes('heading')) return knownLetters >= 0.6 * unknownLetters;
   // Shops are called Netto and Total too.
   return !isAloneAtTop && unknownLetters <= 3;
-}
-
-/** A name goes on in the next row when that cannot stand alone: `& Sons`, `Restaurant Ltd`. */
-function continues(above: Name, below: Name, vocabulary: Vocabulary, companyForm: RegExp): boolean {
-  if (companyForm.test(fold(above.text)) || above.confidence < 0.85) return false;
-  if (above.text.endsWith('&') || /^[&(]/.test(below.text)) return true;
-  const { meanings, unknownLetters } = vocabulary(
-    fold(below.text)
-      .replace(companyForm, '')
-      .replace(/\(.*\)/, ''),
-  );
-  const isGeneric = unknownLetters <= 3 && meanings.every((meaning) => meaning === 'trade');
-  return isGeneric && (companyForm.test(fold(below.text)) || meanings.length > 0);
 }
 
 /** A company's town or number often follows its form: `Linden GmbH, Hamburg`. */
@@ -52,46 +48,60 @@ function withoutSeat(name: string, companyForm: RegExp): string {
   const form = companyForm.exec(fold(name));
   if (!form?.index) return name;
   const end = form.index + form[0].length;
-  return (name.slice(0, end) + name.slice(end).replace(/[,(].*/, '')).trim();
+  return (name.slice(0, end) + name.slice(end).replace(/[,(/].*/, '')).trim();
 }
 
-/** The names in the receipt's head, and companies anywhere on it, from the top down. */
+/** The names in the receipt's head, and those that a company form, a greeting or an address gives away. */
 export function namesOn(
   rows: readonly Row[],
   vocabulary: Vocabulary,
   { country, currency, languages }: Origin,
 ): PlacedName[] {
   const companyForm = companyFormPattern(country ? [country] : countries);
+  const greeting = greetingPattern(languages);
   const notNames = [...entriesOf(country?.places), currency.value].map(lettersOf);
+  // Only at the very top is a leading number part of a name.
   const says = (row: Row, meaning: Meaning) =>
-    !/\d/.test(row.text) && vocabulary(row.folded).meanings.includes(meaning);
+    !(row === rows[0] ? /\D\d/ : /\d/).test(row.text) && vocabulary(row.folded).meanings.includes(meaning);
 
+  const isNumbered = (row: Row) =>
+    (POSTCODE.test(row.folded) || (row !== rows[0] && HOUSE_NUMBER_FIRST.test(row.folded))) &&
+    !says(row, 'trade');
   // A business can be named after its street: `Mill Lane Bakery`.
-  const address = rows.findIndex((row) => isAddress(row, languages) && !says(row, 'trade'));
+  const isPlace = (row: Row) => isNumbered(row) || (isAddress(row, languages) && !says(row, 'trade'));
+  const address = rows.findIndex(
+    (row) => /[a-z)-]/.test(row.folded) && !FIGURE.test(row.text) && isPlace(row),
+  );
   // Under the receipt's title stands the customer's name, if any.
-  const title = rows.findIndex((row, index) => address >= 0 && index > address && says(row, 'heading'));
-  const headEnd = title > 0 ? Math.min(title, HEAD_ROWS) : HEAD_ROWS;
+  const body = rows.findIndex(
+    (row, index) => PRICE_LAST.test(row.text) || (address >= 0 && index > address && says(row, 'heading')),
+  );
+  const headEnd = body > 0 ? Math.min(body, HEAD_ROWS) : HEAD_ROWS;
 
-  const names = rows.map((row, index) => {
+  const parts = rows.flatMap((row, index): NamePart[] => {
     const isCompany = companyForm.test(row.folded);
-    if (index >= headEnd && (!isCompany || FIGURE.test(row.text))) return null;
+    const standsOut = isCompany || index === address - 1 || greeting.test(row.folded);
+    if (index >= headEnd && (!standsOut || FIGURE.test(row.text))) return [];
+    if (isNumbered(row) && !isCompany) return [];
     const name = nameIn(row, languages, { cutStreet: !says(row, 'trade') });
-    if (!name || FIGURE.test(name.text) || notNames.includes(lettersOf(name.text))) return null;
-    return isCompany || !isLabel(name.text, vocabulary, index === 0 && !/\d/.test(row.text)) ? name : null;
+    if (!name || FIGURE.test(name.text) || notNames.includes(lettersOf(name.text))) return [];
+    const isName = isCompany || !isLabel(name.text, vocabulary, index === 0 && !/\d/.test(row.text));
+    return isName ? [{ ...name, row, index }] : [];
   });
 
-  return names.flatMap((name, index) => {
-    const [above, below] = [names[index - 1], names[index + 1]];
-    if (!name || (above && continues(above, name, vocabulary, companyForm))) return [];
-    const parts = below && continues(name, below, vocabulary, companyForm) ? [name, below] : [name];
-    const text = parts.map((part) => part.text).join(' ');
+  const usualHeight = medianOf(rows.map(({ height }) => height));
+  return joinNameParts(parts, vocabulary, companyForm, usualHeight).map((group) => {
+    const [{ index, isGreeted }] = group;
+    const text = group.map((part) => part.text).join(' ');
     return {
-      ...name,
       text: withoutSeat(text, companyForm),
-      rows: rows.slice(index, index + parts.length),
+      confidence: meanOf(group.map(({ confidence }) => confidence)),
+      height: Math.max(...group.map(({ height }) => height)),
+      isGreeted,
+      rows: group.map(({ row }) => row),
       isCompany: companyForm.test(fold(text)),
       isInHead: index < headEnd,
-      rowsToAddress: address < 0 ? null : address - (index + parts.length - 1),
+      rowsToAddress: address < 0 ? null : address - (index + group.length - 1),
     };
   });
 }

@@ -23,6 +23,10 @@ const SIGNS: Partial<Record<Role, number[]>> = {
 };
 const LONGEST_STEP = 7;
 
+export const isPriced = (entry: Entry): entry is Priced => entry.amount?.bare === false;
+
+export const isTotal = ({ role }: Entry) => role === 'due' || role === 'total';
+
 export const sizesOf = (entries: readonly Priced[], ...roles: Role[]) =>
   entries.filter(({ role }) => roles.includes(role)).map(({ amount }) => amount.size);
 
@@ -82,12 +86,15 @@ function stepsByAdjustment(entries: readonly Priced[]): Step[] {
   });
 }
 
-/** One row that makes up the difference between two totals is a charge or a discount, whatever it is called. */
-function stepsByUnknownRow(entries: readonly Priced[]): Step[] {
-  return entries.flatMap(({ role, amount }, index) => {
-    const [from] = sizesOf(entries.slice(Math.max(0, index - 1), index), 'total', 'subtotal');
-    const [to] = sizesOf(entries.slice(index + 1, index + 2), 'due', 'total');
-    return role === 'item' && from && to && to !== from && to === from + signed(amount) ? [{ from, to }] : [];
+/** Rows that make up the difference between two totals are charges or discounts, whatever they are called. */
+function stepsByUnknownRows(entries: readonly Priced[]): Step[] {
+  return entries.flatMap(({ role, amount: { size: from } }, index) => {
+    if (!['due', 'total', 'subtotal'].includes(role)) return [];
+    const below = entries.slice(index + 1, index + 1 + LONGEST_STEP);
+    const end = below.findIndex((entry) => SUMS.includes(entry.role) || PAYMENTS.includes(entry.role));
+    const [to] = sizesOf(below.slice(end, end + 1), 'due', 'total');
+    const difference = sumOf(below.slice(0, end).map(({ amount }) => signed(amount)));
+    return from > 0 && difference !== 0 && to === from + difference ? [{ from, to }] : [];
   });
 }
 
@@ -139,7 +146,7 @@ function roundedTotals(entries: readonly Priced[]): Step[] {
 export const stepsBetweenSums = (entries: readonly Priced[]) =>
   [
     stepsByAdjustment,
-    stepsByUnknownRow,
+    stepsByUnknownRows,
     stepsFromParts,
     stepsInAnyOrder,
     roundedPayments,

@@ -21,6 +21,8 @@ export interface Country {
   places: string;
   /** Tax numbers, postcodes and the like, in folded text. */
   marks: RegExp[];
+  /** Habits that a few other countries share. */
+  hints?: RegExp[];
   /** Day first, unless given. */
   dateOrder?: DateOrder;
   /** Prices are printed without the decimals that the currency has. */

@@ -27,7 +27,7 @@ export const europeanCountries: Country[] = [
     domain: 'de',
     companyForms: 'gmbh, kg, ohg, ag, e.k, gbr',
     places:
-      'deutschland, germany, berlin, hamburg, münchen, köln, frankfurt, stuttgart, düsseldorf, leipzig, hannover',
+      'deutschland, germany, berlin, hamburg, münchen, köln, frankfurt, stuttgart, düsseldorf, leipzig, hannover, dresden, bremen, nürnberg, dortmund, bonn, karlsruhe, mannheim',
     marks: [/\bde ?\d{3} ?\d{3} ?\d{3}\b/, /\btse\b|girocard/],
   },
   {
@@ -51,8 +51,9 @@ export const europeanCountries: Country[] = [
     phone: 41,
     domain: 'ch',
     companyForms: 'ag, gmbh, sa, sàrl',
-    places: 'schweiz, suisse, switzerland, zürich, genève, basel, bern, lausanne, luzern, lugano',
-    marks: [/\bche\W?\d{3}\W?\d{3}\W?\d{3}/],
+    places:
+      'schweiz, suisse, switzerland, zürich, genève, basel, bern, lausanne, luzern, lugano, winterthur, st gallen',
+    marks: [/\bche\W?\d{3}\W?\d{3}\W?\d{3}/, /\bch-\d{4}\b|\d{3}\.\d{3} ?(mwst|tva|iva)/],
   },
   {
     code: 'NL',
@@ -63,8 +64,10 @@ export const europeanCountries: Country[] = [
     phone: 31,
     domain: 'nl',
     companyForms: 'b.v, n.v, v.o.f',
-    places: 'nederland, netherlands, amsterdam, rotterdam, utrecht, den haag, eindhoven, schiphol',
+    places:
+      'nederland, netherlands, amsterdam, rotterdam, utrecht, den haag, eindhoven, schiphol, groningen, haarlem, maastricht, tilburg, nijmegen',
     marks: [/\bnl ?\d{9} ?b\d\d/, /\bkvk\b/],
+    hints: [/^\d{4} ?[a-z]{2} [a-z]{4}/m, /^pin\t/m],
   },
   {
     code: 'BE',
@@ -100,11 +103,12 @@ export const europeanCountries: Country[] = [
     domain: 'uk',
     companyForms: 'ltd, plc, limited, llp',
     places:
-      'united kingdom, london, manchester, birmingham, edinburgh, glasgow, leeds, bristol, liverpool, cardiff, belfast, sheffield, nottingham, heathrow, gatwick',
+      'united kingdom, london, manchester, birmingham, edinburgh, glasgow, leeds, bristol, liverpool, cardiff, belfast, sheffield, nottingham, heathrow, gatwick, england, scotland, newcastle, southampton, leicester, aberdeen, inverness, stansted',
     marks: [
-      /\bgb ?\d{3} ?\d{4} ?\d\d\b|\bvat\D{0,16}\d{3} \d{4} \d\d\b/,
+      /\bgb ?\d{3} ?\d{4} ?\d\d\b|\bvat\D{0,16}(?<![a-z])(\d ?){8}\d(?! ?\d)\b/,
       /\b[a-z]{1,2}\d[a-z\d]? \d[abd-hjlnp-uw-z]{2}$/m,
     ],
+    hints: [/\bvat\b/, /\b0[12]\d{1,3} ?\d{3,4} ?\d{3,4}\b/, /\.co\.uk/],
   },
   {
     code: 'IE',
@@ -116,7 +120,7 @@ export const europeanCountries: Country[] = [
     domain: 'ie',
     companyForms: 'ltd, limited',
     places: 'ireland, dublin, cork, galway, limerick',
-    marks: [/\bie ?\d{7}[a-z]/],
+    marks: [/\b(ie ?|vat\D{0,12})\d{7}[a-z]/],
   },
   {
     code: 'ES',

@@ -12,8 +12,9 @@ export const nordicCountries: Country[] = [
     domain: 'se',
     companyForms: 'ab, hb, kb, aktiebolag',
     places:
-      'sverige, sweden, stockholm, göteborg, malmö, uppsala, linköping, örebro, västerås, helsingborg, umeå, arlanda',
+      'sverige, sweden, stockholm, göteborg, malmö, uppsala, linköping, örebro, västerås, helsingborg, umeå, arlanda, solna, lund, norrköping, jönköping, gävle, sundsvall, luleå, karlstad',
     marks: [/\b(55|[179]\d)\d{4}-\d{4}\b/, /\bse ?\d{10} ?01\b/, /\bswish\b|kontrollenhet/],
+    hints: [/^(se?-)?\d{3} \d\d [a-z]{3}/m],
     dateOrder: 'ymd',
   },
   {

@@ -1,5 +1,7 @@
-import { english, french, malay } from '../languages';
+import { english, french, malay, portuguese, spanish } from '../languages';
 import type { Country } from './Country';
+
+const NORTH_AMERICAN_PHONE = /\([2-9]\d\d\)[ -]?\d{3}[ -]{1,3}\d{4}\b|\b[2-9]\d\d([.-])\d{3}\1\d{4}\b/;
 
 export const overseasCountries: Country[] = [
   {
@@ -11,11 +13,19 @@ export const overseasCountries: Country[] = [
     phone: 1,
     domain: 'us',
     companyForms: 'inc, llc, corp',
-    places: 'usa, new york, chicago, los angeles, san francisco, boston, seattle, houston, las vegas',
+    places:
+      'usa, new york, chicago, los angeles, san francisco, boston, seattle, houston, las vegas, miami, orlando, atlanta, dallas, denver, philadelphia, san diego, new orleans, washington, brooklyn, california, florida, texas, arizona, colorado, nevada, oregon, illinois, new jersey, virginia, ohio, michigan, hawaii',
     marks: [
-      /[a-z](, ?| )(a[klrz]|c[aot]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]),? ?\d{5}(-\d{4})?$/m,
-      /\([2-9]\d\d\) ?\d{3}-\d{4}\b|\b[2-9]\d\d-\d{3}-\d{4}\b/,
+      /[a-z][,. ]{1,3}(a[klrz]|c[aot]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])[,. ]{0,2}\d{5}(-\d{4})?($|\t)/m,
+      NORTH_AMERICAN_PHONE,
       /sales tax/,
+    ],
+    hints: [
+      /\$ ?\d/,
+      /\b(0?\d|1[0-2])\/(1[3-9]|[23]\d)\/(20)?\d\d\b/,
+      /\btax\W*\d*\.\d\d$/m,
+      /\b(server|guests?|gratuity|chk|check ?#|drive.thru)/,
+      /\d:\d\d ?[ap]m?\b/,
     ],
     dateOrder: 'mdy',
   },
@@ -28,12 +38,14 @@ export const overseasCountries: Country[] = [
     phone: 1,
     domain: 'ca',
     companyForms: 'inc, ltd',
-    places: 'canada, toronto, vancouver, montréal, ottawa, calgary, ontario, québec',
+    places:
+      'canada, toronto, vancouver, montréal, ottawa, calgary, ontario, québec, edmonton, winnipeg, mississauga, british columbia, alberta',
     marks: [
-      /\b[a-z]\d[a-z] \d[a-z]\d\b/,
+      /\b[a-z]\d[a-z] \d[a-z]\d\b|, ?(bc|qc)\b/,
       /\b(hst|tvq|pst)\b/,
       /\d{9} ?rt ?\d{4}/,
-      /\([2-9]\d\d\) ?\d{3}-\d{4}\b|\b[2-9]\d\d-\d{3}-\d{4}\b/,
+      NORTH_AMERICAN_PHONE,
+      /\bg\.?s\.?t\W{0,4}r?\d{9}(?!\d)|\binterac\b/,
     ],
     dateOrder: 'mdy',
   },
@@ -146,6 +158,55 @@ export const overseasCountries: Country[] = [
     companyForms: 'sarl',
     places: 'maroc, casablanca, rabat, marrakech, tanger',
     marks: [/\bice\W{0,3}\d{15}/],
+  },
+  {
+    code: 'ZA',
+    currency: 'ZAR',
+    signs: [],
+    languages: [english],
+    vatRates: [15],
+    phone: 27,
+    domain: 'za',
+    companyForms: 'pty ltd',
+    places: 'south africa, johannesburg, cape town, durban, pretoria',
+    marks: [/\bvat\D{0,16}4\d{9}\b/],
+  },
+  {
+    code: 'ID',
+    currency: 'IDR',
+    signs: ['rp'],
+    languages: [malay, english],
+    vatRates: [11],
+    phone: 62,
+    domain: 'id',
+    companyForms: 'pt',
+    places: 'indonesia, jakarta, surabaya, bandung, denpasar',
+    marks: [/\b(npwp|ppn|kembali)\b/],
+    wholeAmounts: true,
+  },
+  {
+    code: 'MX',
+    currency: 'MXN',
+    signs: ['$'],
+    languages: [spanish],
+    vatRates: [16],
+    phone: 52,
+    domain: 'mx',
+    companyForms: 's.a de c.v',
+    places: 'cdmx, guadalajara, monterrey, cancún',
+    marks: [/\br\.?f\.?c\W{0,3}[a-z]{3,4}\W?\d{6}/],
+  },
+  {
+    code: 'BR',
+    currency: 'BRL',
+    signs: ['r$'],
+    languages: [portuguese],
+    vatRates: [],
+    phone: 55,
+    domain: 'br',
+    companyForms: 'ltda',
+    places: 'brasil, são paulo, rio de janeiro',
+    marks: [/\bcnpj\b/],
   },
   {
     code: 'JP',

@@ -22,6 +22,8 @@ export interface Language {
     /** As on a card slip. */
     amount: string;
     change: string;
+    /** Cash taken out with a card purchase. */
+    withdrawal: string;
     /** Labels of figures that are not what the purchase cost. */
     otherFigure: string;
     /** The title of a receipt for money paid back. */

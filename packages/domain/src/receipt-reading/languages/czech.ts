@@ -18,6 +18,7 @@ export const czech: Language = {
     card: 'karta, kartou',
     amount: 'částka, cena, prodej',
     change: 'vráceno, vrátit',
+    withdrawal: 'výběr hotovosti',
     otherFigure: 'body, zůstatek, kurz',
     refund: 'dobropis',
     date: 'datum',

@@ -18,6 +18,7 @@ export const danish: Language = {
     card: 'kort, dankort, betalingskort, kreditkort, mobilepay',
     amount: 'beløb, køb, pris',
     change: 'byttepenge, tilbage, retur, returpenge',
+    withdrawal: 'hævet, udbetalt, kontantudbetaling',
     otherFigure: 'point, bonus, saldo',
     refund: 'returbon, kreditnota',
     date: 'dato',

@@ -18,6 +18,7 @@ export const dutch: Language = {
     card: 'pin, pinnen, pinpas, kaart, bankpas, bancontact, creditcard',
     amount: 'bedrag, prijs',
     change: 'wisselgeld, terug, retour',
+    withdrawal: 'geldopname, bijpinnen',
     otherFigure: 'punten, zegels, saldo, aantal',
     refund: 'retourbon, creditnota',
     date: 'datum, factuurdatum',
@@ -25,8 +26,8 @@ export const dutch: Language = {
     endDate: 'vertrek, uitrit',
     otherDate: 'geldig, vervaldatum, ruilen',
     heading:
-      'kassabon, bon, kopie, factuur, rekening, klantticket, kassa, tafel, telefoon, kvk, openingstijden, bedankt, welkom',
-    welcome: 'welkom bij',
+      'kassabon, bon, kopie, factuur, rekening, klantticket, kassa, tafel, telefoon, kvk, openingstijden, bedankt, welkom, bestelnummer, tussenrekening, omschrijving',
+    welcome: 'welkom bij, tot ziens bij',
     trade: 'eetcafé, bakkerij, apotheek, supermarkt',
     common: 'voor, uw, ziens, bezoek, dank, akkoord, betaling',
   },

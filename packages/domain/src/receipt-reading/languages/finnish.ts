@@ -18,13 +18,15 @@ export const finnish: Language = {
     card: 'kortti, pankkikortti, luottokortti, maksukortti, korttimaksu, veloitus',
     amount: 'hinta, osto',
     change: 'takaisin, vaihtoraha',
+    withdrawal: 'käteisnosto, nosto',
     otherFigure: 'bonus, bonukseen, bonusostot, pisteet, kerryttävät, saldo',
     refund: 'palautus, hyvitys, palautuskuitti',
     date: 'pvm, päivä, päivämäärä, päiväys',
     startDate: 'saapuminen, tulopäivä, alkoi',
     endDate: 'lähtö, lähtöpäivä, päättyi',
     otherDate: 'voimassa, eräpäivä, asti',
-    heading: 'kuitti, kopio, lasku, kassa, myyjä, pöytä, y tunnus, puh, puhelin, avoinna, kiitos, tervetuloa',
+    heading:
+      'kuitti, kopio, lasku, kassa, myyjä, pöytä, y tunnus, puh, puhelin, avoinna, kiitos, tervetuloa, asiakas',
     welcome: 'tervetuloa',
     trade: 'ravintola, kahvila, hotelli, apteekki, leipomo, taksi',
     common: 'käynnistä, uudelleen, kpl, korttitapahtuma, viite',
@@ -32,5 +34,5 @@ export const finnish: Language = {
   months:
     'tammikuuta, helmikuuta, maaliskuuta, huhtikuuta, toukokuuta, kesäkuuta, heinäkuuta, elokuuta, syyskuuta, lokakuuta, marraskuuta, joulukuuta',
   markedLetters: 'äö',
-  street: /\b[a-z]*(katu|tie|kuja|tori|vayla|aukio|esplanadi) ?\d/,
+  street: /\b[a-z]*(katu|tie|kuja|tori|vayla|aukio|esplanadi|bulevardi) ?\d/,
 };

@@ -3,7 +3,7 @@ import type { Language } from './Language';
 export const french: Language = {
   words: {
     due: 'à payer, net à payer, total à payer, total ttc, montant ttc, montant dû',
-    total: 'total, ttc',
+    total: 'total, ttc, totaux',
     subtotal: 'sous total',
     net: 'ht, hors taxe, hors taxes, total ht',
     vat: 'tva, taxe, tps, tvq',
@@ -18,6 +18,7 @@ export const french: Language = {
     card: 'carte, cb, carte bancaire, carte bleue',
     amount: 'montant, prix',
     change: 'rendu, monnaie, à rendre',
+    withdrawal: 'retrait, retrait espèces',
     otherFigure: 'points, solde, cagnotte, nombre, par couvert, par personne',
     refund: 'avoir, remboursement',
     date: 'date',
@@ -25,9 +26,9 @@ export const french: Language = {
     endDate: 'départ, sortie',
     otherDate: 'valable, validité, expire, échéance, jusqu au',
     heading:
-      'ticket, vente, facture, note, addition, duplicata, caisse, table, tél, siret, siren, naf, horaires, ouvert, merci, bienvenue, sans contact, carte bancaire',
+      'ticket, vente, facture, note, addition, duplicata, caisse, table, tél, siret, siren, naf, horaires, ouvert, merci, bienvenue, sans contact, carte bancaire, commande, client',
     welcome: 'bienvenue chez, bienvenue au, bienvenue à',
-    trade: 'brasserie, boulangerie, pharmacie, hôtel, relais, tabac',
+    trade: 'brasserie, boulangerie, pharmacie, hôtel, relais, tabac, bistrot, pâtisserie, crêperie, auberge',
     common: 'votre, visite, bientôt, vous, conserver, couverts',
   },
   months: 'janvier, février, mars, avril, mai, juin, juillet, août, septembre, octobre, novembre, décembre',

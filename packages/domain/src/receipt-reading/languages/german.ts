@@ -17,7 +17,8 @@ export const german: Language = {
     cash: 'bar, bargeld, barzahlung, gegeben, geg, bezahlt, erhalten, gutschein',
     card: 'karte, kartenzahlung, ec, ec karte, ec cash, girocard, kreditkarte, bankomat, twint',
     amount: 'betrag, preis',
-    change: 'rückgeld, zurück, wechselgeld, retourgeld, auszahlung',
+    change: 'rückgeld, zurück, wechselgeld, retourgeld',
+    withdrawal: 'auszahlung, barauszahlung, bargeldauszahlung, bargeldbezug',
     otherFigure: 'punkte, punktestand, guthaben, anzahl, kurs',
     refund: 'gutschrift, rückgabe, retoure, stornobeleg, erstattung',
     date: 'datum, rechnungsdatum, belegdatum',
@@ -25,9 +26,11 @@ export const german: Language = {
     endDate: 'abreise, ausfahrt',
     otherDate: 'gültig, verfall, fällig, umtausch, gültigkeit',
     heading:
-      'rechnung, quittung, beleg, kassenbon, kassenbeleg, kundenbeleg, bon, kopie, kasse, tisch, telefon, steuernummer, st nr, uid, öffnungszeiten, danke, vielen dank, willkommen',
-    welcome: 'herzlich willkommen bei, herzlich willkommen im, willkommen bei, willkommen im',
-    trade: 'gasthaus, gasthof, bäckerei, apotheke, tankstelle, markt, brauhaus',
+      'rechnung, quittung, beleg, kassenbon, kassenbeleg, kundenbeleg, bon, kopie, kasse, tisch, telefon, steuernummer, st nr, uid, öffnungszeiten, danke, vielen dank, willkommen, zwischenrechnung, bestellnummer, ihre, wir, bediener, artikel',
+    welcome:
+      'herzlich willkommen bei, herzlich willkommen im, willkommen bei, willkommen im, willkommen in der, willkommen in',
+    trade:
+      'gasthaus, gasthof, bäckerei, apotheke, tankstelle, markt, brauhaus, konditorei, metzgerei, wirtshaus, gaststätte, imbiss',
     common: 'und, für, ihren, einkauf, besuch, uhr, bitte, sie, zahlung, erfolgt',
   },
   months:

@@ -18,6 +18,7 @@ export const polish: Language = {
     card: 'karta, blik',
     amount: 'kwota',
     change: 'reszta',
+    withdrawal: 'wypłata',
     otherFigure: 'punkty, saldo',
     refund: 'zwrot',
     date: 'data',

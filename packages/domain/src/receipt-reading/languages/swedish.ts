@@ -14,10 +14,11 @@ export const swedish: Language = {
     tip: 'dricks, extra',
     fee: 'avgift, serviceavgift, frakt',
     discount: 'rabatt, rabatter, kupong, sparat, du sparade, avdrag',
-    cash: 'kontant, kontanter, mottaget, betalt, erhållet, presentkort',
+    cash: 'kontant, kontanter, mottaget, betalt, erhållet, presentkort, betalat, betalning',
     card: 'kort, kortköp, kontokort, bankkort, betalkort, kreditkort, kortbetalning, swish',
     amount: 'belopp, köp, pris',
-    change: 'växel, tillbaka, åter, kontantuttag',
+    change: 'växel, tillbaka, åter',
+    withdrawal: 'kontantuttag, uttag',
     otherFigure: 'poäng, bonus, bonusgrundande, saldo, växelkurs',
     refund: 'returkvitto, återköp, retur, kreditnota, återbetalning, att återbetala, återbetalt',
     date: 'datum, köpdatum, fakturadatum',
@@ -26,9 +27,10 @@ export const swedish: Language = {
     otherDate:
       'giltig, giltigt, gäller, öppet köp, bytesrätt, förfallodatum, förfaller, bäst före, senast, ursprungligt, avgång',
     heading:
-      'kvitto, kassakvitto, kvittonr, kopia, faktura, kassa, kassör, bord, org nr, telefon, tfn, öppettider, öppet, tack, välkommen, butiksnr, nota',
-    welcome: 'välkommen till, välkomna till, tack för att du handlar på, tack för att du handlat hos',
-    trade: 'restaurang, hotell, bageri, konditori, apotek, krog, kök, livs',
+      'kvitto, kassakvitto, kvittonr, kopia, faktura, kassa, kassör, bord, org nr, telefon, tfn, öppettider, öppet, tack, välkommen, butiksnr, nota, kvittokopia, säljare, beställning, kundens',
+    welcome:
+      'välkommen till, välkomna till, tack för att du handlar på, tack för att du handlat hos, tack för ditt besök på, välkommen åter till',
+    trade: 'restaurang, hotell, bageri, konditori, apotek, krog, kök, livs, museet, butik',
     common: 'och, för, spara, besöket, kvittot, varor, kundens, godkänt, kontaktlös, antal',
   },
   months: 'januari, februari, mars, april, maj, juni, juli, augusti, september, oktober, november, december',
