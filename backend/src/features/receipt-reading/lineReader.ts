@@ -22,7 +22,7 @@ export interface ReadLine {
   letters: Letter[];
 }
 
-const meanConfidence = (letters: readonly Letter[]) =>
+export const meanConfidence = (letters: readonly Letter[]) =>
   letters.reduce((sum, { confidence }) => sum + confidence, 0) / Math.max(1, letters.length);
 
 const hasDoubtfulFigure = (letters: readonly Letter[]) =>

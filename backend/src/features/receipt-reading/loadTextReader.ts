@@ -3,9 +3,8 @@ import { findTextLines } from './findTextLines';
 import { turn } from './Frame';
 import type { GreyImage } from './GreyImage';
 import { isUpsideDown } from './isUpsideDown';
-import { findLargePrint, withoutDoubles } from './largePrint';
-import { lineReader } from './lineReader';
 import { loadModels } from './loadModels';
+import { uprightReader } from './uprightReader';
 import { withNordicLetters } from './withNordicLetters';
 import { withoutShadows } from './withoutShadows';
 
@@ -17,16 +16,13 @@ export type TextReader = (photo: GreyImage) => Promise<Phrase[]>;
 
 export async function loadTextReader(): Promise<TextReader> {
   const models = await loadModels();
-  const readLines = lineReader(models);
+  const readUpright = uprightReader(models);
 
   const read: TextReader = async (photo) => {
     const image = await withoutShadows(photo);
     const found = await findTextLines(models, image);
-    const flip = (await isUpsideDown(models, image, found.lines)) ? Math.PI : 0;
-    const tilt = found.angle + flip;
-    const upright = found.lines.map((line) => ({ ...line, angle: line.angle + flip }));
-    const large = await findLargePrint(models, image, upright, tilt);
-    return withoutDoubles(await readLines(image, [...upright, ...large]), large)
+    const { lines, tilt } = await readUpright(image, found, await isUpsideDown(models, image, found.lines));
+    return lines
       .map((line) => ({ line, place: turn(line.frame, -tilt) }))
       .sort((a, b) => a.place.y - b.place.y)
       .map(({ line, place }, index) => {

@@ -5,6 +5,7 @@ import { toGrey } from './GreyImage';
 import { findLargePrint, withoutDoubles } from './largePrint';
 import { lineReader } from './lineReader';
 import { loadModels } from './loadModels';
+import { uprightReader } from './uprightReader';
 
 const models = await loadModels();
 const readLines = lineReader(models);
@@ -30,6 +31,13 @@ const textsOf = (lines) =>
 test('a euro sign between euros and cents becomes a decimal mark, and other numbers get none', async () => {
   const { image, lines } = await printed(['Ticket 1840'], ['Croque 8€40'], ['Total 118€40']);
   expect(textsOf(await readLines(image, lines))).toEqual(['Ticket 1840', 'Croque 8,40', 'Total 118,40']);
+});
+
+test('print that was wrongly voted upside down is read the right way up', async () => {
+  const rows = ['Dagens lunch 145,00', 'Kaffe och kaka 35,00', 'Att betala 180,00'];
+  const { image, lines } = await printed(...rows.map((text) => [text]));
+  const read = await uprightReader(models)(image, { lines, angle: 0 }, true);
+  expect([read.tilt, textsOf(read.lines)]).toEqual([0, rows]);
 });
 
 describe('a logo', async () => {
