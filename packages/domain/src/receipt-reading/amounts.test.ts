@@ -53,6 +53,8 @@ describe('the total', () => {
     ['an amount in another currency', 'Org.nr 556000-0000 / Totalt SEK  180,00 / Totalt EUR  16,20'],
     ['an amount in euros', 'Org.nr 556000-0000 / Total in Euro  *216,20 / Totalt SEK  *180,00'],
     ['a total before unknown taxes', 'Net total  170.00 / State  8.00 / City  2.00 / Total  180.00'],
+    ['a remark in brackets', 'Total  180.00 (+0.05)'],
+    ['the sum before a void', 'Subtotal  200.00 / Void  -20.00 / Amt due  180.00'],
     ['what is left of a date', 'Biljett  180,00 / CG.02.26 15:46'],
     [
       'an item, when it is called a balance',
@@ -72,6 +74,10 @@ describe('the total', () => {
     ['rounding without a leading zero', 'Total  179.98 / Rounding  .02 / Rounding  180.00'],
     ['rounding that cannot be read', 'Subtotal  179.98 / Total  179.98 / Total  180.00'],
     ['a charge of unknown name', 'Ramen  160.00 / Total  160.00 / Cover  20.00 / Total to pay  180.00'],
+    [
+      'a voluntary tip',
+      'Subtotal  150.00 / Tax  10.00 / Total  160.00 / Voluntary tip  20.00 / Total  180.00',
+    ],
     ['a tip', 'Totalt  160,00 / Dricks  20,00 / Kort  180,00'],
     [
       'a tip on the card slip',
@@ -241,6 +247,7 @@ describe('the currency', () => {
     ['EUR', 'Kerkstraat 4 / 9999 ZZ Lutjebroek / Total  9.00'],
     ['USD', '(512) 555-0100 / Total  $9.00 / 15%  $1.35'],
     ['USD', 'Server Ann  03/22/26 / Brussel sprouts  8.00 / Tax  1.00 / Total  9.00'],
+    ['USD', '12 India Street / Server Ann  03/22/26 / Total  9.00'],
     ['USD', 'Total:USD$9.00'],
     ['CAD', 'Burnaby, BC / 604-555-0100 / Sales tax  0.45 / Total  9.45 / GST # 999000000'],
     ['CHF', 'CHE-100.000.000 MWST / Summe  9.00 / Summe EUR  9.45 / 1 Euro = 0.9524'],

@@ -34,6 +34,8 @@ const NAME_THEN_DAY = new RegExp(
   String.raw`(?<![a-z])([a-z]{3,9})[ ./-]{0,2}(\d\d?)(?:st|nd|rd|th)?(?: [\d:]{8}(?= 20))?[ .,/'-]{1,3}${YEAR}`,
   'g',
 );
+/** `Nov30'14 06:35PM`, with its apostrophe lost. */
+const NAME_AND_DIGITS = /(?<![a-z])([a-z]{3})(?!20[123]\d)(\d\d)(\d\d)(?= \d\d?:\d\d)/g;
 const LOOSE_YEAR_LAST = /(\d\d)[ .,/-]{0,2}(\d\d)[ .,/-]{0,2}(20\d\d)/g;
 const LOOSE_YEAR_FIRST = /(?<!\d)(20\d\d)[ .,/-]?(\d\d)[ .,/-]?(\d\d)/g;
 const SIX_DIGITS = /(?<![\w.,/-])(\d\d)( ?)(\d\d)( ?)(\d\d)(?=\s+\d\d:\d\d)/g;
@@ -54,6 +56,17 @@ const SLASHED_ZERO =
 /** A date or a time in which a zero may have been read as the letter. */
 const WITH_LETTER_O =
   /2[o0][\do]{2}([./-])[\do]{2}\1[\do]{2}|[\do]{1,2}([./-])[\do]{1,2}\2(2[o0])?[\do]{2}|\d[\do]?:[\do]{2}|2o[12]\d/g;
+
+const B_FOR_EIGHT = /(?<=\b\d)b(?=[./-]\d)|(?<=\d[./-](20)?\d)b\b/g;
+
+const MISREAD_MONTHS: Record<string, string> = {
+  har: 'mar',
+  hay: 'may',
+  ju1: 'jul',
+  '0ct': 'oct',
+  n0v: 'nov',
+};
+const MISREAD_MONTH = new RegExp(`(?<![a-z])(${Object.keys(MISREAD_MONTHS).join('|')})`, 'g');
 
 function existing(...candidates: [year: string, month: string | number, day: string][]): CalendarDate[] {
   const twoDigits = (part: string | number) => String(part).padStart(2, '0');
@@ -84,7 +97,8 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
   let text = withDigitsRepaired(row.folded)
     .replace(WITH_LETTER_O, (found) => found.replaceAll('o', '0'))
     .replace(SLASHED_ZERO, '0')
-    .replace(/(?<![a-z])(ju[1i]|0ct|n0v)/g, (month) => month.replace(/[1i]/, 'l').replace('0', 'o'));
+    .replace(B_FOR_EIGHT, '8')
+    .replace(MISREAD_MONTH, (month) => MISREAD_MONTHS[month] ?? month);
   const dates: PrintedDate[] = [];
 
   /** What one pattern has taken for a date is hidden from the patterns after it. */
@@ -103,6 +117,7 @@ export function datesIn(row: Row, order: DateOrder, languages: readonly Language
   take(YEAR_LAST, (a, separator, b, c) => inOrder(a, b, c, order, separator));
   take(DAY_THEN_NAME, (day, name, year) => existing([year, monthNamed(name, languages), day]));
   take(NAME_THEN_DAY, (name, day, year) => existing([year, monthNamed(name, languages), day]));
+  take(NAME_AND_DIGITS, (name, day, year) => existing([year, monthNamed(name, languages), day]), true);
   take(LOOSE_YEAR_LAST, (a, b, year) => inOrder(a, b, year, order, '.'), true);
   take(LOOSE_YEAR_FIRST, (year, month, day) => existing([year, month, day]), true);
   take(SIX_DIGITS, (a, gap, b, otherGap, c) => inOrder(a, b, c, order, gap || otherGap || '-'), true);

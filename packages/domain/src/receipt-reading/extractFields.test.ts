@@ -43,6 +43,8 @@ describe('the date', () => {
     [AMERICA, '3/4/26'],
     [AMERICA, '03/04/267:45 PM'],
     [AMERICA, 'Mar 4, 2026'],
+    [AMERICA, 'Mar0426 06:35PM'],
+    [AMERICA, 'HAR.04,2026'],
     [AMERICA, "#02 MAR.04 '26"],
     [AMERICA, '#1  Mar 04.26 04:55 PM'],
     [AMERICA, 'WED MAR 04 20:49:53 2026'],
@@ -93,6 +95,14 @@ describe('the date', () => {
 
   test.each(['16 Ju1 25 20:16', "Ju116'25 08:15PM"])('is in July in "%s"', (printed) => {
     expect(read(printed).fields.date).toBe('2025-07-16');
+  });
+
+  test.each([
+    [AMERICA, '0B/22/2025', '2025-08-22'],
+    ['75004 Paris', '22 juin 2025', '2025-06-22'],
+    ['75004 Paris', '22 juillet 2025', '2025-07-22'],
+  ])('under "%s" written %s is %s', (country, printed, date) => {
+    expect(read(country, printed).fields.date).toBe(date);
   });
 
   test('is left empty when only the card’s expiry is printed', () => {
@@ -161,6 +171,7 @@ describe('the merchant', () => {
     [['Linden', 'Thai Cuisine'], 'Linden Thai Cuisine'],
     [['Linden', 'of Solna'], 'Linden of Solna'],
     [['Linden', 'Store 5451'], 'Linden'],
+    [['Linden # QC-12'], 'Linden'],
     [['Linden Gri11'], 'Linden Grill'],
   ])('printed as %j is %s', (head, name) => {
     expect(read(...head, 'Storgatan 14', SWEDEN, 'Totalt  90,00').fields.merchant).toBe(name);
@@ -169,6 +180,7 @@ describe('the merchant', () => {
   test.each([
     ['stacked in a logo', ['GREEN', 'LINDEN'], [], 'GREEN LINDEN'],
     ['misread in the logo', ['Lindcn Hause'], ['Linden House'], 'Linden House'],
+    ['much like an item', ['Manor'], ['Nygatan 5', 'Major headphones'], 'Manor'],
     ['short in the logo', ['Linden'], ['Linden Kitchen'], 'Linden Kitchen'],
   ])('is whole when it is %s', (_, logo, plain, name) => {
     const phrases = typeset([...logo, ...plain, 'Storgatan 14', SWEDEN, 'Totalt  90,00'].join('\n')).map(

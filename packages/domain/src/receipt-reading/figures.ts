@@ -41,6 +41,8 @@ const COLON_FOR_COMMA = /(?<=\t(\d{3,5}|[3-9]\d|2[5-9])):(?=\d\d$)/;
 /** `8€40`, whose sign is often read as a letter. */
 const EURO_FOR_COMMA = /(?<=\s\d{1,4})[€e](?=\d\d$)/;
 export const PRICE_LAST = /\t\D{0,3}\d+[.,]\d\d\D{0,4}$/;
+/** Brackets straight after an amount hold a remark on it: `15.75 (14.10 EUR)`. */
+const ASIDE = /(?<=\d[.,]\d\d )\([^%()]*\)$/;
 const UNIT = /^ ?(kg|ml|cl|ltr|litre|liter|km|kwh|uhr|am|pm)\b/;
 
 /** Accountants put a column's negative amounts in brackets. */
@@ -75,6 +77,7 @@ export function amountsIn(row: Row, { decimals, whole, signs }: AmountStyle): Am
   const text = withDigitsRepaired(row.folded)
     .replace(COLON_FOR_COMMA, ',')
     .replace(EURO_FOR_COMMA, (mark) => (signs.includes('€') ? ',' : mark))
+    .replace(ASIDE, blank)
     .replace(PERCENTAGE, blank)
     .replace(DATES_AND_TIMES, blank);
   const fraction = String.raw` ?[.,] ?(?<fraction>\d{${decimals || 2}})`;

@@ -66,10 +66,11 @@ function spellsOut(plain: PlacedName, logo: PlacedName): boolean {
     words.slice(start).map((_, more) => distance(sought, words.slice(start, start + more + 1).join(''))),
   );
   const fewest = Math.min(...slips);
-  const isClearer = plain.confidence >= Math.min(logo.confidence, 0.97) && plain.height < logo.height;
+  const isUnderAddress = plain.rowsToAddress !== null && plain.rowsToAddress < 0 && !plain.isCompany;
+  if (isUnderAddress || plain.confidence < Math.min(logo.confidence, 0.97)) return false;
   const added = lettersOf(plain.text).length - sought.length;
-  const isFuller = plain.isInHead && !plain.isCompany && added > 0 && added <= 12;
-  return isClearer && (fewest === 0 ? isFuller : fewest <= Math.min(4, sought.length / 3));
+  if (fewest === 0) return plain.isInHead && !plain.isCompany && added > 0 && added <= 12;
+  return plain.height < logo.height && fewest <= Math.min(4, sought.length / 3);
 }
 
 /** Whether the web site is a better name: the printed one is weak, or a misreading of it. */

@@ -14,7 +14,7 @@ export interface Name {
 const WEB_ADDRESS = /ww[w.]|https?:|[a-z\d]@[a-z]/;
 /** A registration, shop or telephone number, and all that follows it. */
 const NUMBER_ONWARDS =
-  /[(#]? ?(\b(co|reg|org|tel|tlf|puh\w*|no|nr)\b[ .:-]*)*(\b[a-z]{1,3})?\d[\d -]{3,}\d.*|#\d.*/;
+  /[(#]? ?(\b(co|reg|org|tel|tlf|puh\w*|no|nr)\b[ .:-]*)*(\b[a-z]{1,3})?\d[\d -]{3,}\d.*|#\d.*| # .*/;
 
 /** Inside a word, a 0 or a 1 is a misread letter. */
 const withLettersRepaired = (name: string) =>

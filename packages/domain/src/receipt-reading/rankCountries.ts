@@ -29,6 +29,8 @@ const HEAD_ROWS = 8;
 /** As in `TotalGBP`. */
 const LOST_SPACE = /(?<=[a-z]{2})(?=[A-Z]{2})/g;
 
+/** `India Street` is not in India. */
+const STREET_NAME = /\b[a-z]+ (street|st|road|rd|avenue|ave)\b/g;
 /** A name of this many letters is found even where its spaces are misread. */
 const LONG_PLACE = 9;
 
@@ -47,7 +49,8 @@ export function rankCountries(rows: readonly Row[], homeCurrency: string) {
   const words = wordsOf(text);
   // A place with a price beside it is on the menu: `Brussels sprouts`.
   const unpriced = text.split('\n').filter((line) => !PRICE_LAST.test(line));
-  const [placeWords, placeLetters] = [wordsOf(unpriced.join(' ')), lettersOf(unpriced.join(''))];
+  const places = unpriced.join('\n').replace(STREET_NAME, '');
+  const [placeWords, placeLetters] = [wordsOf(places), lettersOf(places)];
   const rates = rows.flatMap(percentagesIn);
 
   const found = (pattern: RegExp) => Number(text.search(pattern) >= 0);

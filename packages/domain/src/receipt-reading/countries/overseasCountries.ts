@@ -16,7 +16,7 @@ export const overseasCountries: Country[] = [
     places:
       'usa, new york, chicago, los angeles, san francisco, boston, seattle, houston, las vegas, miami, orlando, atlanta, dallas, denver, philadelphia, san diego, new orleans, washington, brooklyn, california, florida, texas, arizona, colorado, nevada, oregon, illinois, new jersey, virginia, ohio, michigan, hawaii',
     marks: [
-      /[a-z][,. ]{1,3}(a[klrz]|c[aot]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])[,. ]{0,2}\d{5}(-\d{4})?($|\t)/m,
+      /[a-z][,. ]{1,3}(a[klrz]|c[aot0]|dc|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])[,. ]{0,2}\d{5}(-\d{4})?($|\t)/m,
       NORTH_AMERICAN_PHONE,
       /sales tax/,
     ],

@@ -2,7 +2,7 @@ import type { Language } from './Language';
 
 export const english: Language = {
   words: {
-    due: 'grand total, total due, amount due, balance due, to pay, payable, total payable, amount payable, amt payable, net total, nett total, final total, rounded total, total rounded, amt rounded, total after rounding, total after adj, after rounding',
+    due: 'grand total, total due, amount due, balance due, to pay, payable, total payable, amount payable, amt payable, net total, nett total, final total, rounded total, total rounded, amt rounded, total after rounding, total after adj, after rounding, amt due, amount owing',
     total: 'total, ttl, tot, nett, gross, net amount, net amt, totl',
     subtotal: 'subtotal, sub ttl, subtl, sbtl',
     net: 'net, taxable, tax base',
@@ -13,7 +13,7 @@ export const english: Language = {
     rounding: 'rounding, round, rounding adj, rnd, round off, adjustment, adj',
     tip: 'tip, gratuity',
     fee: 'service charge, serv charge, svc, chg, surcharge, delivery, fee, srv',
-    discount: 'discount, disc, saving, savings, saved, coupon, voucher, rebate, promotion',
+    discount: 'discount, disc, saving, savings, saved, coupon, voucher, rebate, promotion, void',
     cash: 'cash, tendered, tender, paid, payment, received, pay, gift card',
     card: 'card, visa, mastercard, master, maestro, amex, american express, debit, credit, contactless, eftpos, apple pay, google pay',
     amount: 'amount, amt, sale, purchase, balance, bal',
@@ -32,8 +32,8 @@ export const english: Language = {
     welcome:
       'welcome to, thank you for shopping at, thank you for shopping with, thank you for visiting, owned by, operated by, managed by, trading as, thank you for dining at, thank you for dining with, thank you for choosing, thanks for visiting, thanks for shopping at, thanks for choosing, merchant name',
     trade:
-      'restaurant, cafe, coffee, bar, grill, bistro, hotel, bakery, kitchen, pizzeria, market, supermarket, mart, store, stores, shop, pharmacy, hardware, stationery, books, trading, enterprise, services, taxi, parking, steakhouse, tavern, diner, deli, pub, inn, lounge, brewery, brewing, cuisine, eatery, buffet, cantina, taqueria, seafood, sushi, pizza, burger, burgers, bbq, museum, resort, motel, kiosk, thai, indian, chinese, japanese, mexican, italian, asian, authentic, food',
-    common: 'please, your, the, again',
+      'restaurant, cafe, coffee, bar, grill, bistro, hotel, bakery, kitchen, pizzeria, market, supermarket, mart, store, stores, shop, pharmacy, hardware, stationery, books, trading, enterprise, services, taxi, parking, steakhouse, tavern, diner, deli, pub, inn, lounge, brewery, brewing, cuisine, eatery, buffet, cantina, taqueria, seafood, sushi, pizza, burger, burgers, bbq, museum, resort, motel, kiosk, thai, indian, chinese, japanese, mexican, italian, asian, authentic, food, family',
+    common: 'please, your, the, again, voluntary, optional',
   },
   months: 'january, february, march, april, may, june, july, august, september, october, november, december',
   street:

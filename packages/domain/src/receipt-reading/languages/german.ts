@@ -6,7 +6,7 @@ export const german: Language = {
     total: 'summe, gesamt, total, brutto, bruttoumsatz, gesamtpreis, fahrpreis, bruttobetrag',
     subtotal: 'zwischensumme, zw summe, zwischentotal',
     net: 'netto, nettobetrag, nettoumsatz, nettosumme',
-    vat: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer',
+    vat: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, steuerbetrag, steuersumme, gesamtsteuer',
     including: 'inkl, inklusive, mit',
     excluding: 'exkl, ohne, vor',
     ofWhich: 'davon, enthalten, enthaltene, enthält, darin',
