@@ -25,11 +25,12 @@ async function absenceOf(db: Database, { refId }: Task) {
 export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
   kind: 'approve_absence',
 
-  readAhead: (ctx, refId, ownerId) =>
-    Promise.all([findAbsence(ctx.db, refId), ownerId && readAhead(ctx, ownerId)]),
-
   async describe(ctx, { task }) {
-    const [absence, employee] = await Promise.all([absenceOf(ctx.db, task), employeeOf(ctx.db, task)]);
+    const [absence, employee] = await Promise.all([
+      absenceOf(ctx.db, task),
+      employeeOf(ctx.db, task),
+      readAhead(ctx, task.employeeId),
+    ]);
     return figuresOf(ctx, employee, absence);
   },
 

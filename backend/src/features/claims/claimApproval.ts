@@ -1,4 +1,6 @@
 import type { ClaimStatement } from '@hourwell/api/claims';
+import { monthKeysIn } from '@hourwell/domain/calendar';
+import { bookingWindow } from '@hourwell/domain/cards';
 import { decidedClaim, reviewClaim } from '@hourwell/domain/claims';
 import { taskRefusal } from '@hourwell/domain/tasks';
 import { unlockTrip } from '@hourwell/domain/trips';
@@ -6,7 +8,7 @@ import type { Database } from '../../server';
 import type { ApprovalHandler } from '../tasks/ApprovalHandler';
 import { findClaimedTrips, putTrip } from '../trips/tripRepository';
 import { gatherFacts } from './claimFacts';
-import { findClaim, putClaim } from './claimRepository';
+import { claimIdsInMonths, findClaim, putClaim } from './claimRepository';
 
 async function awaitingDecision(db: Database, id: string) {
   const claim = await findClaim(db, id);
@@ -16,10 +18,12 @@ async function awaitingDecision(db: Database, id: string) {
 
 export const claimApproval: ApprovalHandler<ClaimStatement> = {
   kind: 'approve_claim',
-  readAhead: ({ db }, refId) => findClaim(db, refId),
 
-  async describe(ctx, { task: { refId } }) {
-    const claim = await awaitingDecision(ctx.db, refId);
+  async describe(ctx, { task: { refId, employeeId, dates } }) {
+    const [claim] = await Promise.all([
+      awaitingDecision(ctx.db, refId),
+      claimIdsInMonths(ctx.db, employeeId, monthKeysIn([bookingWindow(dates)])),
+    ]);
     const facts = await gatherFacts(ctx, claim);
     return {
       claim,

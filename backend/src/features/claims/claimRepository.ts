@@ -51,13 +51,17 @@ export async function fileClaimUnder(tx: Transaction, { id, userId }: ExpenseCla
   if (!claimIds.includes(id)) tx.put(months, key, { userId, claimIds: [...claimIds, id] });
 }
 
-/** Every claim of this person that has an expense in any of the months, and maybe some more. */
-export async function listClaimsInMonths(db: Database, userId: string, wanted: string[], exceptId?: string) {
+export async function claimIdsInMonths(db: Database, userId: string, wanted: string[]) {
   const filed = await db.getMany(
     months,
     wanted.map((month) => monthId(userId, month)),
   );
-  const ids = uniq(filed.flatMap(({ claimIds }) => claimIds)).filter((id) => id !== exceptId);
+  return uniq(filed.flatMap(({ claimIds }) => claimIds));
+}
+
+/** Every claim of this person that has an expense in any of the months, and maybe some more. */
+export async function listClaimsInMonths(db: Database, userId: string, wanted: string[], exceptId?: string) {
+  const ids = (await claimIdsInMonths(db, userId, wanted)).filter((id) => id !== exceptId);
   return (await db.getMany(claims, ids)).map(claimOf);
 }
 

@@ -22,8 +22,6 @@ async function requestWithShift(db: Database, id: string) {
 export const shiftApproval: ApprovalHandler<ShiftRequestDetail> = {
   kind: 'approve_shift',
 
-  readAhead: ({ db }, refId) => findRequest(db, refId),
-
   async describe(ctx, { task }) {
     const [{ request, shift }, employee] = await Promise.all([
       requestWithShift(ctx.db, task.refId),

@@ -5,45 +5,36 @@ import { mayApprove } from '@hourwell/domain/people';
 import { commonRefusal } from '@hourwell/domain/refusal';
 import { type Decision, isApproval, lacksComment, type Task, taskRefusal } from '@hourwell/domain/tasks';
 import { rememberingGets } from '../../database/rememberingGets';
-import type { CallContext, Database } from '../../server';
+import type { Bearer, CallContext } from '../../server';
 import { markAsRead } from '../notifications/inbox';
 import { getNotices } from '../notifications/noticeRepository';
 import { getPerson } from '../people/peopleRepository';
 import { employeeOf } from './employeeOf';
 import { findTask, putDecidedTask } from './taskRepository';
 
-/** Most items' ids start with their owner's, who can then be fetched in the task's round trip. */
-const likelyOwnerId = ({ caller }: CallContext, id: string) =>
-  caller.managerOf.find((personId) => id.includes(`-${personId}_`));
-
 /** A task's id can be guessed, so nobody but its approver and its employee learns that it exists. */
-async function loadApproval(ctx: CallContext, db: Database, id: string) {
-  const ownerId = likelyOwnerId(ctx, id);
-  const [task] = await Promise.all([findTask(db, id), ownerId && getPerson(db, ownerId)]);
-  if (!task || !isApproval(task.kind) || !mayApprove(ctx.caller, task.employeeId))
-    throw commonRefusal(task?.employeeId === ctx.caller.id ? 'forbidden' : 'not-found');
+function requireApprover({ caller }: CallContext, task: Task | null) {
+  if (!task || !isApproval(task.kind) || !mayApprove(caller, task.employeeId))
+    throw commonRefusal(task?.employeeId === caller.id ? 'forbidden' : 'not-found');
   return { ...task, kind: task.kind };
 }
 
-const handlersOf = ({ features }: CallContext) => features.flatMap(({ approvals = [] }) => approvals);
-
-function handlerOf(ctx: CallContext, { kind }: Task) {
-  const handler = handlersOf(ctx).find((one) => one.kind === kind);
+function handlerOf({ features }: CallContext, { kind }: Task) {
+  const handler = features.flatMap(({ approvals = [] }) => approvals).find((one) => one.kind === kind);
   if (!handler) throw new Error(`No feature handles ${kind}`);
   return handler;
 }
 
-function readItemAhead(ctx: CallContext, id: string) {
-  const handler = handlersOf(ctx).find(({ kind }) => id.startsWith(`${kind}-`));
-  return handler?.readAhead?.(ctx, id.slice(handler.kind.length + 1), likelyOwnerId(ctx, id));
-}
+export const findApproval = ({ db }: Bearer, { id }: { id: string }) => findTask(db, id);
 
-/** The task is read no later than its item, so the revision is never newer than what the approver sees. */
-export async function describeApproval(given: CallContext, { id }: { id: string }): Promise<TaskDetail> {
-  const ctx = { ...given, db: rememberingGets(given.db) };
-  const [task] = await Promise.all([loadApproval(ctx, ctx.db, id), readItemAhead(ctx, id)]);
+/** The task is read before its item, so the revision is never newer than what the approver sees. */
+export async function describeApproval(ctx: CallContext, found: Task | null): Promise<TaskDetail> {
+  const task = requireApprover(ctx, found);
   if (task.done) return { task, detail: null };
-  return { task, detail: await handlerOf(ctx, task).describe(ctx, { task }) };
+  return {
+    task,
+    detail: await handlerOf(ctx, task).describe({ ...ctx, db: rememberingGets(ctx.db) }, { task }),
+  };
 }
 
 export const decideApproval = (
@@ -52,10 +43,14 @@ export const decideApproval = (
 ) =>
   ctx.db.transaction(async (tx): Promise<TaskDetail> => {
     const { caller, now } = ctx;
-    const [task, noticesOfIt] = await Promise.all([
-      loadApproval(ctx, tx, id),
+    // Most items' ids start with their owner's, who can then be fetched in the task's round trip.
+    const likelyOwnerId = caller.managerOf.find((personId) => id.includes(`-${personId}_`));
+    const [found, noticesOfIt] = await Promise.all([
+      findTask(tx, id),
       getNotices(tx, caller.id, messageIdsOf({ revision })),
+      likelyOwnerId && getPerson(tx, likelyOwnerId),
     ]);
+    const task = requireApprover(ctx, found);
     if (lacksComment(outcome, comment)) throw taskRefusal('comment-required');
     if (task.revision !== revision) throw taskRefusal('changed');
     const isRepeat = task.decision?.by.id === caller.id && task.decision.outcome === outcome;

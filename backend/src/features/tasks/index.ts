@@ -1,6 +1,6 @@
 import { decideTask, getTask, listTasks } from '@hourwell/api/tasks';
-import { route, type ServerFeature } from '../../server';
-import { decideApproval, describeApproval } from './approvals';
+import { queryRoute, route, type ServerFeature } from '../../server';
+import { decideApproval, describeApproval, findApproval } from './approvals';
 import { reassignOpenTasks } from './reassignOpenTasks';
 import { sendReminders } from './reminders';
 import { pageOpenTasks } from './taskRepository';
@@ -9,7 +9,7 @@ import { makeRoundIfDue, requestRound } from './taskRound';
 export const tasksFeature: ServerFeature = {
   routes: [
     route(listTasks, ({ db, caller }, { cursor }) => pageOpenTasks(db, caller, cursor)),
-    route(getTask, describeApproval),
+    queryRoute(getTask, findApproval, describeApproval),
     route(decideTask, decideApproval),
   ],
   async afterImport(ctx, { people }) {

@@ -1,5 +1,5 @@
 import type { ReportView } from '@hourwell/api/time-report';
-import { calendarDateSchema, dateAt, type DateRange } from '@hourwell/domain/calendar';
+import { dateAt, type DateRange } from '@hourwell/domain/calendar';
 import type { Person } from '@hourwell/domain/people';
 import { rangeOver } from '@hourwell/domain/schedule';
 import type { Decision } from '@hourwell/domain/tasks';
@@ -71,12 +71,12 @@ async function reject(
 
 export const timeApproval: ApprovalHandler<ReportView> = {
   kind: 'approve_time',
-  async readAhead(ctx, refId, ownerId) {
-    const date = calendarDateSchema.safeParse(refId.split('_').at(-1)).data;
-    if (ownerId && date) await readViewAhead(ctx, ownerId, date);
-  },
   async describe(ctx, { task }) {
-    const view = await viewReport(ctx, await employeeOf(ctx.db, task), task.dates);
+    const [employee] = await Promise.all([
+      employeeOf(ctx.db, task),
+      readViewAhead(ctx, task.employeeId, task.dates),
+    ]);
+    const view = await viewReport(ctx, employee, task.dates);
     // Corrections on later reports are decided with those, and show only where they lessen what this one pays.
     const elsewhere = view.sheet.elsewhere.filter(
       ({ date }) => date < task.dates.from || isScheduleHeldElsewhere(view.sheet, date),

@@ -18,16 +18,14 @@ export function periodStarting({ organisation }: Context, start: CalendarDate) {
 }
 
 /** The gets that `viewReport` begins with, for a database that remembers them. */
-export function readViewAhead({ db, organisation }: Context, userId: string, date: CalendarDate) {
-  const period = periodAround(date, organisation.periods);
-  return Promise.all([
+export const readViewAhead = ({ db }: Context, userId: string, period: DateRange) =>
+  Promise.all([
     getReport(db, userId, period),
     getProgress(db, userId),
     readRoster(db, userId, period),
     getLatestAbsences(db, userId),
     getPunchState(db, userId),
   ]);
-}
 
 export async function viewReport(ctx: Context, person: Person, period: DateRange): Promise<ReportView> {
   const { balances, zone } = ctx.organisation;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { money } from '../money';
 import { extractFields } from './extractFields';
-import { typeset } from './typeset';
+import { typeset } from './typeset.fixture';
 
 /** Rows are separated by ` / `, and columns by two spaces. */
 const read = (rows, homeCurrency = 'SEK') =>

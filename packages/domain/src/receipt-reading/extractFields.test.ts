@@ -5,7 +5,7 @@ import { moneySchema } from '../money';
 import { NO_RECEIPT_FIELDS } from '../receipts';
 import { extractFields } from './extractFields';
 import * as languages from './languages';
-import { typeset } from './typeset';
+import { typeset } from './typeset.fixture';
 
 const today = '2026-06-01';
 const read = (...rows) => extractFields(typeset(rows.join('\n')), { today, homeCurrency: 'SEK' });
