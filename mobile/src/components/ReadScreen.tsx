@@ -9,7 +9,7 @@ interface ReadScreenProps<Data>
   footer?: ReactNode | ((data: Data) => ReactNode);
 }
 
-/** A screen filled by one read, with pull to refresh. */
+/** A screen filled by one read, with pull to refresh. One that is also typed in says `hasFields`. */
 export function ReadScreen<Data>({
   query,
   skeleton,
@@ -21,6 +21,7 @@ export function ReadScreen<Data>({
   const data = shownData(query);
   return (
     <Screen
+      hasFields={false}
       {...screen}
       onRefresh={() => query.refetch()}
       footer={data !== undefined && (typeof footer === 'function' ? footer(data) : footer)}

@@ -19,7 +19,7 @@ export function HomeScreen() {
   const waiting = query.error ? <LoadError query={query} /> : <SkeletonList count={2} />;
 
   return (
-    <Screen onRefresh={() => query.refetch()}>
+    <Screen hasFields={false} onRefresh={() => query.refetch()}>
       <StaleNotice query={query} />
       <RefusedPunches />
       <Columns>

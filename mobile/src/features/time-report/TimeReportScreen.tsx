@@ -40,6 +40,7 @@ export function TimeReportScreen({ route, navigation }: ScreenProps<'TimeReport'
 
   return (
     <ReadScreen
+      hasFields
       query={query}
       header={
         <Stepper
