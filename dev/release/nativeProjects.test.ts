@@ -72,7 +72,13 @@ describe('the Android project', () => {
     expect(kotlin('MainActivity')).toMatch(
       /RNScreensFragmentFactory\(\)\s+RNBootSplash\.init\(.*\s+super\.onCreate/,
     );
-    expect(kotlin('MainApplication')).toMatch(/Bugsnag\.start\(this\)\s+loadReactNative/);
+    expect(kotlin('MainApplication')).toMatch(/startCrashReports\(\)\s+loadReactNative/);
+  });
+
+  test('reports a native crash without its message or breadcrumbs', () => {
+    expect(kotlin('MainApplication')).toMatch(
+      /enabledBreadcrumbTypes = emptySet\(\).*addOnError.*errorMessage = "\[withheld]".*start\(this, configuration\)/s,
+    );
   });
 
   test("keeps all of OkHttp at the version that the cropper's uCrop brings", () => {
@@ -156,6 +162,20 @@ describe('the iOS project', () => {
       expect(
         read(`ios/${JSON.parse(project.getBuildProperty('SWIFT_OBJC_BRIDGING_HEADER', build))}`),
       ).toContain('RNAppAuth');
+  });
+
+  test('reports a native crash without its message or breadcrumbs', () => {
+    expect(swift).toMatch(
+      /enabledBreadcrumbTypes = \[].*addOnSendError\(block: scrubNativeCrash\)\s+Bugsnag\.start/s,
+    );
+    expect(swift).toMatch(/errorClass = .*errorMessage = "\[withheld]".*clearMetadata\(section: "error"\)/s);
+  });
+
+  test("drops a JavaScript crash's native twin by the words that Bugsnag looks for", () => {
+    const plugin = read(
+      '../node_modules/@bugsnag/react-native/ios/BugsnagReactNative/BugsnagReactNativePlugin.m',
+    );
+    expect(swift).toContain(`contains(${allIn(plugin, /containsString:@(".+?")/g)[0]})`);
   });
 
   test('opens in a scene, behind the splash', () => {
