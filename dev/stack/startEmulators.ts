@@ -50,10 +50,12 @@ async function configure({ folder, serverUrl, authUrl, firestoreUrl }: Stack) {
   });
 }
 
-/** The first call to a function starts its process, which takes seconds. */
+/** Each call that finds no free process starts one, which takes seconds, and Home makes four calls at once. */
 async function warmFunctions({ serverUrl }: Stack) {
   const answers = await Promise.all(
-    ['api', 'exchangeToken'].map((name) => fetch(`${serverUrl}/${name}/warm`, { method: 'POST' })),
+    [...Array(4).fill('api'), 'exchangeToken'].map((name) =>
+      fetch(`${serverUrl}/${name}/warm`, { method: 'POST' }),
+    ),
   );
   if (answers.some(({ headers }) => !headers.get('Content-Type')?.includes('json')))
     throw new StartError(`The functions did not load; see ${LOG}.`);
