@@ -38,6 +38,12 @@ testEveryTour(
     await page.waitForTimeout(motion.normal);
     expect.soft(await seriousFindings(new AxeBuilder({ page })), screen).toEqual([]);
     expect.soft(await smallTargets(page), `${screen}: touch targets`).toEqual([]);
+    expect
+      .soft(
+        await page.locator('svg[viewBox="0 0 24 24"]:not([aria-hidden=true])').count(),
+        `${screen}: icons read out`,
+      )
+      .toBe(0);
 
     await page.emulateMedia({ colorScheme: 'dark' });
     expect

@@ -17,7 +17,13 @@ export const Icon = memo(function Icon({ name, size = 20, color = 'text', bold, 
   const theme = useTheme();
   const Glyph = icons[name];
   const glyph = (
-    <Glyph size={size} color={inkColor(theme, color)} strokeWidth={bold ? 2.25 : 1.75} style={styles.glyph} />
+    <Glyph
+      aria-hidden
+      size={size}
+      color={inkColor(theme, color)}
+      strokeWidth={bold ? 2.25 : 1.75}
+      style={styles.glyph}
+    />
   );
   return label ? (
     <View accessible role="img" aria-label={label}>
