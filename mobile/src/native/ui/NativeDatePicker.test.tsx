@@ -10,13 +10,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-function openOn(platform) {
+function openOn(platform, min?) {
   jest.replaceProperty(Platform, 'OS', platform);
   const onPick = jest.fn();
   renderWithUi(
     <NativeDatePicker
       title="From"
       value="2026-03-29"
+      min={min}
       max="2026-03-31"
       onPick={onPick}
       onDismiss={() => {}}
@@ -40,4 +41,12 @@ test('on iOS a day counts only once it is confirmed', () => {
   expect(onPick).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: 'done' }));
   expect(onPick).toHaveBeenCalledWith('2026-02-28');
+});
+
+test.each([
+  ['2026-03-31', new Date(2026, 2, 31)],
+  ['2026-04-01', undefined],
+])('a first day of %s reaches the picker only if it is not after the last', (min, expected) => {
+  openOn('android', min);
+  expect(DateTimePickerAndroid.open.mock.lastCall[0].minimumDate).toEqual(expected);
 });

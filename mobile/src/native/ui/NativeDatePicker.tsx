@@ -8,7 +8,8 @@ import { Button, Sheet, Stack, useTheme, useUi, type DatePickerProps } from '../
 const toDay = (date: Date) => moment(date).format(moment.HTML5_FMT.DATE);
 const toPickerDates = ({ value, min, max }: Pick<DatePickerProps, 'value' | 'min' | 'max'>) => ({
   value: moment(value).hour(12).toDate(),
-  minimumDate: min ? moment(min).toDate() : undefined,
+  // The pickers throw when no day is allowed. The form then refuses the day, and says why.
+  minimumDate: min && min <= (max ?? min) ? moment(min).toDate() : undefined,
   maximumDate: max ? moment(max).endOf('day').toDate() : undefined,
 });
 
