@@ -130,6 +130,7 @@ test('an expired sign-in keeps the row that was being typed', async ({ phoneOf }
   await phone.field('Hours worked').fill('6:45');
   await phone.field('Comment').fill('Stocktaking');
   await phone.expireSignIn();
+  expect(await phone.field('Company identifier').inputValue(), 'from the moment it shows').toBe(org.id);
   await phone.signIn(org, 'anna');
   await expect(phone.field('Comment')).toHaveValue('Stocktaking');
   await phone.press('Save');

@@ -1,27 +1,27 @@
 import { CallFailure } from '@hourwell/api';
 import { Refusal } from '@hourwell/domain/refusal';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useErrorText } from '../../i18n/useErrorText';
 import { useTexts } from '../../i18n/useTexts';
 import { Banner, Button, Card, FormTextField, Logo, Screen, Stack, Text, useZodForm } from '../../ui';
 import { signInTexts } from './signInTexts';
-import { useSignIn } from './useSignIn';
+import { useLastCompany, useSignIn } from './useSignIn';
 
+/** The field shows only with the last identifier in it, so that this never lands in what is being typed. */
 export function SignInScreen({ expired }: { expired: boolean }) {
+  const lastCompany = useLastCompany();
+  return lastCompany === undefined ? <Screen /> : <SignInForm expired={expired} lastCompany={lastCompany} />;
+}
+
+function SignInForm({ expired, lastCompany }: { expired: boolean; lastCompany: string }) {
   const t = useTexts(signInTexts);
   const errorText = useErrorText();
-  const { busy, error, lastCompany, signIn } = useSignIn();
+  const { busy, error, signIn } = useSignIn();
   const form = useZodForm(z.object({ company: z.string().trim().min(1, t('companyMissing')) }), {
-    company: '',
+    company: lastCompany,
   });
-  const { control, getValues, setValue } = form;
   const submit = form.submit(({ company }) => signIn(company));
-
-  useEffect(() => {
-    if (lastCompany && !getValues('company')) setValue('company', lastCompany);
-  }, [lastCompany, getValues, setValue]);
 
   return (
     <Screen safeTop centered>
@@ -49,7 +49,7 @@ export function SignInScreen({ expired }: { expired: boolean }) {
             expired && <Banner message={t('expired')} />
           )}
           <FormTextField
-            control={control}
+            control={form.control}
             name="company"
             label={t('company')}
             hint={t('companyHint')}

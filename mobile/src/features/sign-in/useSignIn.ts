@@ -27,14 +27,22 @@ async function signInTo(
   return true;
 }
 
+/** Undefined until it is read, and empty when there is none. */
+export function useLastCompany() {
+  const { storage } = useServices();
+  const [company, setCompany] = useState<string>();
+  useEffect(() => {
+    void deviceShelf(storage)
+      .read<string>(LAST_COMPANY)
+      .catch(() => null)
+      .then((last) => setCompany(last ?? ''));
+  }, [storage]);
+  return company;
+}
+
 export function useSignIn() {
   const services = useServices();
   const [state, setState] = useState<{ busy: boolean; error?: unknown }>({ busy: false });
-  const [lastCompany, setLastCompany] = useState<string | null>(null);
-  useEffect(
-    () => void deviceShelf(services.storage).read<string>(LAST_COMPANY).then(setLastCompany),
-    [services],
-  );
 
   function signIn(company: string) {
     if (state.busy) return;
@@ -44,5 +52,5 @@ export function useSignIn() {
       (error: unknown) => setState({ busy: false, error }),
     );
   }
-  return { ...state, lastCompany, signIn };
+  return { ...state, signIn };
 }
