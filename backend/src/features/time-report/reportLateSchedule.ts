@@ -70,9 +70,12 @@ export async function reportLateSchedule(
     await storeReport(ctx, tx, { ...cleared, rows: [...cleared.rows, ...late] });
 }
 
+const everReportsDeviations = ({ terms }: Person) =>
+  terms.some(({ reportingMode }) => reportingMode === 'discrepancy');
+
 /** Back-dated terms, or a later last day, change the schedule too. */
 export const reportChangedEmployment = (ctx: Context, people: readonly Person[]) =>
-  inTransactions(ctx.db, people, async (tx, person) => {
+  inTransactions(ctx.db, people.filter(everReportsDeviations), async (tx, person) => {
     const [{ last }, progress] = await Promise.all([getAccount(tx, person.id), getProgress(tx, person.id)]);
     if (!last) return;
     const from = replayFrom(last, person, [], ctx.organisation);
