@@ -25,7 +25,7 @@ async function absenceOf(db: Database, { refId }: Task) {
 export const absenceApproval: ApprovalHandler<AbsenceFigures> = {
   kind: 'approve_absence',
 
-  async describe(ctx, { task }) {
+  async describe(ctx, task) {
     const [absence, employee] = await Promise.all([
       absenceOf(ctx.db, task),
       employeeOf(ctx.db, task),

@@ -19,9 +19,10 @@ async function awaitingDecision(db: Database, id: string) {
 export const claimApproval: ApprovalHandler<ClaimStatement> = {
   kind: 'approve_claim',
 
-  async describe(ctx, { task: { refId, employeeId, dates } }) {
+  async describe(ctx, { refId, employeeId, dates }) {
     const [claim] = await Promise.all([
       awaitingDecision(ctx.db, refId),
+      // Remembered for `gatherFacts`, which then needs a round trip less.
       claimIdsInMonths(ctx.db, employeeId, monthKeysIn([bookingWindow(dates)])),
     ]);
     const facts = await gatherFacts(ctx, claim);

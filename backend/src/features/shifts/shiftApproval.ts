@@ -22,7 +22,7 @@ async function requestWithShift(db: Database, id: string) {
 export const shiftApproval: ApprovalHandler<ShiftRequestDetail> = {
   kind: 'approve_shift',
 
-  async describe(ctx, { task }) {
+  async describe(ctx, task) {
     const [{ request, shift }, employee] = await Promise.all([
       requestWithShift(ctx.db, task.refId),
       employeeOf(ctx.db, task),

@@ -11,7 +11,7 @@ export interface OpenApproval {
 export interface ApprovalHandler<Detail = unknown> {
   kind: ApprovalKind;
   /** What the approver sees. The app hands it to the feature's task view. `ctx.db` remembers its gets. */
-  describe(ctx: CallContext, approval: Pick<OpenApproval, 'task'>): Promise<Detail>;
+  describe(ctx: CallContext, task: Task): Promise<Detail>;
   /** Records the decision on the item. A refusal thrown here leaves the task open. */
   decide(ctx: CallContext, tx: Transaction, approval: OpenApproval & { decision: Decision }): Promise<void>;
 }

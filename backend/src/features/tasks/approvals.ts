@@ -33,7 +33,7 @@ export async function describeApproval(ctx: CallContext, found: Task | null): Pr
   if (task.done) return { task, detail: null };
   return {
     task,
-    detail: await handlerOf(ctx, task).describe({ ...ctx, db: rememberingGets(ctx.db) }, { task }),
+    detail: await handlerOf(ctx, task).describe({ ...ctx, db: rememberingGets(ctx.db) }, task),
   };
 }
 

@@ -71,7 +71,7 @@ async function reject(
 
 export const timeApproval: ApprovalHandler<ReportView> = {
   kind: 'approve_time',
-  async describe(ctx, { task }) {
+  async describe(ctx, task) {
     const [employee] = await Promise.all([
       employeeOf(ctx.db, task),
       readViewAhead(ctx, task.employeeId, task.dates),
