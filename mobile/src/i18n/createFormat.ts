@@ -3,6 +3,7 @@ import {
   dateAt,
   type DateRange,
   type Instant,
+  monthKey,
   timeAt,
   yearOf,
 } from '@hourwell/domain/calendar';
@@ -65,7 +66,7 @@ export function createFormat(language: Language, zone: string, thisYear: number)
     /** `3–5 May`, `28 Apr – 2 May` */
     range({ from, to }: DateRange) {
       if (from === to) return dated(to, 'D MMM');
-      if (from.slice(0, 7) === to.slice(0, 7)) return `${spell(from, 'D')}–${dated(to, 'D MMM')}`;
+      if (monthKey(from) === monthKey(to)) return `${spell(from, 'D')}–${dated(to, 'D MMM')}`;
       if (yearOf(from) === yearOf(to)) return `${spell(from, 'D MMM')} – ${dated(to, 'D MMM')}`;
       return `${spell(from, 'D MMM YYYY')} – ${spell(to, 'D MMM YYYY')}`;
     },

@@ -1,3 +1,4 @@
+import { monthKeysIn } from '@hourwell/domain/calendar';
 import { type ExpenseClaim, isClaimOpen } from '@hourwell/domain/claims';
 import type { Page } from '@hourwell/domain/input';
 import { uniq } from 'es-toolkit';
@@ -50,6 +51,10 @@ export async function fileClaimUnder(tx: Transaction, { id, userId }: ExpenseCla
   const { claimIds = [] } = (await tx.get(months, key)) ?? {};
   if (!claimIds.includes(id)) tx.put(months, key, { userId, claimIds: [...claimIds, id] });
 }
+
+/** Other claims find its trips by its dates, when they look for a drive that is claimed twice. */
+export const fileClaimByDates = (tx: Transaction, claim: ExpenseClaim) =>
+  Promise.all(monthKeysIn([claim]).map((month) => fileClaimUnder(tx, claim, month)));
 
 export async function claimIdsInMonths(db: Database, userId: string, wanted: string[]) {
   const filed = await db.getMany(

@@ -1,4 +1,3 @@
-import { monthKeysIn } from '@hourwell/domain/calendar';
 import type { InputOf } from '@hourwell/api';
 import type { addClaimTrips, removeClaimTrip } from '@hourwell/api/claims';
 import { claimRefusal, MAX_CLAIM_TRIPS } from '@hourwell/domain/claims';
@@ -10,12 +9,13 @@ import { listLoggedTrips } from '../trips/logPageRepository';
 import { findClaimedTrips, findTrip, findTrips, putTrip } from '../trips/tripRepository';
 import { changeClaim, ownClaim } from './claimAccess';
 import { pricedInOrder } from './claimFacts';
-import { fileClaimUnder } from './claimRepository';
+import { fileClaimByDates } from './claimRepository';
 
 export async function readClaimableTrips(ctx: CallContext, { id }: { id: string }) {
   const claim = await ownClaim(ctx, id);
   const driven = await listLoggedTrips(ctx.db, claim.userId, claim);
-  return { trips: pricedInOrder(ctx, driven).filter(({ claimId }) => claimId === null) };
+  const unclaimed = driven.filter(({ claimId }) => claimId === null);
+  return { trips: pricedInOrder(ctx, unclaimed) };
 }
 
 export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof addClaimTrips>) {
@@ -23,7 +23,7 @@ export async function addTrips(ctx: CallContext, { id, tripIds }: InputOf<typeof
     const [held, added] = await Promise.all([
       findClaimedTrips(db, [claim]),
       findTrips(db, tripIds),
-      ...monthKeysIn([claim]).map((month) => fileClaimUnder(db, claim, month)),
+      fileClaimByDates(db, claim),
     ]);
     const all = union(
       held.map((trip) => trip.id),

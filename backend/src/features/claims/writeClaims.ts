@@ -1,6 +1,5 @@
 import type { InputOf } from '@hourwell/api';
 import type { saveClaim, submitClaim } from '@hourwell/api/claims';
-import { monthKeysIn } from '@hourwell/domain/calendar';
 import { claimRefusal, isClaimOpen, newClaim, requireOpen, submittedClaim } from '@hourwell/domain/claims';
 import { lockTrip, mileageTerms, unlinkTrip } from '@hourwell/domain/trips';
 import { isEqual } from 'es-toolkit';
@@ -9,7 +8,7 @@ import { closeTask, openTask } from '../tasks/taskWrites';
 import { findClaimedTrips, putTrip } from '../trips/tripRepository';
 import { ownClaim } from './claimAccess';
 import { gatherFacts } from './claimFacts';
-import { dropClaim, fileClaimUnder, findClaim, putClaim } from './claimRepository';
+import { dropClaim, fileClaimByDates, findClaim, putClaim } from './claimRepository';
 import { releaseExpense } from './expenses';
 
 export const storeClaim = (ctx: CallContext, { id, heading }: InputOf<typeof saveClaim>) =>
@@ -18,9 +17,7 @@ export const storeClaim = (ctx: CallContext, { id, heading }: InputOf<typeof sav
       ? { ...requireOpen(await ownClaim({ ...ctx, db }, id)), ...heading }
       : newClaim({ ...heading, id, userId: ctx.caller.id, createdAt: ctx.now });
     putClaim(db, claim);
-    // Other claims find its trips by its dates, when they look for a drive that is claimed twice.
-    if (claim.tripIds.length > 0)
-      await Promise.all(monthKeysIn([claim]).map((month) => fileClaimUnder(db, claim, month)));
+    if (claim.tripIds.length > 0) await fileClaimByDates(db, claim);
     return { id };
   });
 

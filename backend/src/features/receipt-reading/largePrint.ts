@@ -1,4 +1,5 @@
-import { medianOf, sumOf } from '@hourwell/domain/receipt-reading';
+import { medianOf } from '@hourwell/domain/receipt-reading';
+import { sum } from 'es-toolkit';
 import { detectLines } from './detectLines';
 import { cornersOf, type Frame, frameAround, turn } from './Frame';
 import type { GreyImage } from './GreyImage';
@@ -37,7 +38,7 @@ export async function findLargePrint(
     height: (HEAD.above + HEAD.below) * lineHeight,
   };
   const unseenWidth = (frame: Frame) =>
-    frame.width - sumOf(lines.filter((line) => covers(frame, line)).map(({ width }) => width));
+    frame.width - sum(lines.filter((line) => covers(frame, line)).map(({ width }) => width));
   return (await detectLines(models, image, head, DISTANT_LINE / lineHeight)).filter(
     (frame) => frame.height > LARGE * lineHeight && unseenWidth(frame) > 0.6 * frame.height,
   );
@@ -45,7 +46,7 @@ export async function findLargePrint(
 
 /** A doubtful letter counts against its line. */
 const clearLettersIn = (lines: readonly ReadLine[]) =>
-  sumOf(
+  sum(
     lines
       .flatMap(({ letters }) => letters)
       .map(({ character, confidence }) => (/\p{L}/u.test(character) ? 2 * confidence - 1 : 0)),

@@ -1,4 +1,4 @@
-import { type CalendarDate, type DateRange, isWithin, monthsIn } from '@hourwell/domain/calendar';
+import { type CalendarDate, type DateRange, isWithin, monthKey, monthsIn } from '@hourwell/domain/calendar';
 import type { Trip } from '@hourwell/domain/trips';
 import { type Database, defineCollection, type Transaction } from '../../server';
 import { findTrips } from './tripRepository';
@@ -9,7 +9,7 @@ const MOST_DRAFTS_SHOWN = 50;
 const pages = defineCollection<{ ids: string[] }>('tripLogPages');
 
 const draftPage = (userId: string) => `${userId}:drafts`;
-const monthPage = (userId: string, date: CalendarDate) => `${userId}:${date.slice(0, 7)}`;
+const monthPage = (userId: string, date: CalendarDate) => `${userId}:${monthKey(date)}`;
 const pageOf = ({ userId, status, date }: Trip) =>
   status === 'draft' ? draftPage(userId) : monthPage(userId, date);
 

@@ -24,6 +24,7 @@ export function Grid({ minWidth = 140, gap = 'sm', children }: PropsWithChildren
   return (
     <View
       style={[styles.grid, { margin: -space[gap] / 2 }]}
+      // A hidden tab measures as nothing.
       onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
     >
       <FillsCellContext value>

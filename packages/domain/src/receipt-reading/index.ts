@@ -1,3 +1,3 @@
 export * from './extractFields';
 export type * from './Phrase';
-export { medianOf, sumOf } from './Finding';
+export { medianOf } from './Finding';

@@ -1,4 +1,4 @@
-import { type CalendarDate, dateOf, monthAround, yearOf } from '@hourwell/domain/calendar';
+import { type CalendarDate, dateOf, monthAround, monthKey, yearOf } from '@hourwell/domain/calendar';
 import { useErrorText } from '../../../i18n/useErrorText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
@@ -13,7 +13,7 @@ export function ShareSheet({ month, onClose }: { month: CalendarDate; onClose():
   const share = useShareLog();
   const year = yearOf(month);
   const periods = [
-    { name: month.slice(0, 7), title: format.month(month), range: monthAround(month) },
+    { name: monthKey(month), title: format.month(month), range: monthAround(month) },
     {
       name: String(year),
       title: t('share.year', { year }),
